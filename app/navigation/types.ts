@@ -1,0 +1,32 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Verify: undefined;
+  MyCard: { authorizationId: string } | undefined;
+  Authorizations: undefined;
+  Account: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  VerificationResult: { publicId: string };
+  AuthorizationDetail: { authorizationId: string };
+
+  SignIn: { email: string } | undefined;
+  SignUp: { email: string } | undefined;
+  ResetPassword: { email: string };
+  ProfileSetup: undefined;
+  EditProfile: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootStackParamList>
+>;

@@ -1,0 +1,16 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import { useCurrentUser } from './useCurrentUser';
+import { useDependencies } from './useDependencies';
+
+/** The signed-in user's photo, from a copy on the device once that is saved, for offline use. */
+export function useOwnPhotoUri(): string | null {
+  const { device } = useDependencies();
+  const photoUrl = useCurrentUser()?.photo_url ?? null;
+  const { data: savedUri } = useQuery({
+    queryKey: ['ownPhoto', photoUrl],
+    queryFn: photoUrl ? ({ signal }) => device.photoStorage.save(photoUrl, signal) : skipToken,
+    staleTime: Infinity,
+  });
+  return savedUri ?? photoUrl;
+}

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { createApiClient, type ApiClient } from '@/lib/api/client';
+import { createQueryClient } from '@/lib/api/queryClient';
+import type { Device } from '@/lib/device/types';
+import { createAuthenticatedApi } from '@/lib/session/authenticatedApi';
+import { Session } from '@/lib/session/session';
+
+export interface Dependencies {
+  apiUrl: string;
+  device: Device;
+  /** Never sends or waits for a token. */
+  publicApi: ApiClient;
+  authenticatedApi: ApiClient;
+  queryClient: QueryClient;
+  session: Session;
+}
+
+export function createDependencies(
+  apiUrl: string,
+  device: Device,
+  onSessionExpired: () => void,
+): Dependencies {
+  const publicApi = createApiClient(apiUrl);
+  const queryClient = createQueryClient();
+
+  async function clearUserData(): Promise<void> {
+    queryClient.clear();
+    await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+    await device.photoStorage.clear();
+  }
+
+  const session = new Session({
+    publicApi,
+    secureStorage: device.secureStorage,
+    clearUserData,
+    onExpired: onSessionExpired,
+  });
+  const authenticatedApi = createAuthenticatedApi(publicApi, session);
+
+  return { apiUrl, device, publicApi, authenticatedApi, queryClient, session };
+}

@@ -1,0 +1,26 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { openSettings, openURL } from 'expo-linking';
+
+import type { Device } from '../types';
+import { createBrightness } from './brightness';
+import { reportCrash } from './crashReporting';
+import { createNetwork } from './network';
+import { pickPhoto } from './photoPicker';
+import { photoStorage } from './photoStorage';
+import { scanner } from './scanner';
+import { secureStorage } from './secureStorage';
+
+export function createNativeDevice(): Device {
+  return {
+    scanner,
+    secureStorage,
+    brightness: createBrightness(),
+    network: createNetwork(),
+    photoStorage,
+    pickPhoto,
+    copyToClipboard: (text) => Clipboard.setString(text),
+    openSettings,
+    openUrl: openURL,
+    reportCrash,
+  };
+}

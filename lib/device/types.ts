@@ -1,0 +1,67 @@
+import type { ComponentType } from 'react';
+
+export type CameraPermission = 'granted' | 'undetermined' | 'denied';
+
+export interface ScannerViewProps {
+  isTorchOn: boolean;
+  /** Fires repeatedly while a QR code is in view. */
+  onScan: (payload: string) => void;
+  onMountError: () => void;
+}
+
+export interface Scanner {
+  /** Fills its parent. The camera runs for as long as the view is mounted. */
+  View: ComponentType<ScannerViewProps>;
+  getPermission(): Promise<CameraPermission>;
+  requestPermission(): Promise<CameraPermission>;
+}
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Calls take effect in order and never reject, so callers need not await them. */
+export interface Brightness {
+  /** Sets full brightness and keeps the screen awake. */
+  raise(): Promise<void>;
+  restore(): Promise<void>;
+}
+
+export interface Network {
+  /** Reports the current state and then each change. Returns the unsubscribe function. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export interface PickedPhoto {
+  uri: string;
+  /** The value of the upload's multipart field. */
+  file: Blob;
+}
+
+export type PhotoPickResult = PickedPhoto | 'cancelled' | 'permission_denied';
+
+/** Holds one photo: the signed-in user's own. */
+export interface PhotoStorage {
+  /** Downloads `url` unless it is already saved, and resolves to the URI of the local copy. */
+  save(url: string, signal: AbortSignal): Promise<string>;
+  /** Deletes the saved photo and every other image that the app has cached. */
+  clear(): Promise<void>;
+}
+
+export interface Device {
+  scanner: Scanner;
+  secureStorage: SecureStorage;
+  brightness: Brightness;
+  network: Network;
+  photoStorage: PhotoStorage;
+  /** A picked photo is already resized and compressed for upload. */
+  pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  copyToClipboard(text: string): void;
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<unknown>;
+  reportCrash(error: unknown): void;
+}

@@ -1,0 +1,32 @@
+import { createStore, type Mutate, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { User } from '@/lib/api/types';
+import type { SecureStorage } from '@/lib/device/types';
+
+interface PersistedState {
+  user: User | null;
+  refreshToken: string | null;
+}
+
+interface SessionState extends PersistedState {
+  accessToken: string | null;
+}
+
+export type SessionStore = Mutate<StoreApi<SessionState>, [['zustand/persist', PersistedState]]>;
+
+export const SESSION_STORAGE_KEY = 'sentby.session';
+
+export const SIGNED_OUT_STATE: SessionState = { user: null, refreshToken: null, accessToken: null };
+
+export function createSessionStore(secureStorage: SecureStorage): SessionStore {
+  return createStore<SessionState>()(
+    persist(() => SIGNED_OUT_STATE, {
+      name: SESSION_STORAGE_KEY,
+      storage: createJSONStorage<PersistedState>(() => secureStorage),
+      // The user is stored with the token so that the app can start signed in without a network.
+      partialize: ({ user, refreshToken }) => ({ user, refreshToken }),
+      skipHydration: true,
+    }),
+  );
+}
