@@ -1,0 +1,36 @@
+import type { ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+
+import { radii } from '@/constants/spacing';
+
+import { InitialsImage } from './InitialsImage';
+
+type AvatarProps = {
+  name: string;
+  photoUrl: string | null;
+  size: number;
+  shape?: 'circle' | 'square';
+  /** Defaults to `none`, so that another person's photo is never stored on the phone. */
+  cachePolicy?: ImageProps['cachePolicy'];
+  onError?: () => void;
+};
+
+export function Avatar({
+  name,
+  photoUrl,
+  shape = 'square',
+  cachePolicy = 'none',
+  ...imageProps
+}: AvatarProps): ReactElement {
+  return (
+    <InitialsImage
+      name={name}
+      url={photoUrl}
+      label={`Photo of ${name}`}
+      borderRadius={shape === 'circle' ? radii.pill : radii.card}
+      contentFit="cover"
+      cachePolicy={cachePolicy}
+      {...imageProps}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Tone } from '@/constants/colors';
+import { radii, spacing } from '@/constants/spacing';
+import { useScrollToEndOnKeyboard } from '@/hooks/useScrollToEndOnKeyboard';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+
+const SLIDE_DISTANCE = 320;
+const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
+
+export type BottomSheetProps = {
+  isVisible: boolean;
+  onClose: () => void;
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  children?: ReactNode;
+};
+
+export function BottomSheet({
+  isVisible,
+  onClose,
+  title,
+  message,
+  icon,
+  tone,
+  children,
+}: BottomSheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const scrollRef = useScrollToEndOnKeyboard();
+
+  useEffect(() => {
+    offset.set(withTiming(isVisible ? 0 : SLIDE_DISTANCE, SLIDE_TIMING));
+  }, [isVisible, offset]);
+
+  return (
+    <Modal
+      aria-label={title}
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { backgroundColor: colors.surface }, slideStyle]}
+        >
+          <ScrollView
+            ref={scrollRef}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            {icon && <IconCircle icon={icon} tone={tone} />}
+            <AppText role="heading" size="title" weight="semiBold">
+              {title}
+            </AppText>
+            {message ? <AppText color="textSecondary">{message}</AppText> : null}
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  backdrop: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 480,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+});

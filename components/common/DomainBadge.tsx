@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { PRESSED_OPACITY, spacing } from '@/constants/spacing';
+import { getWebsiteDomain, type DomainStatus } from '@/lib/companyDomain';
+
+import { AppText } from './AppText';
+import { domainAppearances } from './domainAppearances';
+import { DomainSheet } from './DomainSheet';
+import { Icon } from './Icon';
+
+type DomainBadgeProps = { website: string | null; status: DomainStatus };
+
+/** The domain wraps and is never truncated, because a look-alike may differ only at its end. */
+export function DomainBadge({ website, status }: DomainBadgeProps): ReactElement {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  if (!website) {
+    return (
+      <AppText size="small" color="textSecondary">
+        No website given
+      </AppText>
+    );
+  }
+
+  const { icon, label } = domainAppearances[status];
+  const isConfirmed = status === 'confirmed';
+  const color = isConfirmed ? 'primary' : 'textSecondary';
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        accessibilityHint="Explains what confirmed means"
+        onPress={() => setIsSheetVisible(true)}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <View style={styles.icon}>
+          <Icon name={icon} size={16} color={color} />
+        </View>
+        <AppText size="small" color="textSecondary" style={styles.text}>
+          <AppText size="small" weight={isConfirmed ? 'medium' : 'regular'} color={color}>
+            {getWebsiteDomain(website)}
+          </AppText>
+          {` · ${label}`}
+        </AppText>
+      </Pressable>
+      <DomainSheet
+        website={website}
+        status={status}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding makes a full touch target, and the negative margin keeps it out of the layout.
+  row: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
+  },
+  icon: { paddingTop: 2 },
+  text: { flexShrink: 1 },
+  pressed: { opacity: PRESSED_OPACITY },
+});

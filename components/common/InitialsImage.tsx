@@ -1,0 +1,73 @@
+import { Image, type ImageProps } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import { getInitials } from '@/lib/getInitials';
+
+import { AppText } from './AppText';
+
+type InitialsImageProps = Pick<ImageProps, 'contentFit' | 'cachePolicy'> & {
+  name: string;
+  url: string | null;
+  label: string;
+  size: number;
+  borderRadius: number;
+  /** Applied to the frame only while it holds the image. */
+  imageFrameStyle?: StyleProp<ViewStyle>;
+  onError?: () => void;
+};
+
+/** A square image. It shows the initials of `name` when `url` is null or fails to load. */
+export function InitialsImage({
+  name,
+  url,
+  label,
+  size,
+  borderRadius,
+  imageFrameStyle,
+  onError,
+  ...imageProps
+}: InitialsImageProps): ReactElement {
+  const { colors } = useTheme();
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const hasImage = url !== null && url !== failedUrl;
+
+  return (
+    <View
+      style={[
+        styles.frame,
+        { width: size, height: size, borderRadius, backgroundColor: colors.primaryTint },
+        hasImage && imageFrameStyle,
+      ]}
+    >
+      {hasImage ? (
+        <Image
+          accessible
+          accessibilityLabel={label}
+          source={{ uri: url }}
+          style={styles.image}
+          onError={() => {
+            setFailedUrl(url);
+            onError?.();
+          }}
+          {...imageProps}
+        />
+      ) : (
+        <AppText
+          weight="semiBold"
+          color="primary"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.35, lineHeight: size * 0.6 }}
+        >
+          {getInitials(name)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  image: { width: '100%', height: '100%' },
+});

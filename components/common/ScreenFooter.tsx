@@ -1,0 +1,17 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/spacing';
+
+/** Holds the actions of a screen without a tab bar, clear of the home indicator. */
+export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.lg);
+
+  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

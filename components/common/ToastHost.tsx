@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import type { Tone } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+
+type ToastCardProps = { icon: IconName; tone: Tone; text1?: string; isVisible: boolean };
+
+function ToastCard({ icon, tone, text1, isVisible }: ToastCardProps): ReactElement | null {
+  useAnnouncement(isVisible ? text1 : undefined);
+
+  if (!text1) return null;
+  return (
+    <Card aria-hidden={!isVisible} style={styles.card}>
+      <IconCircle icon={icon} tone={tone} size={36} />
+      <AppText size="small" weight="medium" style={styles.message}>
+        {text1}
+      </AppText>
+    </Card>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  success: (toast) => <ToastCard icon="checkmark" tone="primary" {...toast} />,
+  info: (toast) => <ToastCard icon="information" tone="primary" {...toast} />,
+  error: (toast) => <ToastCard icon="alert" tone="danger" {...toast} />,
+};
+
+/** Renders the `text1` of each `Toast.show` call. Mount it once, after the navigator. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    padding: spacing.md,
+  },
+  message: { flex: 1 },
+});

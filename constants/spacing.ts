@@ -1,0 +1,7 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
+
+export const radii = { tile: 12, card: 16, sheet: 24, pill: 999 };
+
+export const CONTROL_HEIGHT = 52;
+export const TOUCH_TARGET_SIZE = 44;
+export const PRESSED_OPACITY = 0.7;
