@@ -1,0 +1,46 @@
+import { Text, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import type { ReactNode } from 'react';
+import { useFormSubmission } from '../hooks/useFormSubmission';
+import { matchesPhrase } from '../lib/phrases';
+import { DialogForm } from './DialogForm';
+
+interface ConfirmFormProps {
+  submitLabel: string;
+  /** Text that the user must type before the action runs. */
+  phrase?: string;
+  onConfirm: () => Promise<unknown>;
+  onCancel: () => void;
+  children: ReactNode;
+}
+
+export function ConfirmForm({
+  submitLabel,
+  phrase = '',
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmFormProps): ReactNode {
+  const form = useForm({
+    initialValues: { phrase: '' },
+    validate: {
+      phrase: (value) =>
+        matchesPhrase(value, phrase) ? null : 'That doesn’t match. Type it as shown above.',
+    },
+  });
+  const submission = useFormSubmission(form, onConfirm);
+
+  return (
+    <DialogForm submission={submission} submitLabel={submitLabel} tone="danger" onCancel={onCancel}>
+      <Text c="dimmed">{children}</Text>
+      {phrase && (
+        <TextInput
+          label={`Type ${phrase} to confirm`}
+          autoComplete="off"
+          data-autofocus
+          {...form.getInputProps('phrase')}
+        />
+      )}
+    </DialogForm>
+  );
+}

@@ -1,0 +1,33 @@
+.content {
+  padding: 1.5rem;
+  border: var(--border);
+  border-radius: 1.5rem;
+}
+
+.header {
+  display: flex;
+  align-items: flex-start;
+  gap: 0.75rem;
+  margin: 0 -0.5rem 1rem 0;
+}
+
+.title {
+  align-self: center;
+  font-size: var(--mantine-font-size-lg);
+  font-weight: 600;
+  line-height: var(--mantine-line-height-lg);
+}
+
+@media (width < 34em) {
+  .inner {
+    align-items: flex-end;
+    padding: 0;
+  }
+
+  .content {
+    flex-basis: 100%;
+    max-height: 96dvh;
+    padding: 1.25rem;
+    border-radius: 1.5rem 1.5rem 0 0;
+  }
+}

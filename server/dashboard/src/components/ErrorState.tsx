@@ -1,0 +1,27 @@
+import { Button } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoCloudOfflineOutline, IoRefresh, IoWarningOutline } from 'react-icons/io5';
+import { hasErrorCode } from '../api/apiError';
+import { getErrorMessage } from '../lib/errorMessages';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => unknown;
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
+  const isOffline = hasErrorCode(error, 'network_error');
+  return (
+    <EmptyState
+      role="alert"
+      icon={isOffline ? IoCloudOfflineOutline : IoWarningOutline}
+      title={isOffline ? 'No connection' : 'We couldn’t load this'}
+      description={getErrorMessage(error)}
+    >
+      <Button leftSection={<IoRefresh />} onClick={() => onRetry()}>
+        Try again
+      </Button>
+    </EmptyState>
+  );
+}

@@ -1,0 +1,36 @@
+.page {
+  container: page / inline-size;
+  display: flex;
+  flex-direction: column;
+  gap: 1.25rem;
+  width: 100%;
+  max-width: 92rem;
+  margin-inline: auto;
+  padding: clamp(1rem, 2.2vw, 1.75rem);
+
+  &[data-width='medium'] {
+    max-width: 74rem;
+  }
+
+  &[data-width='narrow'] {
+    max-width: 52rem;
+  }
+}
+
+.header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 1rem;
+}
+
+.heading {
+  flex: 1 1 16rem;
+}
+
+@container page (width < 36rem) {
+  .actions,
+  .actions > * {
+    flex-grow: 1;
+  }
+}

@@ -1,0 +1,33 @@
+import { Avatar, type MantineRadius } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { getInitials } from '../lib/initials';
+
+interface PersonAvatarProps {
+  name: string;
+  photoUrl?: string | null;
+  /** Omit where the name stands beside a small, decorative avatar. */
+  alt?: string;
+  size?: number;
+  radius?: MantineRadius;
+}
+
+export function PersonAvatar({
+  name,
+  photoUrl,
+  alt,
+  size = 38,
+  radius,
+}: PersonAvatarProps): ReactNode {
+  return (
+    <Avatar
+      src={photoUrl}
+      alt={alt ?? ''}
+      aria-hidden={!(alt && photoUrl)}
+      size={size}
+      radius={radius}
+      color="primary"
+    >
+      {getInitials(name)}
+    </Avatar>
+  );
+}

@@ -1,0 +1,41 @@
+import type { FormErrors, UseFormReturnType } from '@mantine/form';
+import { useMutation } from '@tanstack/react-query';
+import type { SyntheticEvent } from 'react';
+import { getFieldMessages } from '../lib/fieldMessages';
+
+export interface FormSubmission {
+  submit: (event?: SyntheticEvent<HTMLFormElement>) => void;
+  isPending: boolean;
+  /** The last failure, unless it is already shown at a field. */
+  error: Error | null;
+}
+
+/** Submits a form whose fields have the API's names, and shows the server's errors at them. */
+export function useFormSubmission<Values extends object>(
+  form: UseFormReturnType<Values>,
+  sendValues: (values: Values) => Promise<unknown>,
+  getFieldErrors: (error: unknown) => FormErrors = getFieldMessages,
+): FormSubmission {
+  function findInvalidField(errors: FormErrors): string | undefined {
+    return Object.keys(form.getValues()).find((field) => field in errors);
+  }
+
+  function showFieldErrors(errors: FormErrors): void {
+    form.setErrors(errors);
+    const field = findInvalidField(errors);
+    if (field) form.getInputNode(field)?.focus();
+  }
+
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: sendValues,
+    onError: (failure) => showFieldErrors(getFieldErrors(failure)),
+  });
+
+  return {
+    submit: form.onSubmit((values) => {
+      if (!isPending) mutate(values);
+    }, showFieldErrors),
+    isPending,
+    error: findInvalidField(getFieldErrors(error)) ? null : error,
+  };
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Navigate, Outlet, useLocation, useOutletContext, useSearchParams } from 'react-router';
+import type { Company } from '../api/types';
+import { useUser } from '../hooks/useUser';
+
+/** Excludes "//host" and "/\host", which browsers resolve to another origin. */
+const INTERNAL_PATH_PATTERN = /^\/[a-z]/;
+
+export function RequireUser(): ReactNode {
+  const user = useUser();
+  const { pathname, search } = useLocation();
+  if (user) return <Outlet key={user.id} />;
+
+  // Signing out happens on /account, which is no place to return to.
+  const shouldReturn = !['/', '/account'].includes(pathname);
+  const parameters = new URLSearchParams(shouldReturn ? { next: pathname + search } : {});
+  return <Navigate to={{ pathname: '/sign-in', search: parameters.toString() }} replace />;
+}
+
+export function RequireNoUser(): ReactNode {
+  const user = useUser();
+  const [parameters] = useSearchParams();
+  if (!user) return <Outlet />;
+
+  const nextPath = parameters.get('next') ?? '';
+  return <Navigate to={INTERNAL_PATH_PATTERN.test(nextPath) ? nextPath : '/'} replace />;
+}
+
+export function RequireCompany(): ReactNode {
+  const company = useOutletContext<Company | null>();
+  return company ? <Outlet context={company} /> : <Navigate to="/welcome" replace />;
+}
+
+export function RequireNoCompany(): ReactNode {
+  const company = useOutletContext<Company | null>();
+  return company ? <Navigate to="/authorizations" replace /> : <Outlet />;
+}

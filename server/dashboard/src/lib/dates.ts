@@ -1,0 +1,29 @@
+const MS_PER_DAY = 86_400_000;
+
+export function formatDate(timestamp: string): string {
+  return new Date(timestamp).toLocaleDateString(undefined, { dateStyle: 'medium' });
+}
+
+export function formatTime(timestamp: string): string {
+  return new Date(timestamp).toLocaleTimeString(undefined, { timeStyle: 'short' });
+}
+
+export function formatDateTime(timestamp: string): string {
+  return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
+}
+
+/** Local calendar days from today to `timestamp`, negative in the past. */
+export function getDayOffset(timestamp: string): number {
+  const differenceMs = new Date(timestamp).setHours(0, 0, 0, 0) - new Date().setHours(0, 0, 0, 0);
+  return Math.round(differenceMs / MS_PER_DAY);
+}
+
+export function formatDay(timestamp: string): string {
+  const dayOffset = getDayOffset(timestamp);
+  if (dayOffset === 0) return 'Today';
+  return dayOffset === -1 ? 'Yesterday' : formatDate(timestamp);
+}
+
+export function getTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

@@ -1,0 +1,17 @@
+import { notifications } from '@mantine/notifications';
+import { IoAlertCircle, IoCheckmarkCircle } from 'react-icons/io5';
+import { getErrorMessage } from './errorMessages';
+
+const ERROR_DURATION_MS = 8000;
+const TOAST_DEFAULTS = { color: 'transparent', closeButtonProps: { 'aria-label': 'Dismiss' } };
+
+export function showSuccessToast(message: string): void {
+  const icon = <IoCheckmarkCircle size={26} color="var(--color-success)" />;
+  notifications.show({ ...TOAST_DEFAULTS, message, icon, role: 'status' });
+}
+
+export function showErrorToast(error: unknown): void {
+  const icon = <IoAlertCircle size={26} color="var(--color-danger)" />;
+  const message = getErrorMessage(error);
+  notifications.show({ ...TOAST_DEFAULTS, message, icon, autoClose: ERROR_DURATION_MS });
+}

@@ -1,0 +1,95 @@
+.button {
+  --button-height-sm: var(--control-height);
+  --button-padding-x-sm: 1.375rem;
+  --button-height-xs: 2rem;
+  transition: background-color 120ms;
+}
+
+.inputWrapper {
+  --input-height-sm: var(--control-height);
+  --input-padding: 1.125rem;
+  --input-radius: var(--mantine-radius-xl);
+
+  &:not([data-error]) {
+    --input-bd: var(--color-input-border);
+  }
+
+  &[data-multiline] {
+    --input-padding-y-sm: 0.75rem;
+    --input-radius: var(--mantine-radius-lg);
+  }
+}
+
+.input {
+  &:focus-within {
+    box-shadow: 0 0 0 1px var(--input-bd);
+  }
+
+  /* Safari on iOS zooms in on a field whose text is smaller than this. */
+  @media (pointer: coarse) {
+    font-size: 1rem;
+  }
+}
+
+.label {
+  margin-bottom: 0.375rem;
+  font-weight: 600;
+}
+
+.hint {
+  margin-top: 0.375rem;
+  font-size: var(--mantine-font-size-xs);
+  line-height: 1.5;
+}
+
+.checkbox:not(:checked, :disabled, [data-indeterminate]) {
+  border-color: var(--color-input-border);
+}
+
+.checkboxIcon {
+  color: var(--color-on-primary);
+}
+
+.dropdown {
+  box-shadow: var(--shadow-floating);
+}
+
+.option {
+  padding: 0.625rem 0.875rem;
+
+  &[data-combobox-selected] {
+    color: var(--color-on-primary);
+  }
+}
+
+.dropzone {
+  border: 1px dashed var(--color-input-border);
+  border-radius: var(--mantine-radius-lg);
+  background: var(--color-surface);
+  color: var(--color-text);
+
+  &:hover,
+  &[data-accept] {
+    border-color: var(--color-primary);
+    background: var(--color-hover);
+  }
+
+  &[data-reject] {
+    border-color: var(--color-danger);
+  }
+}
+
+.overlay {
+  background: rgb(5 8 20 / 58%);
+}
+
+.notification {
+  border: var(--border);
+  border-radius: var(--mantine-radius-lg);
+  box-shadow: var(--shadow-floating);
+}
+
+.notificationText {
+  color: var(--color-text);
+  font-weight: 500;
+}
