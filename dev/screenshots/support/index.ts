@@ -1,0 +1,2 @@
+export * from './captureScreen';
+export * from './extremeValues';
