@@ -6,6 +6,7 @@ import { createQueryClient } from '@/lib/api/queryClient';
 import type { Device } from '@/lib/device/types';
 import { createAuthenticatedApi } from '@/lib/session/authenticatedApi';
 import { Session } from '@/lib/session/session';
+import { showErrorToast } from '@/lib/toast';
 
 export interface Dependencies {
   apiUrl: string;
@@ -17,11 +18,7 @@ export interface Dependencies {
   session: Session;
 }
 
-export function createDependencies(
-  apiUrl: string,
-  device: Device,
-  onSessionExpired: () => void,
-): Dependencies {
+export function createDependencies(apiUrl: string, device: Device): Dependencies {
   const publicApi = createApiClient(apiUrl);
   const queryClient = createQueryClient();
 
@@ -35,7 +32,7 @@ export function createDependencies(
     publicApi,
     secureStorage: device.secureStorage,
     clearUserData,
-    onExpired: onSessionExpired,
+    onExpired: () => showErrorToast("You've been signed out. Sign in again from the Account tab."),
   });
   const authenticatedApi = createAuthenticatedApi(publicApi, session);
 

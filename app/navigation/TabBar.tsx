@@ -1,0 +1,92 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { CONTROL_HEIGHT, PRESSED_OPACITY, spacing } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { colors } = useTheme();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const paddingBottom = Math.max(insets.bottom - spacing.sm, 0);
+
+  return (
+    <View
+      role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom },
+      ]}
+    >
+      {state.routes.map((route, index) => {
+        const {
+          title = route.name,
+          tabBarIcon,
+          tabBarItemStyle,
+        } = descriptors[route.key]?.options ?? {};
+        const focused = index === state.index;
+        const color = focused ? 'primary' : 'textSecondary';
+
+        function selectTab(): void {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!focused) navigation.navigate(route.name, route.params);
+        }
+
+        return (
+          <Pressable
+            key={route.key}
+            role="tab"
+            aria-label={title}
+            aria-selected={focused}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
+            onPress={selectTab}
+            style={({ pressed }) => [styles.tab, tabBarItemStyle, pressed && styles.pressed]}
+          >
+            {focused && <View style={[styles.indicator, { backgroundColor: colors.accent }]} />}
+            {tabBarIcon?.({ focused, color: colors[color], size: 24 })}
+            <AppText
+              size="caption"
+              weight={focused ? 'semiBold' : 'medium'}
+              color={color}
+              allowFontScaling={false}
+            >
+              {title}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    minHeight: CONTROL_HEIGHT,
+    paddingTop: 10,
+    paddingBottom: 6,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+  indicator: {
+    position: 'absolute',
+    top: -1,
+    width: 28,
+    height: 3,
+    borderBottomLeftRadius: 3,
+    borderBottomRightRadius: 3,
+  },
+});

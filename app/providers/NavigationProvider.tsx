@@ -1,0 +1,22 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+
+import { useTheme } from '@/hooks/useTheme';
+
+export function NavigationProvider({ children }: PropsWithChildren): ReactElement {
+  const { colors, isDark } = useTheme();
+  const { primary, background, surface, text, border, danger } = colors;
+  const theme: Theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { primary, background, card: surface, text, border, notification: danger },
+  };
+
+  // The root view shows behind screen transitions and the keyboard's rounded corners.
+  useEffect(() => {
+    void setBackgroundColorAsync(background);
+  }, [background]);
+
+  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+}
