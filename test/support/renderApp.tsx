@@ -1,0 +1,46 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '@/app/App';
+import type { User } from '@/lib/api/types';
+import { createSessionStore } from '@/lib/session/sessionStore';
+
+import type { ApiServer } from './apiServer';
+import { createFakeDevice, type FakeDevice } from './fakeDevice';
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+type RenderAppOptions = {
+  /** Starts the app with this user's session in secure storage. */
+  user?: User;
+  /** Pass an earlier render's device to simulate a restart. */
+  device?: FakeDevice;
+};
+
+export async function renderApp(
+  server: ApiServer,
+  { user, device = createFakeDevice() }: RenderAppOptions = {},
+) {
+  if (user) {
+    const refreshToken = server.state.createSession(user).refresh_token;
+    createSessionStore(device.secureStorage).setState({ user, refreshToken });
+  }
+  render(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <App apiUrl={server.url} device={device} />
+    </SafeAreaProvider>,
+  );
+  await screen.findAllByRole('heading');
+  return { device };
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function openTab(name: string) {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}
