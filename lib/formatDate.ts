@@ -5,7 +5,7 @@ function formatTimestamp(timestamp: string, options: Intl.DateTimeFormatOptions)
   return new Intl.DateTimeFormat(undefined, options).format(new Date(timestamp));
 }
 
-export function isToday(timestamp: string): boolean {
+function isToday(timestamp: string): boolean {
   return new Date(timestamp).toDateString() === new Date().toDateString();
 }
 
@@ -17,8 +17,9 @@ export function formatDateTime(timestamp: string): string {
   return formatTimestamp(timestamp, { ...DATE_FORMAT, ...TIME_FORMAT });
 }
 
-export function formatTimeWithSeconds(timestamp: string): string {
-  return formatTimestamp(timestamp, { ...TIME_FORMAT, second: '2-digit' });
+export function formatCheckTime(timestamp: string): string {
+  const day = isToday(timestamp) ? 'today' : `on ${formatDate(timestamp)}`;
+  return `${day} at ${formatTimestamp(timestamp, { ...TIME_FORMAT, second: '2-digit' })}`;
 }
 
 export function formatRecentDateTime(timestamp: string): string {

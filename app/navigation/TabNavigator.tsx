@@ -6,6 +6,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { AccountScreen } from '@/app/main/AccountScreen';
+import { VerifyScreen } from '@/app/main/VerifyScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -37,6 +38,7 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={({ route }) => getTabOptions(route.name)}
     >
+      <Tab.Screen name="Verify" component={VerifyScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

@@ -3,7 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
-  Verify: undefined;
+  Verify: { draftId?: string } | undefined;
   MyCard: { authorizationId: string } | undefined;
   Authorizations: undefined;
   Account: undefined;

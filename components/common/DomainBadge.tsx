@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { PRESSED_OPACITY, spacing } from '@/constants/spacing';
+import { inlineTouchTarget, PRESSED_OPACITY, spacing } from '@/constants/spacing';
 import { getWebsiteDomain, type DomainStatus } from '@/lib/companyDomain';
 
 import { AppText } from './AppText';
@@ -56,13 +56,11 @@ export function DomainBadge({ website, status }: DomainBadgeProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  // The padding makes a full touch target, and the negative margin keeps it out of the layout.
   row: {
     flexDirection: 'row',
     gap: spacing.xs,
     maxWidth: '100%',
-    paddingVertical: spacing.md,
-    marginVertical: -spacing.md,
+    ...inlineTouchTarget,
   },
   icon: { paddingTop: 2 },
   text: { flexShrink: 1 },

@@ -40,5 +40,5 @@ export function DomainSheet({ website, status, ...sheetProps }: DomainSheetProps
 }
 
 const styles = StyleSheet.create({
-  address: { paddingBottom: spacing.xs },
+  address: { gap: spacing.xs },
 });

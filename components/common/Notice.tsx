@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
+import { MAX_FONT_SCALE } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
@@ -15,6 +16,7 @@ export type NoticeProps = {
   icon?: IconName;
   /** Announces `message` to screen readers when it appears. */
   isAlert?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
@@ -24,6 +26,7 @@ export function Notice({
   tone = 'primary',
   icon = 'alert-circle-outline',
   isAlert = false,
+  maxFontScale = MAX_FONT_SCALE,
   style,
   children,
 }: NoticeProps): ReactElement {
@@ -34,7 +37,13 @@ export function Notice({
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}>
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
-        <AppText size="small" weight="medium" color={tone} role={isAlert ? 'alert' : undefined}>
+        <AppText
+          size="small"
+          weight="medium"
+          color={tone}
+          maxFontSizeMultiplier={maxFontScale}
+          role={isAlert ? 'alert' : undefined}
+        >
           {message}
         </AppText>
         {children}

@@ -1,18 +1,18 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Toast from 'react-native-toast-message';
 
-import { PRESSED_OPACITY, spacing, TOUCH_TARGET_SIZE } from '@/constants/spacing';
+import { inlineTouchTarget, PRESSED_OPACITY, spacing } from '@/constants/spacing';
+import { useDependencies } from '@/hooks/useDependencies';
+import { showErrorToast } from '@/lib/toast';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export function WebsiteLink({ website }: { website: string }): ReactElement {
+  const { device } = useDependencies();
+
   function openWebsite(): void {
-    openURL(website).catch(() =>
-      Toast.show({ type: 'error', text1: "This phone couldn't open the website." }),
-    );
+    device.openUrl(website).catch(() => showErrorToast("This phone couldn't open the website."));
   }
 
   return (
@@ -21,7 +21,7 @@ export function WebsiteLink({ website }: { website: string }): ReactElement {
       onPress={openWebsite}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
-      <AppText size="small" weight="semiBold" color="primary">
+      <AppText size="small" weight="medium" color="primary">
         Open website
       </AppText>
       <Icon name="open-outline" size={16} color="primary" />
@@ -33,8 +33,9 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: TOUCH_TARGET_SIZE,
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    ...inlineTouchTarget,
   },
   pressed: { opacity: PRESSED_OPACITY },
 });

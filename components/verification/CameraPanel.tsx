@@ -1,0 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Gradient } from '@/components/common/Gradient';
+import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { useDependencies } from '@/hooks/useDependencies';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { useScanHandler } from '@/hooks/useScanHandler';
+
+import { CameraNotice } from './CameraNotice';
+import { Viewfinder } from './Viewfinder';
+
+type CameraPanelProps = { onPublicId: (publicId: string) => void };
+
+export function CameraPanel({ onPublicId }: CameraPanelProps): ReactElement {
+  const { device } = useDependencies();
+  const { permission, requestPermission } = useCameraPermission();
+  const scanHandler = useScanHandler(onPublicId);
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+
+  return (
+    <Gradient style={styles.panel}>
+      {permission === 'undetermined' && (
+        <CameraNotice reason="undetermined" onAction={requestPermission} />
+      )}
+      {permission === 'denied' && <CameraNotice reason="denied" onAction={device.openSettings} />}
+      {/* On Android, only unmounting the view releases the camera. */}
+      {permission === 'granted' && isFocused && isForeground && <Viewfinder {...scanHandler} />}
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, overflow: 'hidden' },
+});

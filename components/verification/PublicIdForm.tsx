@@ -1,0 +1,113 @@
+import { useEffect, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { TextField } from '@/components/common/TextField';
+import { fontFamilies } from '@/constants/fonts';
+import { radii, spacing } from '@/constants/spacing';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useTheme } from '@/hooks/useTheme';
+import { formatTypedId, parseTypedId, type TypedIdError } from '@/lib/publicId';
+
+// An input cannot take focus until the result screen has finished closing.
+const SCREEN_TRANSITION_MS = 400;
+const MAX_INPUT_LENGTH = 64;
+
+const ERROR_MESSAGES: Record<TypedIdError, string> = {
+  empty: 'Type the ID from their card.',
+  invalid_character: 'An ID has only the letters A to Z and digits.',
+  excluded_character: 'IDs never contain 0, O, 1 or I. Look again.',
+  too_short: 'Too short. An ID has 8 characters after AU.',
+  too_long: 'Too long. An ID has 8 characters after AU.',
+};
+
+type PublicIdFormProps = {
+  /** An ID to put in the field for editing. An empty string clears the field. */
+  draftId: string | undefined;
+  onDraftApplied: () => void;
+  onSubmit: (publicId: string) => void;
+};
+
+/** An unfinished ID is an error only after submitting. Other errors show while typing. */
+function getErrorMessage(text: string, isSubmitted: boolean): string | undefined {
+  const { error } = parseTypedId(text);
+  const isUnfinished = error === 'empty' || error === 'too_short';
+  return error && (isSubmitted || !isUnfinished) ? ERROR_MESSAGES[error] : undefined;
+}
+
+export function PublicIdForm({
+  draftId,
+  onDraftApplied,
+  onSubmit,
+}: PublicIdFormProps): ReactElement {
+  const { colors } = useTheme();
+  const isSmallScreen = useIsSmallScreen();
+  const { control, getValues, reset, setError, clearErrors, setFocus } = useForm({
+    defaultValues: { typedId: '' },
+  });
+
+  useEffect(() => {
+    if (draftId === undefined) return;
+    if (parseTypedId(getValues('typedId')).publicId !== draftId) reset({ typedId: draftId });
+
+    const timer = setTimeout(() => {
+      if (draftId) setFocus('typedId');
+      onDraftApplied();
+    }, SCREEN_TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, [draftId, getValues, onDraftApplied, reset, setFocus]);
+
+  function submitTypedId(): void {
+    const { publicId, error } = parseTypedId(getValues('typedId'));
+    if (publicId) onSubmit(publicId);
+    else setError('typedId', { type: error }, { shouldFocus: true });
+  }
+
+  return (
+    <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+      <Controller
+        control={control}
+        name="typedId"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label="Enter ID"
+            placeholder="AU-XXXX-XXXX"
+            hint={isSmallScreen ? undefined : "It's printed under the QR code on their card."}
+            error={getErrorMessage(field.value, fieldState.invalid)}
+            value={field.value}
+            onChangeText={(text) => {
+              clearErrors();
+              field.onChange(formatTypedId(text, field.value));
+            }}
+            onSubmitEditing={submitTypedId}
+            action={<Button label="Verify" onPress={submitTypedId} />}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            // Both are Latin keyboards. Android's also stops composing, which repeats edited text.
+            keyboardType={Platform.select({ ios: 'ascii-capable', android: 'visible-password' })}
+            returnKeyType="go"
+            submitBehavior="submit"
+            maxLength={MAX_INPUT_LENGTH}
+            maxFontSizeMultiplier={1.25}
+            style={[!isSmallScreen && styles.spacedText, field.value !== '' && styles.typedText]}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    marginTop: -radii.sheet,
+    padding: spacing.lg,
+    paddingTop: spacing.lg + spacing.xs,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  spacedText: { letterSpacing: 1.5 },
+  typedText: { fontFamily: fontFamilies.semiBold },
+});

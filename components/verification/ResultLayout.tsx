@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/common/AppText';
+import { Gradient } from '@/components/common/Gradient';
+import { IconButton } from '@/components/common/IconButton';
+import type { GradientName } from '@/constants/colors';
+import { radii, spacing } from '@/constants/spacing';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useTheme } from '@/hooks/useTheme';
+
+type ResultLayoutProps = {
+  gradient: GradientName;
+  emblem: ReactNode;
+  title: string;
+  summary: string;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** A fixed header, so that the status stays in view, above the scrolling `children`. */
+export function ResultLayout({
+  gradient,
+  emblem,
+  title,
+  summary,
+  onClose,
+  children,
+}: ResultLayoutProps): ReactElement {
+  const { colors } = useTheme();
+  const isSmallScreen = useIsSmallScreen();
+  const top = useSafeAreaInsets().top + spacing.sm;
+  const color = gradient === 'amber' ? 'onAmber' : 'onHeader';
+
+  return (
+    <>
+      <Gradient name={gradient} style={[styles.header, { paddingTop: top }]}>
+        <View style={[styles.status, isSmallScreen && styles.statusRow]}>
+          {emblem}
+          <AppText
+            role="heading"
+            size={isSmallScreen ? 'title' : 'display'}
+            weight="bold"
+            color={color}
+            maxFontSizeMultiplier={1.25}
+          >
+            {title}
+          </AppText>
+        </View>
+        <AppText
+          size={isSmallScreen ? 'small' : 'body'}
+          weight="medium"
+          color={color}
+          align="center"
+          numberOfLines={2}
+        >
+          {summary}
+        </AppText>
+        <View style={[styles.closeButton, { top }]}>
+          <IconButton icon="close" label="Close" color={color} onPress={onClose} />
+        </View>
+      </Gradient>
+      <View style={[styles.sheet, { backgroundColor: colors.background }]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingBottom: radii.sheet + spacing.md },
+  status: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  statusRow: { flexDirection: 'row', marginBottom: spacing.xs },
+  closeButton: { position: 'absolute', left: spacing.lg },
+  sheet: {
+    flex: 1,
+    marginTop: -radii.sheet,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { radii, spacing } from '@/constants/spacing';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useTheme } from '@/hooks/useTheme';
+
+import { LogoBar } from './LogoBar';
+import { SCAN_FRAME_SIZE, ScanFrame } from './ScanFrame';
+
+type ScanOverlayProps = { notice: ReactNode; children: ReactNode };
+
+/** Dims the camera image around the scan frame. `children` are the controls under the frame. */
+export function ScanOverlay({ notice, children }: ScanOverlayProps): ReactElement {
+  const { colors } = useTheme();
+  const isSmallScreen = useIsSmallScreen();
+  const dimmedStyle = { flexGrow: 1, backgroundColor: colors.backdrop };
+
+  return (
+    <View style={styles.overlay}>
+      <View style={[dimmedStyle, styles.top]}>
+        <LogoBar />
+        <View style={styles.instructions}>
+          {!isSmallScreen && (
+            <AppText role="heading" size="title" weight="semiBold" color="onHeader" align="center">
+              Check who&apos;s there
+            </AppText>
+          )}
+          <AppText size="small" color="onHeader" align="center">
+            Point the camera at the QR code on their card
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.frameRow}>
+        <View style={dimmedStyle} />
+        <ScanFrame />
+        <View style={dimmedStyle} />
+        <View style={[StyleSheet.absoluteFill, styles.notice]}>{notice}</View>
+      </View>
+      <View style={[dimmedStyle, styles.controls]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, pointerEvents: 'box-none' },
+  top: { justifyContent: 'space-between' },
+  instructions: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  frameRow: { flexDirection: 'row', flexShrink: 1, height: SCAN_FRAME_SIZE, pointerEvents: 'none' },
+  notice: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: radii.sheet + spacing.md,
+  },
+});
