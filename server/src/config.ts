@@ -1,0 +1,53 @@
+import path from 'node:path';
+import { z } from 'zod';
+
+const httpUrl = z.url({ protocol: /^https?$/ });
+
+const configSchema = z
+  .object({
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    PUBLIC_URL: httpUrl,
+    AUTH_SECRET: z.string().min(32),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().includes('@'),
+    MEDIA_DIRECTORY: z.string(),
+    TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    DNS_SERVER: z
+      .string()
+      .regex(/^([\d.]+|\[[\da-f:]+\])(:\d+)?$/i, 'Expected address:port')
+      .optional(),
+    IOS_APP_URL: httpUrl.optional(),
+    ANDROID_APP_URL: httpUrl.optional(),
+  })
+  .transform((variables) => ({
+    databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
+    port: variables.PORT,
+    publicUrl: new URL(variables.PUBLIC_URL).origin,
+    usesHttps: new URL(variables.PUBLIC_URL).protocol === 'https:',
+    authSecret: variables.AUTH_SECRET,
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    mediaDirectory: path.resolve(variables.MEDIA_DIRECTORY),
+    trustedProxyCount: variables.TRUST_PROXY,
+    logLevel: variables.LOG_LEVEL,
+    dnsServer: variables.DNS_SERVER,
+    iosAppUrl: variables.IOS_APP_URL,
+    androidAppUrl: variables.ANDROID_APP_URL,
+  }));
+
+export type Config = z.output<typeof configSchema>;
+
+/** Throws an error that names each invalid variable. An empty variable counts as unset. */
+export function loadConfig(environment: NodeJS.ProcessEnv): Config {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configSchema.safeParse(variables);
+  if (!result.success) {
+    const problems = result.error.issues.map(({ path, message }) => `${path.join()}: ${message}`);
+    throw new Error(`Invalid configuration\n${problems.join('\n')}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,59 @@
+// The rules that several features read, each written once as an SQL expression.
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { authorizations, companies, users } from './schema/index.ts';
+
+export const EFFECTIVE_STATUSES = ['active', 'pending', 'revoked', 'rejected', 'expired'] as const;
+export type EffectiveStatus = (typeof EFFECTIVE_STATUSES)[number];
+
+type Instant = Date | Placeholder;
+
+const { status, expiresAt } = authorizations;
+const isPendingOrActive = sql`${status} in ('pending', 'active')`;
+
+function isExpired(now: Instant): SQL {
+  return sql`(${isPendingOrActive} and ${expiresAt} < ${now})`;
+}
+
+/** True while an authorization can still change: pending or active, and not past its expiry. */
+export function isOpen(now: Instant): SQL {
+  return sql`(${isPendingOrActive} and (${expiresAt} is null or ${expiresAt} >= ${now}))`;
+}
+
+export function getEffectiveStatus(now: Instant): SQL<EffectiveStatus> {
+  return sql`case when ${isExpired(now)} then 'expired' else ${status}::text end`;
+}
+
+/** Equals `getEffectiveStatus(now) = expectedStatus`, in a form that can use an index. */
+export function hasEffectiveStatus(expectedStatus: EffectiveStatus, now: Instant): SQL {
+  switch (expectedStatus) {
+    case 'expired':
+      return isExpired(now);
+    case 'pending':
+    case 'active':
+      return sql`(${status} = ${expectedStatus} and ${isOpen(now)})`;
+    default:
+      return sql`${status} = ${expectedStatus}`;
+  }
+}
+
+/** Null unless active. Otherwise anyone could obtain a photo by issuing to its owner's address. */
+export function getVisiblePhotoKey(now: Instant): SQL<string | null> {
+  return sql`case when ${hasEffectiveStatus('active', now)} then ${users.photoKey} end`;
+}
+
+export function getVerifiedDomain(): SQL<string | null> {
+  return sql`case when ${companies.domainVerifiedAt} is not null then ${companies.domain} end`;
+}
+
+/** The stored fields that the company and the representative both see, under their API names. */
+export const COMMON_AUTHORIZATION_COLUMNS = {
+  id: authorizations.id,
+  public_id: authorizations.publicId,
+  rep_name: authorizations.repName,
+  rep_email: authorizations.repEmail,
+  role: authorizations.role,
+  issued_at: authorizations.issuedAt,
+  expires_at: authorizations.expiresAt,
+  responded_at: authorizations.respondedAt,
+  revoked_at: authorizations.revokedAt,
+};

@@ -1,0 +1,13 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
+
+/** For statements that always return one row, such as an upsert or an aggregate. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (!row || rows.length > 1) throw new Error(`Expected 1 row, got ${rows.length}`);
+  return row;
+}
+
+/** Like `inArray`, but with one array parameter instead of one parameter for each value. */
+export function equalsAny(column: Column, values: string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}

@@ -1,0 +1,63 @@
+import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { users } from './accounts.ts';
+import { checkLength, checkLowerCase, timestamptz } from './columns.ts';
+
+export const companies = pgTable(
+  'companies',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    website: text(),
+    description: text(),
+    logoKey: text(),
+    /** The host name of `website` without `www.`. */
+    domain: text(),
+    /** The random part of the TXT record. It changes whenever `domain` does. */
+    domainToken: uuid().notNull().defaultRandom(),
+    domainVerifiedAt: timestamptz(),
+    createdAt: timestamptz().notNull().defaultNow(),
+  },
+  (table) => [
+    checkLength('companies_name_length', table.name, 2, 100),
+    checkLength('companies_description_length', table.description, 1, 500),
+  ],
+);
+
+export const companyAdmins = pgTable(
+  'company_admins',
+  {
+    // The primary key, because a user administers at most one company.
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id, { onDelete: 'cascade' }),
+    addedAt: timestamptz().notNull().defaultNow(),
+  },
+  (table) => [index('company_admins_company').on(table.companyId)],
+);
+
+export const invitations = pgTable(
+  'invitations',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id, { onDelete: 'cascade' }),
+    email: text().notNull(),
+    // Removing an admin cancels their invitations, so they cannot return through a second address.
+    invitedByUserId: uuid()
+      .notNull()
+      .references(() => companyAdmins.userId, { onDelete: 'cascade' }),
+    createdAt: timestamptz().notNull(),
+    expiresAt: timestamptz().notNull(),
+  },
+  (table) => [
+    unique('invitations_email_company').on(table.email, table.companyId),
+    index('invitations_company').on(table.companyId),
+    checkLowerCase('invitations_email_lower_case', table.email),
+  ],
+);
+
+export type CompanyRow = typeof companies.$inferSelect;

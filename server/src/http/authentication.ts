@@ -1,0 +1,62 @@
+import { eq } from 'drizzle-orm';
+import type { Request } from 'express';
+import type { Context } from '../context.ts';
+import type { Executor } from '../database/client.ts';
+import {
+  companies,
+  companyAdmins,
+  sessions,
+  users,
+  type CompanyRow,
+  type UserRow,
+} from '../database/schema/index.ts';
+import { verifyAccessToken } from './accessToken.ts';
+import { ApiError } from './errors.ts';
+
+export interface Caller {
+  user: UserRow;
+  company: CompanyRow | null;
+}
+
+export interface AdminCaller extends Caller {
+  company: CompanyRow;
+}
+
+export interface CallerByAccess {
+  public: undefined;
+  user: Caller;
+  admin: AdminCaller;
+}
+
+export type Access = keyof CallerByAccess;
+
+async function findCaller(executor: Executor, sessionId: string): Promise<Caller | undefined> {
+  const [caller] = await executor
+    .select({ user: users, company: companies })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(companyAdmins, eq(companyAdmins.userId, users.id))
+    .leftJoin(companies, eq(companies.id, companyAdmins.companyId))
+    .where(eq(sessions.id, sessionId));
+  return caller;
+}
+
+/** Reads the session on every request, so a sign-out or an admin's removal applies at once. */
+export async function authenticateRequest(
+  context: Context,
+  request: Request,
+  access: Access,
+): Promise<Caller | undefined> {
+  if (access === 'public') return undefined;
+
+  const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+  const sessionId = token && (await verifyAccessToken(context, token));
+  const caller = sessionId && (await findCaller(context.database, sessionId));
+  if (!caller) {
+    throw new ApiError('unauthenticated', 'The access token is missing, invalid or expired');
+  }
+  if (access === 'admin' && !caller.company) {
+    throw new ApiError('company_not_found', 'The caller administers no company');
+  }
+  return caller;
+}

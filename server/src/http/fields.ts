@@ -1,0 +1,61 @@
+// Request and response fields that several features share.
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import { EFFECTIVE_STATUSES } from '../database/expressions.ts';
+
+// Control characters, lone surrogates, line separators and bidirectional overrides.
+const FORBIDDEN_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\u2028-\u202E\u2066-\u2069]/u;
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
+export function createNameField(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .normalize('NFC')
+    .overwrite((name) => name.replace(/\p{Space_Separator}+/gu, ' '))
+    .min(minLength)
+    .max(maxLength)
+    .refine((name) => !FORBIDDEN_CHARACTER_PATTERN.test(name), 'forbidden_characters')
+    .refine((name) => VISIBLE_CHARACTER_PATTERN.test(name), 'required');
+}
+
+/** Optional text that may span lines. Absent and blank values become null. */
+export function createNoteField(
+  maxLength: number,
+): z.ZodType<string | null, string | null | undefined> {
+  return z
+    .string()
+    .trim()
+    .normalize('NFC')
+    .overwrite((note) => note.replaceAll('\r\n', '\n'))
+    .max(maxLength)
+    .refine(
+      (note) => !FORBIDDEN_CHARACTER_PATTERN.test(note.replace(/[\n\t]/g, ' ')),
+      'forbidden_characters',
+    )
+    .nullish()
+    .transform((note) => note || null);
+}
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, { abort: true })
+  .refine((email) => z.regexes.html5Email.test(email) && /@.+\./.test(email))
+  .meta({ format: 'email' });
+
+export const timeZoneField = z
+  .string()
+  // An offset such as +05:30 is refused, because PostgreSQL reads its sign in reverse.
+  .regex(/^[A-Za-z]/)
+  .refine((name) => IANAZone.isValidZone(name))
+  .meta({ description: 'An IANA time zone.', example: 'Europe/Berlin' });
+
+export const fileField = z.instanceof(Buffer).meta({ type: 'string', format: 'binary' });
+
+export const effectiveStatusField = z.enum(EFFECTIVE_STATUSES).meta({ id: 'EffectiveStatus' });
+
+export const idParamsSchema = z.object({ id: z.guid().toLowerCase() });
+
+export const uploadSchema = z.object({ file: fileField });
