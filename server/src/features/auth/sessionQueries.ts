@@ -1,0 +1,44 @@
+import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
+import type { Executor } from '../../database/client.ts';
+import { getOnlyRow } from '../../database/rows.ts';
+import { sessions, users, type UserRow } from '../../database/schema/index.ts';
+
+type SessionRow = typeof sessions.$inferSelect;
+
+export async function insertSession(
+  executor: Executor,
+  userId: string,
+  expiresAt: Date,
+): Promise<SessionRow> {
+  return getOnlyRow(await executor.insert(sessions).values({ userId, expiresAt }).returning());
+}
+
+/** Returns the session's user, unless the session has ended or is past `generation` already. */
+export async function advanceSession(
+  executor: Executor,
+  { id, generation, expiresAt }: Omit<SessionRow, 'userId'>,
+  now: Date,
+): Promise<UserRow | undefined> {
+  const [user] = await executor
+    .update(sessions)
+    .set({ generation, expiresAt })
+    .from(users)
+    .where(
+      and(
+        eq(sessions.id, id),
+        eq(sessions.userId, users.id),
+        lte(sessions.generation, generation),
+        gt(sessions.expiresAt, now),
+      ),
+    )
+    .returning(getTableColumns(users));
+  return user;
+}
+
+export async function deleteSession(executor: Executor, sessionId: string): Promise<void> {
+  await executor.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function deleteUserSessions(executor: Executor, userId: string): Promise<void> {
+  await executor.delete(sessions).where(eq(sessions.userId, userId));
+}

@@ -1,0 +1,20 @@
+import { idParamsSchema } from '../../http/fields.ts';
+import { defineRoute } from '../../http/route.ts';
+import { historyPageSchema, historyQuerySchema } from './schemas.ts';
+import { getHistory } from './service.ts';
+
+export const historyRoutes = [
+  defineRoute({
+    operationId: 'getHistory',
+    summary: "Page through an authorization's history, with verifications grouped by day",
+    method: 'get',
+    path: '/company/authorizations/:id/events',
+    access: 'admin',
+    params: idParamsSchema,
+    query: historyQuerySchema,
+    response: historyPageSchema,
+    errors: ['not_found'],
+    handle: ({ context, caller, params, query }) =>
+      getHistory(context, caller.company.id, params.id, query),
+  }),
+];
