@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createApp, type AppOptions } from './app.ts';
+import { closeContext, type Context } from './context.ts';
+import { startWorker } from './worker.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+export interface RunningServer {
+  port: number;
+  /** Finishes the requests and jobs in progress, then closes the context. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(context: Context, options?: AppOptions): Promise<RunningServer> {
+  const worker = await startWorker(context);
+  const server = createServer(createApp(context, options));
+  await once(server.listen(context.config.port, context.config.host), 'listening');
+
+  async function closeHttpServer(): Promise<void> {
+    // Without this header, a busy keep-alive connection would stay open until the timeout.
+    server.prependListener('request', (_request, response) => {
+      response.setHeader('Connection', 'close');
+    });
+    const timer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await once(server.close(), 'close');
+    clearTimeout(timer);
+  }
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      await Promise.all([closeHttpServer(), worker.stop()]);
+      await closeContext(context);
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { Logger, run, type Task, type TaskList } from 'graphile-worker';
+import type { Context } from './context.ts';
+import { createPool } from './database/client.ts';
+import { signInMail, signUpMail } from './features/auth/mail.ts';
+import { recheckDomains } from './features/domains/service.ts';
+import { invitationMail } from './features/invitations/mail.ts';
+import { issueMail } from './features/issuing/mail.ts';
+import { revokeMail } from './features/lifecycle/mail.ts';
+import { deliverMail } from './features/mail/service.ts';
+import { pruneExpiredRows, unlockAbandonedJobs } from './features/maintenance/service.ts';
+import { describeErrorForLog } from './lib/errorDetails.ts';
+
+const MAIL_KINDS = [signUpMail, signInMail, issueMail, revokeMail, invitationMail];
+
+const CRONTAB = `
+* * * * * unlock_abandoned_jobs
+*/10 * * * * prune_expired_rows
+17 3 * * * recheck_domains ?fill=1d
+`;
+
+const CONCURRENT_JOB_COUNT = 6;
+
+interface Worker {
+  stop(): Promise<void>;
+}
+
+export function createTaskList(context: Context): TaskList {
+  const mailTasks = MAIL_KINDS.map((kind): [string, Task] => [
+    kind.taskName,
+    (payload, { job }) => deliverMail(context, kind, payload, job.attempts),
+  ]);
+  return {
+    ...Object.fromEntries(mailTasks),
+    unlock_abandoned_jobs: () => unlockAbandonedJobs(context),
+    prune_expired_rows: () => pruneExpiredRows(context),
+    recheck_domains: () => recheckDomains(context),
+  };
+}
+
+/** Drops the queue's own messages, because they quote the messages of errors. */
+function createQueueLogger({ logger }: Context): Logger {
+  return new Logger((scope) => (level, _message, metadata) => {
+    if (level !== 'error') return;
+    const error = describeErrorForLog(metadata?.error);
+    logger.error({ task: scope.taskIdentifier, error }, 'Job queue error');
+  });
+}
+
+export async function startWorker(context: Context): Promise<Worker> {
+  const pgPool = createPool(context.config.databaseUrl, CONCURRENT_JOB_COUNT);
+  const runner = await run({
+    pgPool,
+    taskList: createTaskList(context),
+    crontab: CRONTAB,
+    concurrency: CONCURRENT_JOB_COUNT,
+    logger: createQueueLogger(context),
+    noHandleSignals: true,
+  });
+  return {
+    async stop() {
+      await runner.stop();
+      await pgPool.end();
+    },
+  };
+}
