@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import type { Executor } from '../../src/database/client.ts';
+import { addDerivedColumns } from '../../src/database/derivedColumns.ts';
+import {
+  authorizationEvents,
+  authorizations,
+  type NewEventRow,
+} from '../../src/database/schema/index.ts';
+import type { SampleAuthorization } from './files.ts';
+import { buildTimeline, type Timeline } from './timeline.ts';
+
+interface RelatedIds {
+  companyId: string;
+  adminUserId: string | undefined;
+  repUserId: string | undefined;
+}
+
+function buildEvents(
+  authorizationId: string,
+  { status }: SampleAuthorization,
+  timeline: Timeline,
+  { adminUserId, repUserId }: RelatedIds,
+): NewEventRow[] {
+  const responseKind = status === 'rejected' ? 'rejected' : 'accepted';
+  const events = [
+    { kind: 'issued', at: timeline.issuedAt, actorUserId: adminUserId },
+    { kind: 'claimed', at: timeline.claimedAt, actorUserId: repUserId },
+    { kind: responseKind, at: timeline.respondedAt, actorUserId: repUserId },
+    ...timeline.checkTimes.map((at) => ({ kind: 'viewed_by_verifier', at }) as const),
+    { kind: 'revoked', at: timeline.revokedAt, actorUserId: adminUserId },
+  ] as const;
+  return events.flatMap(({ at, ...event }) => (at ? { ...event, at, authorizationId } : []));
+}
+
+export async function insertSampleAuthorization(
+  transaction: Executor,
+  sample: SampleAuthorization,
+  relatedIds: RelatedIds,
+): Promise<void> {
+  const id = randomUUID();
+  const timeline = buildTimeline(sample, new Date());
+
+  await transaction.insert(authorizations).values(
+    addDerivedColumns({
+      id,
+      publicId: sample.public_id,
+      companyId: relatedIds.companyId,
+      repName: sample.rep_name,
+      repEmail: sample.rep_email,
+      repUserId: timeline.claimedAt && relatedIds.repUserId,
+      role: sample.role,
+      status: sample.status === 'expired' ? 'active' : sample.status,
+      issuedAt: timeline.issuedAt,
+      respondedAt: timeline.respondedAt,
+      revokedAt: timeline.revokedAt,
+      expiresAt: timeline.expiresAt,
+      revokeReason: sample.revoke_reason,
+      emailStatus: 'sent',
+    }),
+  );
+  await transaction
+    .insert(authorizationEvents)
+    .values(buildEvents(id, sample, timeline, relatedIds));
+}

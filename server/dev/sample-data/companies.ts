@@ -1,0 +1,39 @@
+import assert from 'node:assert';
+import type { Context } from '../../src/context.ts';
+import type { Executor } from '../../src/database/client.ts';
+import { companies, companyAdmins, type CompanyRow } from '../../src/database/schema/index.ts';
+import { LOGO, saveImage } from '../../src/features/media/service.ts';
+import { addDuration } from '../../src/lib/time.ts';
+import { readDevFile, type SampleCompany } from './files.ts';
+import type { UserIdsByEmail } from './users.ts';
+
+export async function insertSampleCompany(
+  context: Context,
+  transaction: Executor,
+  sample: SampleCompany,
+  userIds: UserIdsByEmail,
+): Promise<CompanyRow> {
+  const createdAt = addDuration(new Date(), { days: -420 });
+  const [company] = await transaction
+    .insert(companies)
+    .values({
+      name: sample.name,
+      website: `https://${sample.domain}`,
+      domain: sample.domain,
+      domainVerifiedAt: sample.is_domain_verified ? createdAt : null,
+      description: sample.description,
+      logoKey: await saveImage(context, LOGO, readDevFile(`images/logos/${sample.logo}`)),
+      createdAt,
+    })
+    .returning();
+  assert(company);
+
+  for (const email of sample.admin_emails) {
+    const userId = userIds.get(email);
+    assert(userId, `Admin ${email} is missing from accounts.json`);
+    await transaction
+      .insert(companyAdmins)
+      .values({ userId, companyId: company.id, addedAt: createdAt });
+  }
+  return company;
+}

@@ -1,0 +1,35 @@
+import type { Context } from '../../src/context.ts';
+import { runInTransaction } from '../../src/database/client.ts';
+import { users } from '../../src/database/schema/index.ts';
+import { formatDomain } from '../../src/features/domains/service.ts';
+import type { DnsFile } from '../dnsFile.ts';
+import { insertSampleAuthorization } from './authorizations.ts';
+import { insertSampleCompany } from './companies.ts';
+import { sampleAuthorizations, sampleCompanies } from './files.ts';
+import { insertSampleUsers } from './users.ts';
+
+/** Does nothing when the database has a user, so a restart keeps the developer's data. */
+export function loadSampleData(context: Context, dnsFile: DnsFile): Promise<void> {
+  return runInTransaction(context.bulkDatabase, async (transaction) => {
+    if ((await transaction.$count(users)) > 0) return;
+    const userIds = await insertSampleUsers(context, transaction);
+
+    for (const sampleCompany of sampleCompanies) {
+      const company = await insertSampleCompany(context, transaction, sampleCompany, userIds);
+
+      const { record_name, record_value, verified_at } = formatDomain(company);
+      if (verified_at && record_name && record_value) {
+        dnsFile.setTxtRecords(record_name, [record_value]);
+      }
+
+      const samples = sampleAuthorizations.filter((sample) => sample.company_name === company.name);
+      for (const sample of samples) {
+        await insertSampleAuthorization(transaction, sample, {
+          companyId: company.id,
+          adminUserId: userIds.get(sampleCompany.admin_emails[0]),
+          repUserId: userIds.get(sample.rep_email),
+        });
+      }
+    }
+  });
+}
