@@ -1,0 +1,59 @@
+// Exports the iOS and Android bundles, and fails if one is too large or holds development code.
+import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { OFFLINE_EXPO_ENVIRONMENT } from './expoEnvironment';
+
+type ExportedFiles = { bundle: string; assets: { path: string }[] };
+
+const OUTPUT_DIRECTORY = '.output/bundles';
+const MAX_BUNDLE_MB = 6.5;
+const MAX_ASSETS_MB = 2;
+const DEVELOPMENT_SOURCE = /^\/(dev|e2e|server|test)\//;
+
+function exportBundles(): void {
+  // React Native ships no Hermes compiler for Linux on Arm, so the JavaScript is measured there.
+  const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+  const flags = `--source-maps --output-dir ${OUTPUT_DIRECTORY} ${hasHermesCompiler ? '' : '--no-bytecode'}`;
+  execSync(`expo export --platform ios --platform android ${flags}`, {
+    env: {
+      ...process.env,
+      ...OFFLINE_EXPO_ENVIRONMENT,
+      EXPO_PUBLIC_API_URL: 'https://sentby.example',
+    },
+    stdio: 'inherit',
+  });
+}
+
+function readExportedJson<Content>(filePath: string): Content {
+  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, filePath), 'utf8'));
+}
+
+function getSizeInMb(filePaths: string[]): number {
+  const sizes = [...new Set(filePaths)].map(
+    (filePath) => statSync(path.join(OUTPUT_DIRECTORY, filePath)).size,
+  );
+  return sizes.reduce((total, size) => total + size, 0) / 1_000_000;
+}
+
+function checkBundle(platform: string, { bundle, assets }: ExportedFiles): void {
+  const bundleMb = getSizeInMb([bundle]);
+  const assetsMb = getSizeInMb(assets.map((asset) => asset.path));
+  console.log(`${platform}: bundle ${bundleMb.toFixed(2)} MB, assets ${assetsMb.toFixed(2)} MB`);
+  assert(bundleMb <= MAX_BUNDLE_MB, `The ${platform} bundle exceeds ${MAX_BUNDLE_MB} MB`);
+  assert(assetsMb <= MAX_ASSETS_MB, `The ${platform} assets exceed ${MAX_ASSETS_MB} MB`);
+
+  const { sources } = readExportedJson<{ sources: string[] }>(`${bundle}.map`);
+  assert(sources.includes('/index.tsx'), 'Expected source paths relative to the project root');
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
+  assert(developmentSources.length === 0, `The ${platform} bundle holds ${developmentSources}`);
+}
+
+exportBundles();
+const { fileMetadata } = readExportedJson<{
+  fileMetadata: Record<'ios' | 'android', ExportedFiles>;
+}>('metadata.json');
+checkBundle('iOS', fileMetadata.ios);
+checkBundle('Android', fileMetadata.android);
