@@ -1,0 +1,20 @@
+import { randomBytes } from 'node:crypto';
+import type { TestProject } from 'vitest/node';
+import { dropDatabase, ensureDatabase, getDatabaseUrl } from '../../dev/databases.ts';
+import { migrateDatabase } from '../../src/database/migrate.ts';
+
+declare module 'vitest' {
+  export interface ProvidedContext {
+    templateName: string;
+  }
+}
+
+/** Migrates the template database. Its name is random, so that runs can overlap. */
+export async function setup(project: TestProject): Promise<() => Promise<void>> {
+  const templateName = `sentby_test_${randomBytes(4).toString('hex')}`;
+  const templateUrl = getDatabaseUrl(templateName);
+  await ensureDatabase(templateUrl);
+  await migrateDatabase(templateUrl);
+  project.provide('templateName', templateName);
+  return () => dropDatabase(templateUrl);
+}
