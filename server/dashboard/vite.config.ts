@@ -6,7 +6,15 @@ export default defineConfig({
   plugins: [react()],
   // The server replaces this placeholder with the nonce of each response.
   html: { cspNonce: '__CSP_NONCE__' },
-  // The Content-Security-Policy refuses fonts that are inlined as data: URLs.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // The Content-Security-Policy refuses fonts that are inlined as data: URLs.
+    assetsInlineLimit: 0,
+    // React changes less often than the dashboard, so its chunk stays cached across releases.
+    rolldownOptions: {
+      output: {
+        codeSplitting: { groups: [{ name: 'react', test: /node_modules[\\/]react-dom/ }] },
+      },
+    },
+  },
   test: { include: ['test/**/*.test.ts'], unstubEnvs: true, unstubGlobals: true },
 });

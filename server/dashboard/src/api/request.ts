@@ -44,3 +44,15 @@ export async function getData<Data>(call: Promise<{ data?: Data }>): Promise<Dat
   }
   return data;
 }
+
+type UploadOptions = {
+  body: { file: string };
+  bodySerializer: () => FormData;
+};
+
+/** The generated types declare a binary field as a string, so `body` holds only the file's name. */
+export function createUpload(file: File): UploadOptions {
+  const formData = new FormData();
+  formData.append('file', file);
+  return { body: { file: file.name }, bodySerializer: () => formData };
+}

@@ -9,6 +9,7 @@ interface PersonAvatarProps {
   alt?: string;
   size?: number;
   radius?: MantineRadius;
+  className?: string;
 }
 
 export function PersonAvatar({
@@ -16,7 +17,7 @@ export function PersonAvatar({
   photoUrl,
   alt,
   size = 38,
-  radius,
+  ...props
 }: PersonAvatarProps): ReactNode {
   return (
     <Avatar
@@ -24,7 +25,7 @@ export function PersonAvatar({
       alt={alt ?? ''}
       aria-hidden={!(alt && photoUrl)}
       size={size}
-      radius={radius}
+      {...props}
       color="primary"
     >
       {getInitials(name)}

@@ -1,10 +1,12 @@
 .layout {
+  --top-bar-height: 0rem;
   --tab-bar-height: 0rem;
   display: grid;
   grid-template-columns: 16.25rem minmax(0, 1fr);
   min-height: 100dvh;
 
   @media (width < 60em) {
+    --top-bar-height: 3.75rem;
     --tab-bar-height: 4rem;
     display: block;
   }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Outlet } from 'react-router';
+import { Outlet, ScrollRestoration } from 'react-router';
 import { ErrorState } from '../components/ErrorState';
 import { useCompanyQuery } from '../hooks/useCompany';
 import classes from './AppLayout.module.css';
@@ -23,6 +23,7 @@ export function AppLayout(): ReactNode {
         <OfflineBanner />
         <Outlet context={company} />
       </main>
+      <ScrollRestoration />
     </div>
   );
 }

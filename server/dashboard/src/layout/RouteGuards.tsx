@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Navigate, Outlet, useLocation, useOutletContext, useSearchParams } from 'react-router';
 import type { Company } from '../api/types';
 import { useUser } from '../hooks/useUser';
@@ -6,12 +6,12 @@ import { useUser } from '../hooks/useUser';
 /** Excludes "//host" and "/\host", which browsers resolve to another origin. */
 const INTERNAL_PATH_PATTERN = /^\/[a-z]/;
 
-export function RequireUser(): ReactNode {
+export function RequireUser({ children }: { children: ReactNode }): ReactNode {
   const user = useUser();
   const { pathname, search } = useLocation();
-  if (user) return <Outlet key={user.id} />;
+  if (user) return <Fragment key={user.id}>{children}</Fragment>;
 
-  // Signing out happens on /account, which is no place to return to.
+  // Signing out happens on /account, and the next sign-in should not start there.
   const shouldReturn = !['/', '/account'].includes(pathname);
   const parameters = new URLSearchParams(shouldReturn ? { next: pathname + search } : {});
   return <Navigate to={{ pathname: '/sign-in', search: parameters.toString() }} replace />;

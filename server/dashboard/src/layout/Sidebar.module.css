@@ -82,7 +82,8 @@
   .sidebar {
     align-items: center;
     justify-content: space-between;
-    padding: 0.625rem 1rem 0.625rem 0.75rem;
+    height: var(--top-bar-height);
+    padding-inline: 0.75rem 1rem;
     border-bottom: var(--border);
   }
 

@@ -3,7 +3,7 @@ import { formatCount } from './counts';
 
 const FALLBACK_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
 
-const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
+export const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   network_error: 'Can’t reach Sentby. Check your connection and try again.',
   validation_failed: 'Some of these details aren’t valid. Check them and try again.',
   invalid_credentials:
@@ -50,6 +50,6 @@ export function getErrorMessage(error: unknown): string {
     case 'daily_email_limit':
       return `You can send ${formatCount(limit, 'email')} a day and have ${formatCount(remaining, 'email')} left. Try again ${retryDelay}. Companies with a confirmed website get the highest limit.`;
     default:
-      return MESSAGES[error.code] ?? FALLBACK_MESSAGE;
+      return ERROR_MESSAGES[error.code] ?? FALLBACK_MESSAGE;
   }
 }

@@ -1,5 +1,6 @@
-import { ApiError } from '../api/apiError';
+import { ApiError, type ApiErrorCode } from '../api/apiError';
 import type { FieldErrorCode } from '../api/types';
+import { getErrorMessage } from './errorMessages';
 
 type Messages = Partial<Record<FieldErrorCode, string>>;
 
@@ -42,6 +43,12 @@ const FIELD_MESSAGES: Record<string, Messages> = {
   description: { too_long: describeMaxLength(MAX_DESCRIPTION_LENGTH) },
 };
 
+/** Errors that concern one field, although the API reports them for the whole request. */
+const FIELDS_BY_ERROR_CODE: Partial<Record<ApiErrorCode, string>> = {
+  invalid_code: 'code',
+  already_company_admin: 'email',
+};
+
 export function getFieldMessage(field: string, code: FieldErrorCode): string {
   return FIELD_MESSAGES[field]?.[code] ?? DEFAULT_MESSAGES[code];
 }
@@ -49,6 +56,8 @@ export function getFieldMessage(field: string, code: FieldErrorCode): string {
 /** The message for each field that the server refused, keyed by the API's field name. */
 export function getFieldMessages(error: unknown): Record<string, string> {
   if (!(error instanceof ApiError)) return {};
+  const invalidField = FIELDS_BY_ERROR_CODE[error.code];
+  if (invalidField) return { [invalidField]: getErrorMessage(error) };
   return Object.fromEntries(
     Object.entries(error.fieldErrors).map(([field, code]) => [field, getFieldMessage(field, code)]),
   );

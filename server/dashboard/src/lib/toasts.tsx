@@ -10,6 +10,11 @@ export function showSuccessToast(message: string): void {
   notifications.show({ ...TOAST_DEFAULTS, message, icon, role: 'status' });
 }
 
+export function showWarningToast(message: string): void {
+  const icon = <IoAlertCircle size={26} color="var(--color-warning)" />;
+  notifications.show({ ...TOAST_DEFAULTS, message, icon, autoClose: false });
+}
+
 export function showErrorToast(error: unknown): void {
   const icon = <IoAlertCircle size={26} color="var(--color-danger)" />;
   const message = getErrorMessage(error);

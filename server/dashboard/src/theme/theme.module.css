@@ -32,6 +32,9 @@
 }
 
 .label {
+  display: block;
+  width: fit-content;
+  line-height: 1.25rem;
   margin-bottom: 0.375rem;
   font-weight: 600;
 }

@@ -19,6 +19,7 @@
   --color-hover: color-mix(in srgb, var(--color-primary-tint) 50%, var(--color-surface));
   --color-on-header: #ffffff;
   --color-on-header-secondary: #c9d0ee;
+  --color-device: #05070f;
   --color-result-active: #15803d;
   --gradient-header: linear-gradient(160deg, #151d4f, #24347f);
   --gradient-result-active: linear-gradient(160deg, var(--color-result-active), #166534);

@@ -1,0 +1,50 @@
+import { Divider, Group, Stack, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { formatDate } from '../../lib/dates';
+import { Card } from '../Card';
+import { CompanyLogo } from '../CompanyLogo';
+import { DomainBadge } from '../DomainBadge';
+import { FactList } from '../FactList';
+import { Notice } from '../Notice';
+
+export interface PreviewedCompany {
+  name: string;
+  logoUrl: string | null;
+  description: string;
+  domain: string | null;
+  isConfirmed: boolean;
+}
+
+export function CompanyPreview({ company }: { company: PreviewedCompany }): ReactNode {
+  const { logoUrl, description, domain, isConfirmed } = company;
+  const name = company.name || 'Your company';
+  return (
+    <Card p="sm">
+      <Stack gap="sm">
+        <Group wrap="nowrap" gap="sm" align="flex-start">
+          <CompanyLogo name={name} logoUrl={logoUrl} size={44} />
+          <div>
+            <Text size="md" fw={600}>
+              {name}
+            </Text>
+            <DomainBadge domain={domain} isConfirmed={isConfirmed} />
+          </div>
+        </Group>
+        {!isConfirmed && (
+          <Notice tone="warning">
+            Sentby hasn’t confirmed who runs this company. Call them on a number you already have.
+          </Notice>
+        )}
+        {description && (
+          <Text c="dimmed" dir="auto" style={{ whiteSpace: 'pre-line' }}>
+            {description}
+          </Text>
+        )}
+        <Divider />
+        <FactList
+          facts={{ Issued: formatDate(new Date().toISOString()), Expires: 'No end date' }}
+        />
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+.phone {
+  width: 100%;
+  max-width: 23rem;
+  margin-inline: auto;
+  overflow: hidden;
+  border: 6px solid var(--color-device);
+  border-radius: 2.25rem;
+  background: var(--color-background);
+  box-shadow: var(--shadow-floating);
+  color: var(--color-text);
+}
+
+.header {
+  padding: 1.75rem 1rem 2.5rem;
+  background: var(--gradient-result-active);
+  color: var(--color-on-header);
+  text-align: center;
+}
+
+.badge {
+  display: grid;
+  place-items: center;
+  width: 3.25rem;
+  height: 3.25rem;
+  margin: 0 auto 0.625rem;
+  border-radius: 50%;
+  background: var(--color-on-header);
+  box-shadow: 0 0 0 6px color-mix(in srgb, var(--color-on-header) 22%, transparent);
+  color: var(--color-result-active);
+}
+
+.sheet {
+  margin-top: -1.5rem;
+  padding: 0.75rem 0.75rem 1rem;
+  border-radius: 1.5rem 1.5rem 0 0;
+  background: var(--color-background);
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { IoExitOutline, IoPersonRemoveOutline } from 'react-icons/io5';
+import type { Admin } from '../../api/types';
+import { ConfirmButton } from '../../components/ConfirmButton';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { Pill } from '../../components/Pill';
+import { useUser } from '../../hooks/useUser';
+import { formatDate } from '../../lib/dates';
+import { showSuccessToast } from '../../lib/toasts';
+import { leaveCompany, removeAdmin } from './adminService';
+import { MemberRow } from './MemberRow';
+
+interface AdminRowProps {
+  admin: Admin;
+  isOnlyAdmin: boolean;
+}
+
+export function AdminRow({ admin, isOnlyAdmin }: AdminRowProps): ReactNode {
+  const isCurrentUser = useUser()?.id === admin.user_id;
+  const name = admin.display_name ?? admin.email;
+  const addedText = `Admin since ${formatDate(admin.added_at)}`;
+
+  return (
+    <MemberRow
+      avatar={<PersonAvatar name={name} />}
+      title={
+        <>
+          <bdi>{name}</bdi> {isCurrentUser && <Pill tone="primary">You</Pill>}
+        </>
+      }
+      description={admin.display_name ? `${admin.email} · ${addedText}` : addedText}
+    >
+      {!isCurrentUser && (
+        <ConfirmButton
+          label="Remove"
+          buttonProps={{ variant: 'subtle', 'aria-label': `Remove ${admin.email}` }}
+          title="Remove this admin?"
+          icon={IoPersonRemoveOutline}
+          onConfirm={() => removeAdmin(admin.user_id).then(() => showSuccessToast('Admin removed'))}
+        >
+          {admin.email} loses access straight away. The authorizations they issued stay as they are.
+        </ConfirmButton>
+      )}
+      {isCurrentUser && !isOnlyAdmin && (
+        <ConfirmButton
+          label="Leave"
+          buttonProps={{ variant: 'subtle' }}
+          title="Leave this company?"
+          icon={IoExitOutline}
+          onConfirm={() =>
+            leaveCompany(admin.user_id).then(() => showSuccessToast('You’ve left the company'))
+          }
+        >
+          You lose access straight away. To come back, you’ll need an invitation from another admin.
+        </ConfirmButton>
+      )}
+    </MemberRow>
+  );
+}

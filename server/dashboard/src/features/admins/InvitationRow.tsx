@@ -1,0 +1,38 @@
+import { Button, ThemeIcon } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { IoMailOutline } from 'react-icons/io5';
+import type { Invitation } from '../../api/types';
+import { formatDate } from '../../lib/dates';
+import { showErrorToast, showSuccessToast } from '../../lib/toasts';
+import { cancelInvitation } from './adminService';
+import { MemberRow } from './MemberRow';
+
+export function InvitationRow({ invitation }: { invitation: Invitation }): ReactNode {
+  const { mutate, isPending } = useMutation({
+    mutationFn: cancelInvitation,
+    onSuccess: () => showSuccessToast('Invitation canceled'),
+    onError: showErrorToast,
+  });
+
+  return (
+    <MemberRow
+      avatar={
+        <ThemeIcon size={38}>
+          <IoMailOutline size={18} />
+        </ThemeIcon>
+      }
+      title={invitation.email}
+      description={`Can accept until ${formatDate(invitation.expires_at)}`}
+    >
+      <Button
+        variant="subtle"
+        aria-label={`Cancel the invitation to ${invitation.email}`}
+        loading={isPending}
+        onClick={() => mutate(invitation.id)}
+      >
+        Cancel
+      </Button>
+    </MemberRow>
+  );
+}

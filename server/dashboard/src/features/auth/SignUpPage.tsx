@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { confirmEmail, signUp } from './authService';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { PasswordField } from './PasswordField';
+import { useCodeFlow } from './useCodeFlow';
+
+export function SignUpPage(): ReactNode {
+  const flow = useCodeFlow(signUp);
+  if (flow.isCodeSent) {
+    return (
+      <CodeStep
+        flow={flow}
+        submitLabel="Confirm email"
+        hint="If you already have an account, our email says so. Go back and sign in."
+        onSubmit={confirmEmail}
+      />
+    );
+  }
+  return (
+    <EmailStep
+      flow={flow}
+      title="Create your account"
+      description="Then set up your company, or join one that invited you."
+      submitLabel="Create account"
+    >
+      <PasswordField
+        label="Password (optional)"
+        description="At least 8 characters. Without one, you sign in with emailed codes."
+        {...flow.form.getInputProps('password')}
+      />
+    </EmailStep>
+  );
+}

@@ -1,0 +1,34 @@
+import { Text } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import type { ReactNode } from 'react';
+import { CountedTextarea } from '../../components/CountedTextarea';
+import { DialogForm } from '../../components/DialogForm';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { MAX_REASON_LENGTH } from '../../lib/fieldMessages';
+
+interface RevokeFormProps {
+  onRevoke: (reason: string) => Promise<void>;
+  onClose: () => void;
+}
+
+export function RevokeForm({ onRevoke, onClose }: RevokeFormProps): ReactNode {
+  const form = useForm({ initialValues: { reason: '' } });
+  const submission = useFormSubmission(form, ({ reason }) => onRevoke(reason).then(onClose));
+
+  return (
+    <DialogForm submission={submission} submitLabel="Revoke" tone="danger" onCancel={onClose}>
+      <Text c="dimmed">
+        Every check will show Revoked from now on, and we’ll email whoever loses their
+        authorization. This can’t be undone.
+      </Text>
+      <CountedTextarea
+        label="Reason (optional)"
+        description="Only your company’s admins see the reason."
+        rows={3}
+        characterLimit={MAX_REASON_LENGTH}
+        data-autofocus
+        {...form.getInputProps('reason')}
+      />
+    </DialogForm>
+  );
+}

@@ -1,0 +1,75 @@
+import { Button, Group, Stack, Text, TextInput } from '@mantine/core';
+import { useId, type ReactNode } from 'react';
+import { describeExpiry, getExpiryInMonths, NO_EXPIRY, type ExpiryValue } from './expiry';
+
+const PRESETS = [
+  { label: '1 month', monthCount: 1 },
+  { label: '6 months', monthCount: 6 },
+  { label: '1 year', monthCount: 12 },
+];
+
+/** Without a maximum, browsers accept six digits for the year. */
+const MAX_DATE = '9999-12-31';
+
+interface ExpiryInputProps {
+  label: string;
+  value?: ExpiryValue;
+  onChange: (value: ExpiryValue) => void;
+  error?: ReactNode;
+  'data-path'?: string;
+}
+
+/** A half-typed date or time reads as empty; the browser's own validation blocks that submission. */
+export function ExpiryInput({
+  label,
+  value = NO_EXPIRY,
+  onChange,
+  error,
+  'data-path': dataPath,
+}: ExpiryInputProps): ReactNode {
+  const hintId = useId();
+  return (
+    <Stack role="group" aria-label="Expiry" aria-describedby={hintId} gap="xs">
+      <Group gap="xs" align="flex-start">
+        <TextInput
+          type="date"
+          label={label}
+          max={MAX_DATE}
+          flex="3 1 10.5rem"
+          value={value.date}
+          error={error}
+          data-path={dataPath}
+          data-autofocus
+          onChange={(event) => onChange({ ...value, date: event.currentTarget.value })}
+        />
+        <TextInput
+          type="time"
+          label="Time (optional)"
+          flex="1 1 8.75rem"
+          value={value.time}
+          onChange={(event) => onChange({ ...value, time: event.currentTarget.value })}
+        />
+      </Group>
+      <Group gap={6}>
+        {PRESETS.map((preset) => (
+          <Button
+            key={preset.label}
+            size="xs"
+            variant="light"
+            onClick={() => onChange(getExpiryInMonths(preset.monthCount))}
+          >
+            {preset.label}
+          </Button>
+        ))}
+        {(value.date || value.time) && (
+          <Button size="xs" px="xs" variant="subtle" onClick={() => onChange(NO_EXPIRY)}>
+            Clear
+          </Button>
+        )}
+      </Group>
+      <Text id={hintId} size="xs" c="dimmed">
+        {describeExpiry(value)}
+      </Text>
+    </Stack>
+  );
+}

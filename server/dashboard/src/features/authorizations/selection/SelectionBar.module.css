@@ -1,0 +1,37 @@
+/* Before the table in the tab order, but drawn after it, so that the rows never shift. */
+.bar {
+  position: sticky;
+  bottom: calc(var(--tab-bar-height) + 0.75rem);
+  z-index: 2;
+  order: 1;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.25rem 0.5rem;
+  width: min(100% - 1rem, 42rem);
+  margin: 0 auto 0.75rem;
+  padding: 0.5rem;
+  border: 1px solid var(--color-primary);
+  border-radius: 2rem;
+  background: var(--color-surface);
+  box-shadow: var(--shadow-floating);
+  animation: slide-up 160ms ease-out;
+}
+
+.summary {
+  flex-grow: 100;
+}
+
+.actions,
+.actions > button {
+  flex-grow: 1;
+}
+
+.actions > button {
+  padding-inline: 0.875rem 1rem;
+}
+
+@keyframes slide-up {
+  from {
+    translate: 0 1rem;
+  }
+}

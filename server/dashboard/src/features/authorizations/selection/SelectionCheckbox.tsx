@@ -1,0 +1,37 @@
+import { Center, Checkbox } from '@mantine/core';
+import type { ReactNode } from 'react';
+import type { Authorization } from '../../../api/types';
+import { isEditable } from '../statuses';
+import type { Selection } from './useSelection';
+
+interface SelectionCheckboxProps {
+  label: string;
+  authorizations: Authorization[];
+  selection: Selection;
+}
+
+/** Fills its table cell, so that a click beside the box does not open the row. */
+export function SelectionCheckbox({
+  label,
+  authorizations,
+  selection,
+}: SelectionCheckboxProps): ReactNode {
+  const ids = authorizations
+    .filter((authorization) => isEditable(authorization) || selection.ids.has(authorization.id))
+    .map(({ id }) => id);
+  if (ids.length === 0) return null;
+
+  const selectedCount = ids.filter((id) => selection.ids.has(id)).length;
+  const isChecked = selectedCount === ids.length;
+  return (
+    <Center component="label" pos="absolute" inset={0}>
+      <Checkbox
+        aria-label={label}
+        size="1.125rem"
+        checked={isChecked}
+        indeterminate={selectedCount > 0 && !isChecked}
+        onChange={() => (isChecked ? selection.removeIds(ids) : selection.addIds(ids))}
+      />
+    </Center>
+  );
+}

@@ -1,0 +1,53 @@
+import { Anchor, Button, Divider } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoAdd, IoIdCardOutline, IoShieldCheckmarkOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
+import { StepList } from '../../../components/StepList';
+import { useCompany } from '../../../hooks/useCompany';
+
+const STEPS = [
+  {
+    title: 'You issue it',
+    content: 'Enter their name, work email and role. We email them what to do.',
+  },
+  {
+    title: 'They accept it',
+    content: 'They sign up in the Sentby app and get a card with a QR code.',
+  },
+  {
+    title: 'Anyone can check',
+    content: 'A scan shows that you sent them, until you revoke it or it expires.',
+  },
+];
+
+export function FirstIssuePrompt({ onIssue }: { onIssue: () => void }): ReactNode {
+  const company = useCompany();
+  return (
+    <>
+      <Card>
+        <EmptyState
+          icon={IoIdCardOutline}
+          title="No authorizations yet"
+          description={`Start with someone who visits customers for ${company.name}.`}
+        >
+          <Button leftSection={<IoAdd />} onClick={onIssue}>
+            Issue your first authorization
+          </Button>
+        </EmptyState>
+        <Divider mb="lg" />
+        <StepList steps={STEPS} direction="row" />
+      </Card>
+      {!company.verified_domain && (
+        <Notice icon={IoShieldCheckmarkOutline}>
+          Help people recognize you.{' '}
+          <Anchor component={Link} to="/company" underline="always">
+            {company.logo_url ? 'Confirm your website' : 'Add your logo and confirm your website'}
+          </Anchor>
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { Stack } from '@mantine/core';
+import type { ReactNode } from 'react';
+import type { Company } from '../../api/types';
+import { ResultPreview } from '../../components/preview/ResultPreview';
+import { SectionCard } from '../../components/SectionCard';
+import { getDomain } from '../../lib/websites';
+import classes from './CompanyEditor.module.css';
+import { CompanyForm } from './CompanyForm';
+import { LogoField } from './LogoField';
+import { UnsavedChangesDialog } from './UnsavedChangesDialog';
+import { useCompanyForm } from './useCompanyForm';
+
+interface CompanyEditorProps {
+  /** Null while the company is being created. */
+  company: Company | null;
+  /** Further cards, below the form. */
+  children?: ReactNode;
+}
+
+export function CompanyEditor({ company, children }: CompanyEditorProps): ReactNode {
+  const { form, submission } = useCompanyForm(company);
+  const domain = getDomain(form.values.website);
+
+  return (
+    <div className={classes.editor}>
+      <SectionCard title="Details">
+        {company && <LogoField company={company} />}
+        <CompanyForm form={form} submission={submission} company={company} />
+      </SectionCard>
+      <figure className={classes.preview}>
+        <figcaption>What people see when they check</figcaption>
+        <ResultPreview
+          company={{
+            name: form.values.name.trim(),
+            description: form.values.description.trim(),
+            logoUrl: company?.logo_url ?? null,
+            domain,
+            isConfirmed: domain !== null && domain === company?.verified_domain,
+          }}
+        />
+      </figure>
+      <Stack gap="1.25rem">{children}</Stack>
+      <UnsavedChangesDialog hasChanges={form.isDirty()} />
+    </div>
+  );
+}
