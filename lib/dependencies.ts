@@ -23,7 +23,8 @@ export function createDependencies(apiUrl: string, device: Device): Dependencies
   const queryClient = createQueryClient();
 
   async function clearUserData(): Promise<void> {
-    queryClient.clear();
+    // Uncached queries are verifications, which belong to no user and may still be running.
+    queryClient.removeQueries({ predicate: (query) => query.gcTime > 0 });
     await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
     await device.photoStorage.clear();
   }

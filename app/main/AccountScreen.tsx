@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 
 import type { TabScreenProps } from '@/app/navigation/types';
+import { SignedInAccount } from '@/components/account/SignedInAccount';
 import { SignedOutAccount } from '@/components/account/SignedOutAccount';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
-  return (
+  const user = useCurrentUser();
+
+  return user ? (
+    <SignedInAccount user={user} onEditProfile={() => navigation.navigate('EditProfile')} />
+  ) : (
     <SignedOutAccount
       onSignIn={() => navigation.navigate('SignIn')}
       onSignUp={() => navigation.navigate('SignUp')}

@@ -1,18 +1,49 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ConfirmEmailScreen } from '@/app/auth/ConfirmEmailScreen';
+import { ForgotPasswordScreen } from '@/app/auth/ForgotPasswordScreen';
+import { ProfileSetupScreen } from '@/app/auth/ProfileSetupScreen';
+import { ResetPasswordScreen } from '@/app/auth/ResetPasswordScreen';
+import { SignInCodeScreen } from '@/app/auth/SignInCodeScreen';
+import { SignInScreen } from '@/app/auth/SignInScreen';
+import { SignUpScreen } from '@/app/auth/SignUpScreen';
+import { EditProfileScreen } from '@/app/main/EditProfileScreen';
 import { VerificationResultScreen } from '@/app/main/VerificationResultScreen';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
+import { useOpenAuthorizationsOnSignIn } from './useOpenAuthorizationsOnSignIn';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
+  const user = useCurrentUser();
+  const hasProfile = Boolean(user?.display_name);
+  useOpenAuthorizationsOnSignIn(hasProfile);
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="VerificationResult" component={VerificationResultScreen} />
+      {user && !hasProfile ? (
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      ) : (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="VerificationResult" component={VerificationResultScreen} />
+        </>
+      )}
+      {hasProfile && <Stack.Screen name="EditProfile" component={EditProfileScreen} />}
+      {!user && (
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

@@ -7,6 +7,8 @@ import type { ReactElement } from 'react';
 
 import { AccountScreen } from '@/app/main/AccountScreen';
 import { VerifyScreen } from '@/app/main/VerifyScreen';
+import { useAuthorizations } from '@/hooks/useAuthorizations';
+import { useOwnPhotoUri } from '@/hooks/useOwnPhotoUri';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -33,6 +35,10 @@ function getTabOptions(routeName: keyof TabParamList): BottomTabNavigationOption
 }
 
 export function TabNavigator(): ReactElement {
+  // Loads both at launch, so that they are on the phone before the signal is lost.
+  useAuthorizations();
+  useOwnPhotoUri();
+
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -15,7 +15,11 @@ export type RootStackParamList = {
   AuthorizationDetail: { authorizationId: string };
 
   SignIn: { email: string } | undefined;
+  SignInCode: { email: string };
   SignUp: { email: string } | undefined;
+  // The server stores the password only with the code. Navigation state is never persisted.
+  ConfirmEmail: { email: string; password?: string };
+  ForgotPassword: { email: string };
   ResetPassword: { email: string };
   ProfileSetup: undefined;
   EditProfile: undefined;

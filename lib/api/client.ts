@@ -6,10 +6,10 @@ import type { ErrorBody } from './types';
 
 export const REQUEST_TIMEOUT_MS = 8000;
 
-interface CallInit {
+type CallInit = {
   signal: AbortSignal;
   headers: Record<string, string>;
-}
+};
 
 interface CallResult<Data> {
   data?: Data;

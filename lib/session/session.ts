@@ -29,7 +29,8 @@ export class Session {
   }
 
   start({ user, access_token, refresh_token }: SessionResponse): void {
-    this.store.setState({ user, accessToken: access_token, refreshToken: refresh_token ?? null });
+    if (!refresh_token) throw new ApiError('unexpected_response', 'refresh_token is missing');
+    this.store.setState({ user, accessToken: access_token, refreshToken: refresh_token });
   }
 
   async end(): Promise<void> {

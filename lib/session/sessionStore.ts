@@ -15,7 +15,7 @@ interface SessionState extends PersistedState {
 
 export type SessionStore = Mutate<StoreApi<SessionState>, [['zustand/persist', PersistedState]]>;
 
-export const SESSION_STORAGE_KEY = 'sentby.session';
+const SESSION_STORAGE_KEY = 'sentby.session';
 
 export const SIGNED_OUT_STATE: SessionState = { user: null, refreshToken: null, accessToken: null };
 

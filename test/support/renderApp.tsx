@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent, within } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
@@ -43,4 +43,18 @@ export async function pressButton(name: string | RegExp) {
 
 export async function openTab(name: string) {
   await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+/** Replaces the field's text in one change, as paste and autofill do. */
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export async function confirmInSheet(title: string, name: string) {
+  const sheet = within(await screen.findByLabelText(title));
+  await userEvent.press(await sheet.findByRole('button', { name, disabled: false }));
+}
+
+export function findSelectedTab(name: string) {
+  return screen.findByRole('tab', { name, selected: true });
 }

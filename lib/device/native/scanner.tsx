@@ -2,7 +2,7 @@ import { Camera, CameraView } from 'expo-camera';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Scanner, ScannerViewProps } from '../types';
+import type { CameraPermission, Scanner, ScannerViewProps } from '../types';
 
 function ScannerView({ isTorchOn, onScan, onMountError }: ScannerViewProps): ReactElement {
   return (
@@ -17,8 +17,15 @@ function ScannerView({ isTorchOn, onScan, onMountError }: ScannerViewProps): Rea
   );
 }
 
+async function getPermission(): Promise<CameraPermission> {
+  const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
+  if (granted) return 'granted';
+  // Android reports an expired "Only this time" grant as denied, although it would prompt again.
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
 export const scanner: Scanner = {
   View: ScannerView,
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  getPermission,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
 };

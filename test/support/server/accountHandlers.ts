@@ -5,7 +5,6 @@ import type { ServerState } from './state';
 
 export function createAccountHandlers(state: ServerState): Handlers {
   return {
-    'GET /me': ({ accessToken }) => state.authenticate(accessToken),
     'PATCH /me': ({ accessToken, body }) => Object.assign(state.authenticate(accessToken), body),
     'PUT /me/photo': ({ accessToken, body }: { accessToken?: string; body: unknown }) => {
       const user = state.authenticate(accessToken);

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { ProfileForm } from '@/components/account/ProfileForm';
+import { TextLink } from '@/components/auth/TextLink';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useSignOut } from '@/hooks/useAccountActions';
+import { useProfileForm } from '@/hooks/useProfileForm';
+
+export function ProfileSetupScreen(): ReactElement {
+  const profileForm = useProfileForm();
+  const signOut = useSignOut();
+
+  return (
+    <FormScreen
+      title="Set up your profile"
+      subtitle="A photo helps people see that it's really you at the door."
+      footer={<TextLink prompt="Wrong account?" label="Sign out" onPress={signOut} />}
+    >
+      <ProfileForm form={profileForm} submitLabel="Save and continue" />
+    </FormScreen>
+  );
+}

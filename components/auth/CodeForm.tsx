@@ -1,0 +1,37 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/common/Button';
+import { FormError } from '@/components/form/FormError';
+import { useFormMutation } from '@/hooks/useFormMutation';
+import { codeSchema } from '@/lib/forms/schemas';
+
+import { CodeField } from './CodeField';
+import { ResendCode } from './ResendCode';
+
+type CodeFormProps = {
+  submitLabel: string;
+  onSubmit: (code: string) => Promise<void>;
+  onResend: () => Promise<void>;
+};
+
+export function CodeForm({ submitLabel, onSubmit, onResend }: CodeFormProps): ReactElement {
+  const form = useForm({ resolver: valibotResolver(codeSchema), defaultValues: { code: '' } });
+  const submission = useFormMutation(form, ({ code }) => onSubmit(code));
+  const submitForm = form.handleSubmit(submission.mutate);
+
+  async function resendCode(): Promise<void> {
+    await onResend();
+    form.resetField('code');
+  }
+
+  return (
+    <>
+      <CodeField control={form.control} name="code" onComplete={submitForm} />
+      <FormError control={form.control} />
+      <Button label={submitLabel} isLoading={submission.isPending} onPress={submitForm} />
+      <ResendCode onResend={resendCode} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { PhotoSource, PickedPhoto } from '@/lib/device/types';
+
+import { useDependencies } from './useDependencies';
+
+export type PhotoPicker = {
+  /** A cancelled or failed pick leaves the previous photo in place. */
+  photo: PickedPhoto | null;
+  pendingSource: PhotoSource | null;
+  isPermissionDenied: boolean;
+  hasFailed: boolean;
+  pickPhoto: (source: PhotoSource) => void;
+  discardPhoto: () => void;
+};
+
+export function usePhotoPicker(): PhotoPicker {
+  const { device } = useDependencies();
+  const [photo, setPhoto] = useState<PickedPhoto | null>(null);
+  const pick = useMutation({
+    mutationFn: (source: PhotoSource) => device.pickPhoto(source),
+    onSuccess: (result) => {
+      if (typeof result === 'object') setPhoto(result);
+    },
+  });
+
+  return {
+    photo,
+    pendingSource: pick.isPending ? pick.variables : null,
+    isPermissionDenied: pick.data === 'permission_denied',
+    hasFailed: pick.isError,
+    pickPhoto: pick.mutate,
+    discardPhoto: () => setPhoto(null),
+  };
+}
