@@ -4,8 +4,10 @@ import { authRoutes } from './features/auth/routes.ts';
 import { authorizationRoutes } from './features/authorizations/routes.ts';
 import { companyRoutes } from './features/companies/routes.ts';
 import { domainRoutes } from './features/domains/routes.ts';
+import { exportRoutes } from './features/export/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { historyRoutes } from './features/history/routes.ts';
+import { importRoutes } from './features/imports/routes.ts';
 import { invitationRoutes } from './features/invitations/routes.ts';
 import { issuingRoutes } from './features/issuing/routes.ts';
 import { lifecycleRoutes } from './features/lifecycle/routes.ts';
@@ -30,4 +32,6 @@ export const routes: Route[] = [
   ...issuingRoutes,
   ...lifecycleRoutes,
   ...historyRoutes,
+  ...importRoutes,
+  ...exportRoutes,
 ];

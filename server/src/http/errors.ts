@@ -61,6 +61,7 @@ export const errorBodySchema = z
         remaining: z.int(),
         columns: z.array(z.string()),
         value: z.string(),
+        row_number: z.int(),
       })
       .partial()
       .optional(),

@@ -11,6 +11,8 @@ import { issueMail } from './mail.ts';
 import { findOpenAuthorizations, insertAuthorizations, type Holder } from './queries.ts';
 import type { IssueInput } from './schemas.ts';
 
+export { findOpenAuthorizations };
+
 const MAX_INSERT_ATTEMPT_COUNT = 5;
 
 interface IssueResult {

@@ -1,0 +1,46 @@
+import { DateTime } from 'luxon';
+import Papa from 'papaparse';
+import type { Context } from '../../context.ts';
+import { pageQuerySchema, type CompanyAuthorization } from '../authorizations/schemas.ts';
+import { listAuthorizations } from '../authorizations/service.ts';
+import { FORMULA_PATTERN } from './formulas.ts';
+import type { ExportQuery } from './schemas.ts';
+
+export { unescapeFormula } from './formulas.ts';
+
+const PAGE_SIZE = 500;
+// Excel reads a file without a byte order mark in the system's legacy encoding.
+const HEADER_LINE = `${Papa.BYTE_ORDER_MARK}Name,Email,Role,Status,ID,Issued,Expires\r\n`;
+
+function formatLine(authorization: CompanyAuthorization, zone: string): string {
+  const { rep_name, rep_email, role, effective_status, public_id } = authorization;
+  const times = [authorization.issued_at, authorization.expires_at].map(
+    (time) => time && DateTime.fromJSDate(time, { zone }).toISO(),
+  );
+  const cells = [rep_name, rep_email, role, effective_status, public_id, ...times];
+  return `${Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+/**
+ * Returns the CSV in chunks, each read from the database when the consumer asks for it. The first
+ * page is read at once, so that its failure can still become an error response.
+ */
+export async function exportAuthorizations(
+  context: Context,
+  companyId: string,
+  { time_zone, ...filter }: ExportQuery,
+): Promise<AsyncIterable<string>> {
+  const query = { ...filter, limit: PAGE_SIZE };
+  let page = await listAuthorizations(context, companyId, query);
+
+  async function* generateChunks(): AsyncIterable<string> {
+    yield HEADER_LINE;
+    while (true) {
+      yield page.items.map((item) => formatLine(item, time_zone)).join('');
+      if (!page.next_cursor) return;
+      const cursor = pageQuerySchema.shape.cursor.parse(page.next_cursor);
+      page = await listAuthorizations(context, companyId, { ...query, cursor });
+    }
+  }
+  return generateChunks();
+}

@@ -1,0 +1,78 @@
+import { DateTime, type TokenParser } from 'luxon';
+import type { DateOrder } from './schemas.ts';
+
+const MAX_TEXT_LENGTH = 60;
+const PARSER_OPTIONS = { locale: 'en-US', zone: 'utc' };
+
+function buildParsers(...formats: string[]): TokenParser[] {
+  return formats.map((format) => DateTime.buildFormatParser(format, PARSER_OPTIONS));
+}
+
+// `yy` also matches a four-digit year.
+const UNAMBIGUOUS_PARSERS = buildParsers(
+  'yyyy M d',
+  'yyyyMMdd',
+  'd MMM yy',
+  'd MMMM yy',
+  'MMM d yy',
+  'MMMM d yy',
+  'yyyy MMM d',
+);
+const DAY_FIRST_PARSERS = buildParsers('d M yy');
+const MONTH_FIRST_PARSERS = buildParsers('M d yy');
+const TIME_PARSERS = buildParsers('H:mm:ss.u', 'H:mm:ss', 'H:mm', 'h:mm:ssa', 'h:mma');
+
+const DATE_TIME_PATTERN =
+  /^(.+?)[\sT](\d\d?:[\d:.]+\s*(?:[AP]M)?)\s*(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
+const WEEKDAY_OR_ORDINAL_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b/gi;
+
+/** The ISO 8601 date under each order, or null where the text is no date in that order. */
+export interface ParsedExpiry extends Record<DateOrder, string | null> {
+  /** The ISO 8601 time with any offset, if the text has one. */
+  time?: string;
+}
+
+const UNREADABLE_EXPIRY: ParsedExpiry = { day_first: null, month_first: null };
+
+function applyParsers(text: string, parsers: TokenParser[]): DateTime | undefined {
+  for (const parser of parsers) {
+    const result = DateTime.fromFormatParser(text, parser, PARSER_OPTIONS);
+    if (result.isValid) return result;
+  }
+}
+
+function parseDate(text: string): ParsedExpiry {
+  const normalizedText = text
+    .replace(WEEKDAY_OR_ORDINAL_PATTERN, '')
+    .replace(/\bsept\b/i, 'Sep')
+    .replace(/[\s,./\p{Dash}]+/gu, ' ')
+    .trim();
+  const getIsoDate = (parsers: TokenParser[]): string | null =>
+    applyParsers(normalizedText, parsers)?.toISODate() ?? null;
+
+  const date = getIsoDate(UNAMBIGUOUS_PARSERS);
+  return {
+    day_first: date ?? getIsoDate(DAY_FIRST_PARSERS),
+    month_first: date ?? getIsoDate(MONTH_FIRST_PARSERS),
+  };
+}
+
+export function parseExpiry(text: string): ParsedExpiry {
+  if (text.length > MAX_TEXT_LENGTH) return UNREADABLE_EXPIRY;
+  const [, dateText, timeText, offset = ''] = DATE_TIME_PATTERN.exec(text) ?? [];
+  if (!dateText || !timeText) return parseDate(text);
+
+  const time = applyParsers(timeText.replace(/\s/g, ''), TIME_PARSERS);
+  if (!time) return UNREADABLE_EXPIRY;
+  const isoTime = time.toISOTime({ includeOffset: false }) + offset.replace(/UTC/i, 'Z');
+  return { ...parseDate(dateText), time: isoTime };
+}
+
+/** A date without a time lasts to the end of that day in `zone`. */
+export function getExpiryTime(date: string, time: string | undefined, zone: string): Date {
+  // Spreadsheets and databases append midnight to a plain date.
+  if (!time || time === '00:00:00.000') {
+    return DateTime.fromISO(date, { zone }).plus({ days: 1 }).startOf('day').minus(1).toJSDate();
+  }
+  return DateTime.fromISO(`${date}T${time}`, { zone }).toJSDate();
+}

@@ -1,0 +1,28 @@
+import type { FieldErrors } from '../../http/errors.ts';
+import { validateInput } from '../../http/validation.ts';
+import { getExpiryErrors } from '../authorizations/service.ts';
+import { issueSchema } from '../issuing/schemas.ts';
+import type { ImportRow } from './schemas.ts';
+import type { StaffRecord } from './staffList.ts';
+
+/** Applies the issue form's rules. `expiresAt` is null when the expiry is empty or unreadable. */
+export function validateRecord(record: StaffRecord, expiresAt: Date | null, now: Date): ImportRow {
+  const fields = { rep_name: record.name, rep_email: record.email, role: record.role };
+  const result = validateInput(issueSchema, { ...fields, expires_at: expiresAt?.toISOString() });
+
+  const fieldErrors: FieldErrors = {
+    ...(result.isValid ? {} : result.fieldErrors),
+    ...getExpiryErrors(expiresAt, now),
+  };
+  if (record.expiry && !expiresAt) fieldErrors.expires_at = 'invalid';
+  if (record.hasExtraCells) fieldErrors.row = 'too_long';
+
+  return {
+    ...(result.isValid ? result.value : fields),
+    row_number: record.rowNumber,
+    expires_at: fieldErrors.expires_at === 'invalid' ? null : expiresAt,
+    expiry_text: record.expiry,
+    row_status: Object.keys(fieldErrors).length > 0 ? 'invalid' : 'valid',
+    field_errors: fieldErrors,
+  };
+}
