@@ -3,8 +3,9 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { EFFECTIVE_STATUSES } from '../database/expressions.ts';
 
-// Control characters, lone surrogates, line separators and bidirectional overrides.
-const FORBIDDEN_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\u2028-\u202E\u2066-\u2069]/u;
+// Control characters, lone surrogates, line separators, bidirectional overrides, and the
+// replacement character that a wrong decoding leaves.
+const FORBIDDEN_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\u2028-\u202E\u2066-\u2069\uFFFD]/u;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 export function createNameField(minLength: number, maxLength: number): z.ZodString {
@@ -41,6 +42,8 @@ export const emailField = z
   .string()
   .trim()
   .toLowerCase()
+  // Smart punctuation changes the apostrophe of an address such as o'neil@example.com.
+  .overwrite((email) => email.replaceAll('’', "'"))
   .max(254, { abort: true })
   .refine((email) => z.regexes.html5Email.test(email) && /@.+\./.test(email))
   .meta({ format: 'email' });
