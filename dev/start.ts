@@ -38,11 +38,9 @@ const { result } = concurrently(
       name: 'phone',
       command: `expo start --dev-client --host ${DEV_HOST ? 'lan' : 'localhost'} --port ${METRO_PORT}`,
       env: { ...expoEnvironment, REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST },
-      // Expo shows its QR code and keyboard shortcuts only when it is attached to the terminal.
-      raw: true,
     },
   ],
-  { killOthersOn: ['success', 'failure'], prefixColors: ['blue', 'magenta'] },
+  { killOthersOn: 'failure', prefixColors: ['blue', 'magenta', 'green'] },
 );
 
 result.catch(() => {

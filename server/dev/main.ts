@@ -6,8 +6,15 @@ import { LOOPBACK_ADDRESS } from './loopback.ts';
 import { printOverview } from './overview.ts';
 import { createViteMiddleware } from './viteMiddleware.ts';
 
-const { DEV_HOST, PORT = '3000', INBOX_PORT = '1080', PREVIEW_PORT = '8082' } = process.env;
-const publicUrl = `http://${DEV_HOST || 'localhost'}:${PORT}`;
+const {
+  DEV_HOST,
+  PORT = '3000',
+  INBOX_PORT = '1080',
+  METRO_PORT = '8081',
+  PREVIEW_PORT = '8082',
+} = process.env;
+const hostName = DEV_HOST || 'localhost';
+const publicUrl = `http://${hostName}:${PORT}`;
 const previewUrl = `http://localhost:${PREVIEW_PORT}`;
 
 const server = await startLocalServer({
@@ -28,6 +35,7 @@ printOverview({
   Dashboard: `${publicUrl}/dashboard/`,
   'Check page': `${publicUrl}/check`,
   API: publicUrl,
+  'Phone bundler': `http://${hostName}:${METRO_PORT}`,
   'Mail inbox': server.inboxUrl,
   'DNS records': server.dnsFile.path,
 });

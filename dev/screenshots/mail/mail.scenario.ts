@@ -13,9 +13,14 @@ import {
 
 import { captureScreen, EXTREME_CASES } from '../support';
 
-async function captureNextMail(page: Page, email: string, name: string) {
-  const mail = await readNextMail(email);
-  await page.goto(getUrl('inbox', `/api/email/${mail.id}/html`));
+async function captureNextMail(page: Page, email: string, name: string, subject?: RegExp) {
+  const mail = await readNextMail(email, subject);
+  const url = getUrl('inbox', `/api/email/${mail.id}/html`);
+  // The inbox serves the HTML without its charset.
+  await page.route(url, async (route) =>
+    route.fulfill({ response: await route.fetch(), contentType: 'text/html; charset=utf-8' }),
+  );
+  await page.goto(url);
   await captureScreen(page, name, { fullPage: true });
 }
 
@@ -41,6 +46,16 @@ test('code request without an account', async ({ page }) => {
   const email = generateEmail();
   await createApiClient().POST('/auth/otp/request', { body: { email } });
   await captureNextMail(page, email, 'no-account');
+});
+
+test('revoked authorization', async ({ page }) => {
+  const company = await createCompany();
+  const { id, rep_email } = await createAuthorization({ company });
+  await company.admin.client.POST('/authorizations/{id}/revoke', {
+    params: { path: { id } },
+    body: {},
+  });
+  await captureNextMail(page, rep_email, 'revoked', /revoked/);
 });
 
 for (const isDomainVerified of [true, false]) {
