@@ -11,7 +11,7 @@ const ACCOUNT_EXISTS_CONTENT: MailContent = {
   heading: 'You already have an account',
   paragraphs: [
     'There’s no need to sign up again with this address. Go back to Sentby and sign in.',
-    'If you don’t remember your password, choose “Email me a code” or “Forgot password?”.',
+    'If you don’t remember your password, choose “Forgot password?” or “Email me a code”.',
   ],
   footnote: FOOTNOTE,
 };

@@ -7,6 +7,7 @@ interface MailFields {
   repName: string;
   role: string;
   publicId: string;
+  expiresAt: Date | null;
   companyName: string;
   verifiedDomain: string | null;
   isOpen: boolean;
@@ -22,6 +23,7 @@ export async function findMailFields(
       repName: authorizations.repName,
       role: authorizations.role,
       publicId: authorizations.publicId,
+      expiresAt: authorizations.expiresAt,
       companyName: companies.name,
       verifiedDomain: getVerifiedDomain(),
       isOpen: isOpen(now).mapWith(Boolean),

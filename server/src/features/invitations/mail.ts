@@ -1,4 +1,5 @@
-import type { MailKind } from '../mail/service.ts';
+import { formatCompany } from '../companies/service.ts';
+import { describeWebsite, type MailKind } from '../mail/service.ts';
 import { findReceivedInvitations } from './queries.ts';
 
 export const INVITATION_LIFETIME = { days: 7 };
@@ -6,17 +7,22 @@ export const INVITATION_LIFETIME = { days: 7 };
 export const invitationMail: MailKind = {
   taskName: 'send_invitation_mail',
   priority: 'normal',
-  async composeMail({ database, clock, config }, { recipient, resourceId }) {
+  async composeMail(context, { recipient, resourceId }) {
+    const { database, clock, config } = context;
     const invitations = await findReceivedInvitations(database, recipient, clock.now());
     const invitation = invitations.find(({ id }) => id === resourceId);
     if (!invitation) return null;
-    const { company, inviterEmail } = invitation;
+    const company = formatCompany(context, invitation.company);
     return {
       subject: `You’re invited to manage ${company.name} on Sentby`,
       heading: 'You’re invited to be an admin',
       paragraphs: [
-        `${inviterEmail} invited you to issue and revoke authorizations for ${company.name}.`,
+        `${invitation.inviterEmail} invited you to issue and revoke authorizations for ${company.name}.`,
         `To accept, open the dashboard and sign up or sign in with ${recipient}.`,
+      ],
+      details: [
+        { label: 'Company', value: company.name },
+        { label: 'Website', value: describeWebsite(company.verified_domain) },
       ],
       links: [{ label: 'Open the dashboard', url: `${config.publicUrl}/dashboard/` }],
       footnote: `The invitation lasts ${INVITATION_LIFETIME.days} days. If you didn’t expect it, you can ignore this email.`,

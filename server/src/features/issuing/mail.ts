@@ -1,6 +1,6 @@
 import type { Config } from '../../config.ts';
 import { findMailFields } from '../authorizations/service.ts';
-import type { MailContent, MailKind } from '../mail/service.ts';
+import { describeWebsite, type MailContent, type MailKind } from '../mail/service.ts';
 import { updateEmailState } from './queries.ts';
 
 function listAppLinks({ iosAppUrl, androidAppUrl }: Config): MailContent['links'] {
@@ -8,6 +8,13 @@ function listAppLinks({ iosAppUrl, androidAppUrl }: Config): MailContent['links'
   if (iosAppUrl) links.push({ label: 'Get it for iPhone', url: iosAppUrl });
   if (androidAppUrl) links.push({ label: 'Get it for Android', url: androidAppUrl });
   return links;
+}
+
+/** Names the zone, because the recipient's own is unknown. */
+function formatExpiry(expiresAt: Date | null): string {
+  if (!expiresAt) return 'No end date';
+  const options = { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' } as const;
+  return `${expiresAt.toLocaleString('en-GB', options)} UTC`;
 }
 
 export const issueMail: MailKind = {
@@ -25,9 +32,10 @@ export const issueMail: MailKind = {
       ],
       details: [
         { label: 'Company', value: fields.companyName },
-        { label: 'Confirmed website', value: fields.verifiedDomain ?? 'None' },
+        { label: 'Website', value: describeWebsite(fields.verifiedDomain) },
         { label: 'Role', value: fields.role },
         { label: 'Authorization ID', value: fields.publicId },
+        { label: 'Expires', value: formatExpiry(fields.expiresAt) },
       ],
       steps: [
         'Get the Sentby app from the App Store or Google Play.',

@@ -17,6 +17,11 @@ export interface MailContent {
 const eta = new Eta({ views: resolveServerPath('templates/mail'), cache: true });
 const LOGO_IMAGE = { cid: 'logo@sentby', path: resolveServerPath('templates/mail/logo.png') };
 
+/** Names only a confirmed domain, because mail clients turn any domain into a link. */
+export function describeWebsite(verifiedDomain: string | null): string {
+  return verifiedDomain ? `${verifiedDomain} · confirmed` : 'Not confirmed';
+}
+
 function renderText(content: MailContent): string {
   const blocks = [
     content.heading,

@@ -5,6 +5,7 @@ import type { Executor } from '../../database/client.ts';
 import { deleteJobsByKeyPrefix, insertJobs } from './queries.ts';
 import { renderMail, type MailContent } from './render.ts';
 
+export { describeWebsite } from './render.ts';
 export { assertCooldownElapsed } from './cooldown.ts';
 export { checkDailyEmailLimit, consumeDailyEmailLimit } from './dailyLimit.ts';
 export type { MailContent };
