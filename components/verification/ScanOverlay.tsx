@@ -22,13 +22,17 @@ export function ScanOverlay({ notice, children }: ScanOverlayProps): ReactElemen
       <View style={[dimmedStyle, styles.top]}>
         <LogoBar />
         <View style={styles.instructions}>
-          {!isSmallScreen && (
-            <AppText role="heading" size="title" weight="semiBold" color="onHeader" align="center">
-              Check who&apos;s there
-            </AppText>
-          )}
+          <AppText
+            role="heading"
+            size={isSmallScreen ? 'subtitle' : 'title'}
+            weight="semiBold"
+            color="onHeader"
+            align="center"
+          >
+            Check who&apos;s there
+          </AppText>
           <AppText size="small" color="onHeader" align="center">
-            Point the camera at the QR code on their card
+            Point the camera at {isSmallScreen ? 'their QR code' : 'the QR code on their card'}
           </AppText>
         </View>
       </View>
