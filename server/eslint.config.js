@@ -55,6 +55,8 @@ export default defineConfig(
     },
   },
   { files: ['dashboard/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  // TypeScript checks the browser's globals in these files; see public/tsconfig.json.
+  { files: ['public/**/*.js'], rules: { 'no-undef': 'off' } },
   restrictImports(['src/**']),
   restrictImports(['src/{adapters,database,http,lib}/**'], {
     regex: '/features/',

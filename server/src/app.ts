@@ -1,6 +1,7 @@
 import cookieParser from 'cookie-parser';
 import express, { type Express, type RequestHandler } from 'express';
 import type { Context } from './context.ts';
+import { createCheckPageRouter } from './features/check-page/routes.ts';
 import { createDashboardRouter } from './http/dashboard.ts';
 import { createErrorHandler } from './http/errorHandler.ts';
 import { ApiError } from './http/errors.ts';
@@ -31,6 +32,7 @@ export function createApp(
   for (const route of routes) mountRoute(app, context, route);
   app.use('/media', express.static(config.mediaDirectory, { index: false, redirect: false }));
   app.use('/dashboard', dashboard);
+  app.use(createCheckPageRouter(context));
   app.use(() => {
     throw new ApiError('route_not_found', 'No route matches the method and path');
   });

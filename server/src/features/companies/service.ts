@@ -10,6 +10,8 @@ import { deleteCompany, findCompanyForUpdate, insertCompany, updateCompany } fro
 import type { Company, CompanyInput } from './schemas.ts';
 import { getWebsiteDomain } from './website.ts';
 
+export { getWebsiteDomain };
+
 export function formatCompany(context: Context, company: CompanyRow): Company {
   return {
     id: company.id,

@@ -1,0 +1,17 @@
+/** @type {Intl.DateTimeFormatOptions} */
+const DATE_FORMAT = { year: 'numeric', month: 'short', day: 'numeric' };
+
+/** @type {(date: Date, format?: string) => string} */
+function formatLocalTime(date, format) {
+  const day = date.toLocaleDateString([], DATE_FORMAT);
+  if (format === 'date') return day;
+  if (format === 'dateTime') {
+    return date.toLocaleString([], { ...DATE_FORMAT, hour: 'numeric', minute: '2-digit' });
+  }
+  const isToday = date.toDateString() === new Date().toDateString();
+  return `${isToday ? 'today' : `on ${day}`} at ${date.toLocaleTimeString()}`;
+}
+
+for (const time of document.querySelectorAll('time')) {
+  time.textContent = formatLocalTime(new Date(time.dateTime), time.dataset.format);
+}
