@@ -52,6 +52,10 @@ const companyRoutes: RouteObject[] = [
     ],
   },
   {
+    path: 'authorizations/import',
+    lazy: createLazyRoute(() => import('./features/imports/ImportPage'), 'ImportPage'),
+  },
+  {
     path: 'company',
     lazy: createLazyRoute(() => import('./features/company/CompanyPage'), 'CompanyPage'),
   },

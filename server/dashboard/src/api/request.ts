@@ -45,14 +45,20 @@ export async function getData<Data>(call: Promise<{ data?: Data }>): Promise<Dat
   return data;
 }
 
-type UploadOptions = {
-  body: { file: string };
+type UploadOptions<Fields> = {
+  body: Fields & { file: string };
   bodySerializer: () => FormData;
 };
 
 /** The generated types declare a binary field as a string, so `body` holds only the file's name. */
-export function createUpload(file: File): UploadOptions {
+export function createUpload<Fields extends object>(
+  file: File,
+  fields: Fields,
+): UploadOptions<Fields> {
   const formData = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== undefined) formData.append(name, String(value));
+  }
   formData.append('file', file);
-  return { body: { file: file.name }, bodySerializer: () => formData };
+  return { body: { ...fields, file: file.name }, bodySerializer: () => formData };
 }

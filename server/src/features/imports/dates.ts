@@ -50,11 +50,12 @@ function parseDate(text: string): ParsedExpiry {
   const getIsoDate = (parsers: TokenParser[]): string | null =>
     applyParsers(normalizedText, parsers)?.toISODate() ?? null;
 
+  const day_first = getIsoDate(DAY_FIRST_PARSERS);
+  const month_first = getIsoDate(MONTH_FIRST_PARSERS);
+  if (day_first || month_first) return { day_first, month_first };
+
   const date = getIsoDate(UNAMBIGUOUS_PARSERS);
-  return {
-    day_first: date ?? getIsoDate(DAY_FIRST_PARSERS),
-    month_first: date ?? getIsoDate(MONTH_FIRST_PARSERS),
-  };
+  return { day_first: date, month_first: date };
 }
 
 export function parseExpiry(text: string): ParsedExpiry {
@@ -72,7 +73,7 @@ export function parseExpiry(text: string): ParsedExpiry {
 export function getExpiryTime(date: string, time: string | undefined, zone: string): Date {
   // Spreadsheets and databases append midnight to a plain date.
   if (!time || time === '00:00:00.000') {
-    return DateTime.fromISO(date, { zone }).plus({ days: 1 }).startOf('day').minus(1).toJSDate();
+    return DateTime.fromISO(date, { zone }).endOf('day').toJSDate();
   }
   return DateTime.fromISO(`${date}T${time}`, { zone }).toJSDate();
 }

@@ -29,8 +29,8 @@ function hasText(cells: string[]): boolean {
 
 function createRecord(header: Header, cells: string[], rowIndex: number): StaffRecord {
   function readField(columnIndexes: number[]): string {
-    const parts = columnIndexes.map((index) => cells[index]?.trim());
-    return unescapeFormula(parts.join(' ').trim());
+    const text = columnIndexes.map((index) => cells[index]).join(' ');
+    return unescapeFormula(text.replace(/\s+/g, ' ').trim());
   }
 
   return {

@@ -1,8 +1,8 @@
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
-import { IoAdd } from 'react-icons/io5';
-import { Outlet } from 'react-router';
+import { IoAdd, IoCloudUploadOutline } from 'react-icons/io5';
+import { Link, Outlet } from 'react-router';
 import { Page } from '../../components/Page';
 import { useCompany } from '../../hooks/useCompany';
 import type { Representative } from './authorizationService';
@@ -29,9 +29,19 @@ export function AuthorizationsPage(): ReactNode {
           title="Authorizations"
           subtitle={`Everyone who can act for ${company.name}`}
           actions={
-            <Button leftSection={<IoAdd />} onClick={() => openIssueDialog()}>
-              Issue authorization
-            </Button>
+            <>
+              <Button
+                component={Link}
+                to="/authorizations/import"
+                variant="default"
+                leftSection={<IoCloudUploadOutline />}
+              >
+                Import
+              </Button>
+              <Button leftSection={<IoAdd />} onClick={() => openIssueDialog()}>
+                Issue authorization
+              </Button>
+            </>
           }
         >
           <AuthorizationsCard onIssue={() => openIssueDialog()} />

@@ -27,7 +27,7 @@ export async function removeCompany(): Promise<void> {
 }
 
 export async function uploadLogo(file: File): Promise<void> {
-  setCompany(await getData(api.PUT('/company/logo', createUpload(file))));
+  setCompany(await getData(api.PUT('/company/logo', createUpload(file, {}))));
 }
 
 export async function removeLogo(): Promise<void> {

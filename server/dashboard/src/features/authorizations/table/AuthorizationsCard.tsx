@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { EffectiveStatus } from '../../../api/types';
 import { Card } from '../../../components/Card';
 import { CountTabs } from '../../../components/CountTabs';
+import { ExportButton } from '../../export/ExportButton';
 import { useStatusCounts } from '../queries';
 import { STATUS_STYLES, STATUSES } from '../statuses';
 import { useFilters } from '../useFilters';
@@ -40,6 +41,7 @@ export function AuthorizationsCard({ onIssue }: { onIssue: () => void }): ReactN
             value={filters.search ?? ''}
             onChange={(search) => setFilters({ ...filters, search })}
           />
+          <ExportButton filters={filters} isDisabled={counts?.[filters.status ?? 'total'] === 0} />
         </Group>
         <AuthorizationList paging={paging} counts={counts} />
       </CountTabs>

@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+
+import { signInToDashboard } from './dashboard';
+import { createCompany, type Company } from './factories/companies';
+import { generateDomain } from './randomValues';
+
+export const IMPORTS_URL = '**/company/imports';
+
+/** The signature of the container format of an .xls workbook. */
+export const WORKBOOK_BYTES = Buffer.from('d0cf11e0a1b11ae1', 'hex');
+
+export function createStaffList(...lines: string[]): string {
+  return ['Name,Email,Role,Expires', ...lines].join('\n');
+}
+
+export function generateStaffList(rowCount: number): string {
+  const domain = generateDomain();
+  const lines = Array.from(
+    { length: rowCount },
+    (_, index) => `Person ${index + 1},person${index + 1}@${domain},Installer,2045-03-25`,
+  );
+  return createStaffList(...lines);
+}
+
+export async function openImportPage(page: Page, company?: Company): Promise<void> {
+  const { admin } = company ?? (await createCompany());
+  await signInToDashboard(page, admin, '/authorizations/import');
+}
+
+export async function chooseStaffList(
+  page: Page,
+  content: string | Buffer,
+  name: string = 'staff.csv',
+): Promise<void> {
+  const file = { name, mimeType: 'text/csv', buffer: Buffer.from(content) };
+  await page.getByLabel('Staff list file').setInputFiles(file);
+}

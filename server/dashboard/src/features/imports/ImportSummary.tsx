@@ -1,0 +1,53 @@
+import { Button, Group, Title } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoCopyOutline, IoPaperPlaneOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+import type { ImportRow } from '../../api/types';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { formatCount } from '../../lib/counts';
+import { RowTable } from './rows/RowTable';
+import { SkippedRowsButton } from './rows/SkippedRowsButton';
+
+interface ImportSummaryProps {
+  fileName: string;
+  rows: ImportRow[];
+  onRestart: () => void;
+}
+
+export function ImportSummary({ fileName, rows, onRestart }: ImportSummaryProps): ReactNode {
+  const skippedRows = rows.filter((row) => row.row_status !== 'issued');
+  const issuedCount = rows.length - skippedRows.length;
+  return (
+    <>
+      <Card p={0}>
+        <EmptyState
+          role="alert"
+          icon={issuedCount > 0 ? IoPaperPlaneOutline : IoCopyOutline}
+          title={`${formatCount(issuedCount, 'authorization')} issued`}
+          description={
+            issuedCount > 0
+              ? 'We’re emailing each person what to do next. Their authorization stays pending until they accept it in the Sentby app.'
+              : 'These rows changed after you reviewed them. An earlier attempt or another admin may have issued them already.'
+          }
+        >
+          <Button component={Link} to="/authorizations">
+            View authorizations
+          </Button>
+          <Button variant="default" onClick={onRestart}>
+            Import another file
+          </Button>
+        </EmptyState>
+      </Card>
+      {skippedRows.length > 0 && (
+        <Card p={0}>
+          <Group p="md" gap="sm" justify="space-between">
+            <Title order={2}>{formatCount(skippedRows.length, 'row')} skipped</Title>
+            <SkippedRowsButton fileName={fileName} rows={skippedRows} />
+          </Group>
+          <RowTable label="Skipped rows" rows={skippedRows} />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import Papa from 'papaparse';
+import type { ImportRow } from '../../api/types';
+import { downloadFile } from '../../lib/downloads';
+import { listReasons } from './rows/rowMessages';
+
+export const COLUMN_NAMES = ['Name', 'Email', 'Role', 'Expires'];
+
+const NEXT_YEAR = new Date().getFullYear() + 1;
+
+export const EXAMPLE_ROWS = [
+  ['Alex Morgan', 'alex@company.example', 'Field Technician', `${NEXT_YEAR}-03-31`],
+  ['Sam Rivera', 'sam@company.example', 'Installer', `${NEXT_YEAR}-12-31`],
+  ['Noor Rahman', 'noor@company.example', 'Meter Reader', ''],
+];
+
+function downloadCsv(fileName: string, rows: string[][]): void {
+  // Excel reads a file without a byte order mark in the system's legacy encoding.
+  const parts = [Papa.BYTE_ORDER_MARK, Papa.unparse(rows, { escapeFormulae: true })];
+  downloadFile(fileName, new Blob(parts, { type: 'text/csv' }));
+}
+
+export function downloadExample(): void {
+  downloadCsv('staff-list-example.csv', [COLUMN_NAMES, ...EXAMPLE_ROWS]);
+}
+
+/** The file can be corrected and imported again, since an import ignores its two extra columns. */
+export function downloadSkippedRows(sourceFileName: string, rows: ImportRow[]): void {
+  downloadCsv(`${sourceFileName.replace(/\.\w+$/, '')}-skipped.csv`, [
+    [...COLUMN_NAMES, 'Original row', 'Reason'],
+    ...rows.map((row) => [
+      row.rep_name,
+      row.rep_email,
+      row.role,
+      row.expiry_text,
+      String(row.row_number),
+      listReasons(row).join(' '),
+    ]),
+  ]);
+}

@@ -1,0 +1,68 @@
+.bar {
+  position: sticky;
+  bottom: calc(var(--tab-bar-height) + 0.75rem);
+  z-index: 2;
+  display: grid;
+  align-content: center;
+  gap: 0.75rem;
+  min-height: calc(var(--control-height) + 1.625rem);
+  padding: 0.75rem 1rem;
+  border: var(--border);
+  border-radius: var(--mantine-radius-lg);
+  background: var(--color-surface);
+  box-shadow: var(--shadow-floating);
+}
+
+/* Keeps a control that receives the focus from scrolling under the bar. */
+html:has(.bar) {
+  scroll-padding-bottom: 11rem;
+}
+
+.actions {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  min-width: 0;
+}
+
+.summary {
+  flex: 1;
+}
+
+.progress {
+  height: 0.375rem;
+  overflow: hidden;
+  border-radius: var(--mantine-radius-sm);
+  background: var(--color-primary-tint);
+
+  &::after {
+    content: '';
+    display: block;
+    width: 40%;
+    height: 100%;
+    border-radius: inherit;
+    background: var(--color-accent);
+    animation: slide 1.4s ease-in-out infinite;
+  }
+}
+
+@container page (width < 44rem) {
+  .summary {
+    display: none;
+  }
+
+  .issueButton {
+    flex-grow: 1;
+    padding-inline: 0.5rem;
+  }
+}
+
+@keyframes slide {
+  from {
+    translate: -100%;
+  }
+
+  to {
+    translate: 250%;
+  }
+}
