@@ -62,6 +62,14 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    // These run in Node, where Metro inlines no variables. Playwright fixtures require `({})`.
+    files: ['dev/*.ts', 'e2e/**'],
+    rules: {
+      'expo/no-env-var-destructuring': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
   restrictImports(['index.tsx'], [SERVER_IMPORT, DEVELOPMENT_IMPORT]),
   restrictImports(
     DEVELOPMENT_DIRECTORIES.map((directory) => `${directory}/**`),

@@ -7,6 +7,8 @@ import { VIEWPORTS } from './viewports';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
+const TIME_ZONE = 'America/Los_Angeles';
+
 /** Shared by the acceptance tests and the screenshots. */
 export const baseConfig = defineConfig({
   fullyParallel: true,
@@ -18,13 +20,15 @@ export const baseConfig = defineConfig({
     launchOptions: { executablePath: findChromium() },
     viewport: VIEWPORTS.phone,
     locale: 'en-US',
-    timezoneId: 'America/Los_Angeles',
+    timezoneId: TIME_ZONE,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
   webServer: {
     command: 'node --import tsx dev/acceptanceServer.ts',
     cwd: path.join(ROOT_DIRECTORY, 'server'),
+    // The sample authorizations expire at the end of a local day.
+    env: { TZ: TIME_ZONE },
     // Playwright copies each named group into an upper-case environment variable.
     wait: {
       stdout:
