@@ -1,17 +1,27 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
-import type { RepresentativeAuthorization } from '@/lib/api/types';
+import type { RepresentativeAuthorization, User } from '@/lib/api/types';
 import { listAuthorizations } from '@/services/authorizationApi';
 
 import { useCurrentUser } from './useCurrentUser';
 import { useDependencies } from './useDependencies';
 
-export function useAuthorizations(): UseQueryResult<RepresentativeAuthorization[]> {
+type AuthorizationsOptions = { enabled?: boolean; refetchInterval?: number };
+
+export function getAuthorizationsKey(user: User | null): QueryKey {
+  return ['authorizations', user?.id];
+}
+
+export function useAuthorizations({
+  enabled = true,
+  refetchInterval,
+}: AuthorizationsOptions = {}): UseQueryResult<RepresentativeAuthorization[]> {
   const { authenticatedApi } = useDependencies();
   const user = useCurrentUser();
   return useQuery({
-    queryKey: ['authorizations', user?.id],
+    queryKey: getAuthorizationsKey(user),
     queryFn: () => listAuthorizations(authenticatedApi),
-    enabled: user !== null,
+    enabled: enabled && user !== null,
+    refetchInterval,
   });
 }

@@ -8,6 +8,7 @@ import { ResetPasswordScreen } from '@/app/auth/ResetPasswordScreen';
 import { SignInCodeScreen } from '@/app/auth/SignInCodeScreen';
 import { SignInScreen } from '@/app/auth/SignInScreen';
 import { SignUpScreen } from '@/app/auth/SignUpScreen';
+import { AuthorizationDetailScreen } from '@/app/main/AuthorizationDetailScreen';
 import { EditProfileScreen } from '@/app/main/EditProfileScreen';
 import { VerificationResultScreen } from '@/app/main/VerificationResultScreen';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -33,7 +34,12 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="VerificationResult" component={VerificationResultScreen} />
         </>
       )}
-      {hasProfile && <Stack.Screen name="EditProfile" component={EditProfileScreen} />}
+      {hasProfile && (
+        <>
+          <Stack.Screen name="AuthorizationDetail" component={AuthorizationDetailScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        </>
+      )}
       {!user && (
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -6,9 +6,11 @@ import {
 import type { ReactElement } from 'react';
 
 import { AccountScreen } from '@/app/main/AccountScreen';
+import { AuthorizationsScreen } from '@/app/main/AuthorizationsScreen';
+import { MyCardScreen } from '@/app/main/MyCardScreen';
 import { VerifyScreen } from '@/app/main/VerifyScreen';
-import { useAuthorizations } from '@/hooks/useAuthorizations';
-import { useOwnPhotoUri } from '@/hooks/useOwnPhotoUri';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useOfflineSync } from '@/hooks/useOfflineSync';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -35,9 +37,8 @@ function getTabOptions(routeName: keyof TabParamList): BottomTabNavigationOption
 }
 
 export function TabNavigator(): ReactElement {
-  // Loads both at launch, so that they are on the phone before the signal is lost.
-  useAuthorizations();
-  useOwnPhotoUri();
+  const user = useCurrentUser();
+  useOfflineSync();
 
   return (
     <Tab.Navigator
@@ -45,6 +46,12 @@ export function TabNavigator(): ReactElement {
       screenOptions={({ route }) => getTabOptions(route.name)}
     >
       <Tab.Screen name="Verify" component={VerifyScreen} />
+      {user && (
+        <>
+          <Tab.Screen name="MyCard" component={MyCardScreen} />
+          <Tab.Screen name="Authorizations" component={AuthorizationsScreen} />
+        </>
+      )}
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

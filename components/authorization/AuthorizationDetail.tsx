@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/common/Button';
+import { ScreenFooter } from '@/components/common/ScreenFooter';
+import { spacing } from '@/constants/spacing';
+import type { AuthorizationList } from '@/hooks/useAuthorizationList';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import type { RepresentativeAuthorization } from '@/lib/api/types';
+import { isFinalStatus } from '@/lib/authorizationGroups';
+
+import { AboutCompany } from './AboutCompany';
+import { AnswerButtons } from './AnswerButtons';
+import { AuthorizationFields } from './AuthorizationFields';
+import { AuthorizationHeading } from './AuthorizationHeading';
+import { PublicIdCard } from './PublicIdCard';
+import { PullToRefresh } from './PullToRefresh';
+import { StatusAdvice } from './StatusAdvice';
+import { SyncNotice } from './SyncNotice';
+
+type AuthorizationDetailProps = Pick<AuthorizationList, 'failure' | 'refetch'> & {
+  authorization: RepresentativeAuthorization;
+  onShowCard: () => void;
+};
+
+export function AuthorizationDetail({
+  authorization,
+  failure,
+  refetch,
+  onShowCard,
+}: AuthorizationDetailProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
+  const status = authorization.effective_status;
+  const paddingBottom = spacing.lg + (isFinalStatus(status) ? insets.bottom : 0);
+
+  return (
+    <>
+      <ScrollView
+        refreshControl={<PullToRefresh refetch={refetch} />}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {failure && <SyncNotice failure={failure} />}
+        <StatusAdvice authorization={authorization} />
+        <AuthorizationHeading authorization={authorization} />
+        <PublicIdCard publicId={authorization.public_id} />
+        <AuthorizationFields authorization={authorization} />
+        <AboutCompany
+          description={authorization.company_description}
+          website={authorization.company_website}
+        />
+      </ScrollView>
+      {status === 'pending' && (
+        <ScreenFooter>
+          <AnswerButtons authorization={authorization} />
+        </ScreenFooter>
+      )}
+      {status === 'active' && (
+        <ScreenFooter>
+          <Button
+            label="Show card for this authorization"
+            icon="qr-code-outline"
+            isCompact={isSmallScreen}
+            onPress={onShowCard}
+          />
+        </ScreenFooter>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import type { SyncFailure } from '@/hooks/useSyncFailure';
+
+import { RefreshButton } from './RefreshButton';
+import { ScrollableEmptyState } from './ScrollableEmptyState';
+import { syncFailureContent } from './syncFailureContent';
+
+type LoadFailureProps = {
+  failure: SyncFailure;
+  refetch: () => Promise<unknown>;
+  isOnGradient?: boolean;
+};
+
+export function LoadFailure({ failure, refetch, isOnGradient }: LoadFailureProps): ReactElement {
+  const { icon, title, advice } = syncFailureContent[failure];
+
+  return (
+    <ScrollableEmptyState icon={icon} title={title} message={advice} isOnGradient={isOnGradient}>
+      <RefreshButton
+        label="Try again"
+        variant={isOnGradient ? 'white' : 'primary'}
+        refetch={refetch}
+      />
+    </ScrollableEmptyState>
+  );
+}

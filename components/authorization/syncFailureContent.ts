@@ -1,0 +1,16 @@
+export const syncFailureContent = {
+  offline: {
+    icon: 'cloud-offline-outline',
+    label: 'Offline',
+    notice: "You're offline. This is the copy saved on this phone.",
+    title: "You're offline",
+    advice: 'Connect once to load your authorizations. After that, your cards work without signal.',
+  },
+  error: {
+    icon: 'alert-circle-outline',
+    label: 'Not updated',
+    notice: "This couldn't be updated just now. Pull down to try again.",
+    title: "Couldn't load your authorizations",
+    advice: 'Something went wrong on our side. Try again in a moment.',
+  },
+} as const;

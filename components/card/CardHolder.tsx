@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/common/Avatar';
+import type { TextSize } from '@/constants/fonts';
+import { spacing } from '@/constants/spacing';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useOwnPhotoUri } from '@/hooks/useOwnPhotoUri';
+
+import { CardText } from './CardText';
+
+const MAX_TITLE_LENGTH = 18;
+const MAX_SUBTITLE_LENGTH = 32;
+
+type CardHolderProps = { name: string; role: string };
+
+function getNameSize(name: string, isSmallScreen: boolean): TextSize {
+  if (name.length > MAX_SUBTITLE_LENGTH) return isSmallScreen ? 'caption' : 'small';
+  if (name.length > MAX_TITLE_LENGTH) return isSmallScreen ? 'small' : 'subtitle';
+  return isSmallScreen ? 'subtitle' : 'title';
+}
+
+export function CardHolder({ name, role }: CardHolderProps): ReactElement {
+  const photoUri = useOwnPhotoUri();
+  const isSmallScreen = useIsSmallScreen();
+
+  return (
+    <View style={styles.row}>
+      <Avatar name={name} photoUrl={photoUri} size={isSmallScreen ? 56 : 88} />
+      <View style={styles.text}>
+        <CardText
+          size={getNameSize(name, isSmallScreen)}
+          weight="semiBold"
+          numberOfLines={isSmallScreen ? 3 : 4}
+        >
+          {name}
+        </CardText>
+        <CardText
+          size={isSmallScreen ? 'small' : 'body'}
+          color="textSecondary"
+          numberOfLines={isSmallScreen ? 1 : 2}
+        >
+          {role}
+        </CardText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

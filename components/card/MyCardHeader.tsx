@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { syncFailureContent } from '@/components/authorization/syncFailureContent';
+import { Notice } from '@/components/common/Notice';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { radii, spacing } from '@/constants/spacing';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import type { SyncFailure } from '@/hooks/useSyncFailure';
+
+import { AddPhotoButton } from './AddPhotoButton';
+import { MAX_CARD_FONT_SCALE } from './cardLayout';
+
+type MyCardHeaderProps = { hasCards: boolean; failure: SyncFailure | null; onAddPhoto: () => void };
+
+type HeaderContent = { subtitle?: string; trailing?: ReactElement };
+
+/** Notices sit beside the title, where they take no height from the QR code. */
+export function MyCardHeader({ hasCards, failure, onAddPhoto }: MyCardHeaderProps): ReactElement {
+  const user = useCurrentUser();
+  const isSmallScreen = useIsSmallScreen();
+
+  function getContent(): HeaderContent {
+    if (!hasCards) return {};
+    if (failure) {
+      const { icon, label } = syncFailureContent[failure];
+      return {
+        subtitle: 'Saved card, ready to scan',
+        trailing: (
+          <Notice
+            tone="onHeader"
+            icon={icon}
+            message={label}
+            maxFontScale={MAX_CARD_FONT_SCALE}
+            style={styles.badge}
+          />
+        ),
+      };
+    }
+    if (!user?.photo_url) {
+      return {
+        subtitle: "A photo shows it's you",
+        trailing: <AddPhotoButton onPress={onAddPhoto} />,
+      };
+    }
+    return { subtitle: 'Ask them to check it on their own phone' };
+  }
+
+  const { subtitle, trailing } = getContent();
+  return (
+    <ScreenHeader
+      title="My Card"
+      subtitle={isSmallScreen ? undefined : subtitle}
+      trailing={trailing}
+      isTransparent
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.pill },
+});

@@ -1,0 +1,10 @@
+import { spacing } from '@/constants/spacing';
+
+const MAX_CARD_WIDTH = 380;
+
+/** A card does not scroll, so larger text would take the QR code's space. */
+export const MAX_CARD_FONT_SCALE = 1.2;
+
+export function getCardWidth(windowWidth: number): number {
+  return Math.min(windowWidth - 2 * spacing.xl, MAX_CARD_WIDTH);
+}

@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import type { RepresentativeAuthorization } from '@/lib/api/types';
+import { loadSavedAuthorizations } from '@/lib/savedAuthorizations';
+
+import { useAuthorizations } from './useAuthorizations';
+import { useCurrentUser } from './useCurrentUser';
+import { useLocalExpiry } from './useLocalExpiry';
+import { useSyncFailure, type SyncFailure } from './useSyncFailure';
+
+export interface AuthorizationList {
+  /** Undefined until the server or the saved copy has supplied a list. */
+  authorizations: RepresentativeAuthorization[] | undefined;
+  /** Why `authorizations` is missing or may be out of date. */
+  failure: SyncFailure | null;
+  refetch: () => Promise<unknown>;
+}
+
+/** The list that a screen shows. It reloads on focus and falls back to the saved copy. */
+export function useAuthorizationList(refetchInterval?: number): AuthorizationList {
+  const userId = useCurrentUser()?.id;
+  const query = useAuthorizations({ enabled: useIsFocused(), refetchInterval });
+  const savedQuery = useQuery({
+    queryKey: ['savedAuthorizations', userId],
+    queryFn: userId ? () => loadSavedAuthorizations(userId) : skipToken,
+    staleTime: Infinity,
+  });
+  const authorizations = useLocalExpiry(
+    query.data ?? savedQuery.data ?? undefined,
+    query.isSuccess ? query.dataUpdatedAt : 0,
+  );
+  const failure = useSyncFailure(query);
+
+  return { authorizations, failure: savedQuery.isPending ? null : failure, refetch: query.refetch };
+}
