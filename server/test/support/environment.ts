@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, inject } from 'vitest';
 import { dropDatabase, ensureDatabase, getDatabaseUrl } from '../../dev/databases.ts';
-import { LOOPBACK_ADDRESS } from './loopback.ts';
+import { LOOPBACK_ADDRESS } from '../../dev/loopback.ts';
 import { smtpUrl } from './smtpServer.ts';
 
 const templateName = inject('templateName');

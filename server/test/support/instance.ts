@@ -1,5 +1,6 @@
 import { createServer } from 'node:http';
 import { afterAll, onTestFinished } from 'vitest';
+import { listenOnFreePort, LOOPBACK_ADDRESS } from '../../dev/loopback.ts';
 import { createApp, type AppOptions } from '../../src/app.ts';
 import { loadConfig } from '../../src/config.ts';
 import { closeContext, createContext, type Context } from '../../src/context.ts';
@@ -7,7 +8,6 @@ import { clock } from './clock.ts';
 import { dnsResolver } from './dnsResolver.ts';
 import { environment } from './environment.ts';
 import { logger } from './logger.ts';
-import { listenOnLoopback, LOOPBACK_ADDRESS } from './loopback.ts';
 
 /** A listening app without a job worker. */
 export interface Instance {
@@ -25,7 +25,7 @@ export function createTestContext(variables: NodeJS.ProcessEnv = {}): Context {
 async function serveApp(context: Context, options?: AppOptions): Promise<Instance> {
   const server = createServer(createApp(context, options));
   return {
-    url: `http://${LOOPBACK_ADDRESS}:${await listenOnLoopback(server)}`,
+    url: `http://${LOOPBACK_ADDRESS}:${await listenOnFreePort(server)}`,
     context,
     async stop() {
       server.close().closeAllConnections();

@@ -2,7 +2,7 @@ import supertest, { type Agent } from 'supertest';
 import { beforeEach } from 'vitest';
 import { defaultInstance } from './instance.ts';
 
-interface RequestOptions {
+export interface RequestOptions {
   instance?: { url: string };
   /** Defaults to an address that only the current test uses, so tests share no rate limit. */
   clientIp?: string;

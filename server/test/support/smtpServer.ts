@@ -1,7 +1,7 @@
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeEach } from 'vitest';
-import { listenOnLoopback, LOOPBACK_ADDRESS } from './loopback.ts';
+import { listenOnFreePort, LOOPBACK_ADDRESS } from '../../dev/loopback.ts';
 
 export type ReceivedMail = ParsedMail & { recipients: string[] };
 
@@ -26,7 +26,7 @@ const smtpServer = new SMTPServer({
   },
 });
 
-export const smtpUrl = `smtp://${LOOPBACK_ADDRESS}:${await listenOnLoopback(smtpServer.server)}`;
+export const smtpUrl = `smtp://${LOOPBACK_ADDRESS}:${await listenOnFreePort(smtpServer.server)}`;
 
 export function listMail(recipient: string): ReceivedMail[] {
   return inbox.filter((mail) => mail.recipients.includes(recipient));

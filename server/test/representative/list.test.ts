@@ -1,0 +1,72 @@
+import { describe, expect, it } from 'vitest';
+import {
+  clock,
+  createAuthorization,
+  createCompany,
+  createUser,
+  fetchStatus,
+  FINAL_STATUSES,
+  ONE_DAY_AGO,
+  OPEN_STATUSES,
+  requestAs,
+} from '../support/index.ts';
+
+async function listOwnAuthorizations(user) {
+  const response = await requestAs(user).get('/authorizations').expect(200);
+  return response.body.items;
+}
+
+describe('GET /authorizations', () => {
+  it('lists every status, from every company', async () => {
+    const representative = await createUser();
+    const statuses = [...OPEN_STATUSES, ...FINAL_STATUSES];
+    for (const status of statuses) await createAuthorization({ status, representative });
+
+    const items = await listOwnAuthorizations(representative);
+
+    expect(items.map((item) => item.effective_status).toSorted()).toEqual(statuses.toSorted());
+  });
+
+  it('includes the company and its verified domain before the answer', async () => {
+    const representative = await createUser();
+    const company = await createCompany({
+      logoKey: 'logos/cedar.png',
+      domain: 'cedar.example',
+      domainVerifiedAt: ONE_DAY_AGO,
+    });
+    await createAuthorization({ status: 'pending', company, representative });
+
+    expect(await listOwnAuthorizations(representative)).toMatchObject([
+      {
+        company_name: company.name,
+        company_logo_url: 'http://sentby.test/media/logos/cedar.png',
+        company_verified_domain: 'cedar.example',
+      },
+    ]);
+  });
+
+  it('has no last_checked_at before the first verification', async () => {
+    const user = await createUser();
+    await createAuthorization({ repEmail: user.email });
+
+    expect(await listOwnAuthorizations(user)).toMatchObject([{ last_checked_at: null }]);
+  });
+
+  it('has the time of the latest verification as last_checked_at', async () => {
+    const representative = await createUser();
+    const authorization = await createAuthorization({ representative });
+    await fetchStatus(authorization);
+    clock.advanceTime({ minutes: 5 });
+    await fetchStatus(authorization);
+
+    const [item] = await listOwnAuthorizations(representative);
+
+    expect(item.last_checked_at).toBe(clock.now().toISOString());
+  });
+
+  it("omits the authorizations of an admin's team", async () => {
+    const { company } = await createAuthorization();
+
+    expect(await listOwnAuthorizations(company.admin)).toEqual([]);
+  });
+});
