@@ -6,8 +6,7 @@ const FALLBACK_MESSAGE = 'Something went wrong. Try again in a moment.';
 const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   network_error: CONNECTION_MESSAGE,
   timeout: CONNECTION_MESSAGE,
-  invalid_credentials:
-    "Wrong email or password. Try again, or use Email me a code if you haven't confirmed your email yet.",
+  invalid_credentials: 'Wrong email or password. Try again, or sign in with a code.',
   invalid_code: 'That code is wrong or has expired. Check the latest email, or send a new code.',
   payload_too_large: 'That photo is too large. Choose another one.',
   unsupported_image: "That photo couldn't be read. Choose another one.",
@@ -28,7 +27,7 @@ export function getErrorMessage(error: unknown): string {
 export function getPasswordErrorMessage(error: unknown): string {
   const message = getErrorMessage(error);
   return hasErrorCode(error, 'rate_limited')
-    ? `${message} Or sign in now with Email me a code.`
+    ? `${message} You can still sign in with a code.`
     : message;
 }
 

@@ -1,72 +1,67 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { ListCard } from '@/components/common/ListCard';
-import { Screen } from '@/components/common/Screen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { SectionLabel } from '@/components/common/SectionLabel';
 import { spacing } from '@/constants/spacing';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 
-import { AppVersion } from './AppVersion';
+import { AccountLayout } from './AccountLayout';
+import { AccountSection } from './AccountSection';
+import { CardIllustration } from './CardIllustration';
 import { IconTile } from './IconTile';
 
 const STEPS = [
   { icon: 'mail-outline', text: 'Your company issues an authorization to your work email.' },
-  { icon: 'person-add-outline', text: 'You sign up with that email and accept it.' },
+  {
+    icon: 'person-add-outline',
+    text: 'You sign up with the same email and accept the authorization.',
+  },
   { icon: 'qr-code-outline', text: 'Customers scan your card to see who sent you.' },
 ] as const;
 
 type SignedOutAccountProps = { onSignIn: () => void; onSignUp: () => void };
 
 export function SignedOutAccount({ onSignIn, onSignUp }: SignedOutAccountProps): ReactElement {
+  const isSmallScreen = useIsSmallScreen();
+
+  const header = (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText role="heading" size="subtitle" weight="semiBold" color="onHeader">
+          Do you represent a company?
+        </AppText>
+        <AppText size="small" color="onHeaderSecondary">
+          Sign in to get your card. To check someone else, you need no account.
+        </AppText>
+      </View>
+      {!isSmallScreen && <CardIllustration />}
+    </View>
+  );
+
   return (
-    <Screen>
-      <ScreenHeader title="Account" subtitle="You don't need one to check someone" />
-      <ScrollView contentContainerStyle={styles.content}>
-        <Card style={styles.invitation}>
-          <View style={styles.introduction}>
-            <AppText role="heading" size="subtitle" weight="semiBold">
-              Do you represent a company?
-            </AppText>
-            <AppText color="textSecondary">
-              Sign in to get a card that anyone can check at the door.
+    <AccountLayout header={header}>
+      <View style={styles.actions}>
+        <Button label="Sign in" onPress={onSignIn} />
+        <Button label="Create an account" variant="secondary" onPress={onSignUp} />
+      </View>
+      <AccountSection title="How it works">
+        {STEPS.map(({ icon, text }) => (
+          <View key={icon} style={[styles.row, styles.step]}>
+            <IconTile icon={icon} />
+            <AppText size="small" style={styles.text}>
+              {text}
             </AppText>
           </View>
-          <Button label="Sign in" onPress={onSignIn} />
-          <Button label="Create an account" variant="secondary" onPress={onSignUp} />
-        </Card>
-        <View style={styles.section}>
-          <SectionLabel>How it works</SectionLabel>
-          <ListCard>
-            {STEPS.map(({ icon, text }) => (
-              <View key={icon} style={styles.step}>
-                <IconTile icon={icon} />
-                <AppText size="small" style={styles.stepText}>
-                  {text}
-                </AppText>
-              </View>
-            ))}
-          </ListCard>
-        </View>
-        <AppVersion />
-      </ScrollView>
-    </Screen>
+        ))}
+      </AccountSection>
+    </AccountLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl, padding: spacing.lg },
-  invitation: { gap: spacing.md, padding: spacing.lg + spacing.xs },
-  introduction: { gap: spacing.xs, marginBottom: spacing.sm },
-  section: { gap: spacing.sm },
-  step: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  stepText: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+  actions: { gap: spacing.md, marginVertical: spacing.sm },
+  step: { paddingVertical: spacing.md },
 });

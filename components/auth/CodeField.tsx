@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 60,
-    borderRadius: radii.card,
+    borderRadius: radii.tile,
   },
   // iOS delivers no touches to a fully transparent view. The tiny text keeps a tap at its end.
   input: { opacity: 0.02, fontSize: 1 },

@@ -8,8 +8,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 // The server does not reveal whether an account exists, so the app names the likely cause.
 const MISSING_CODE_HELP = {
   SignUp: {
-    message:
-      "No code? Check your spam folder. If this email has no account yet, you'll need one first.",
+    message: 'No code? Check your spam folder. New to Sentby? Sign up first.',
     label: 'Create an account',
   },
   SignIn: {
@@ -40,19 +39,17 @@ export function CodeScreen({
       title="Check your email"
       subtitle={`Enter the 6-digit code we sent to ${email}.`}
       onBack={onBack}
-      footer={
-        <Notice icon="help-circle-outline" message={message}>
-          <Button
-            label={label}
-            variant="secondary"
-            isCompact
-            onPress={onFallback}
-            style={styles.button}
-          />
-        </Notice>
-      }
     >
       {children}
+      <Notice icon="help-circle-outline" message={message}>
+        <Button
+          label={label}
+          variant="secondary"
+          isCompact
+          onPress={onFallback}
+          style={styles.button}
+        />
+      </Notice>
     </FormScreen>
   );
 }

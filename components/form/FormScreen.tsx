@@ -4,10 +4,9 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
-import { Gradient } from '@/components/common/Gradient';
+import { BackdropScreen } from '@/components/common/BackdropScreen';
 import { IconButton } from '@/components/common/IconButton';
 import { Logo } from '@/components/common/Logo';
-import { gradients } from '@/constants/colors';
 import { CONTROL_HEIGHT, radii, spacing, TOUCH_TARGET_SIZE } from '@/constants/spacing';
 import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useTheme } from '@/hooks/useTheme';
@@ -32,19 +31,24 @@ export function FormScreen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isSmallScreen = useIsSmallScreen();
-  const padding = isSmallScreen ? spacing.lg : spacing.xl;
-  const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  const gutter = isSmallScreen ? spacing.lg : spacing.xl;
+  const sheetStyle = {
+    backgroundColor: colors.surface,
+    paddingHorizontal: gutter,
+    paddingBottom: Math.max(insets.bottom, spacing.lg),
+  };
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <Gradient style={styles.gradient} />
+    <BackdropScreen style={{ paddingTop: insets.top }}>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.header, { padding, gap: padding }]}>
+        <View
+          style={[styles.header, { paddingHorizontal: gutter, paddingBottom: gutter, gap: gutter }]}
+        >
           <View style={styles.toolbar}>
             {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
             <Logo />
@@ -63,18 +67,16 @@ export function FormScreen({
             </AppText>
           </View>
         </View>
-        <View style={[styles.sheet, { backgroundColor: colors.surface, padding, paddingBottom }]}>
+        <View style={[styles.sheet, sheetStyle]}>
           {children}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAwareScrollView>
-    </View>
+    </BackdropScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: gradients.navy[1] },
-  gradient: { position: 'absolute', top: 0, right: 0, left: 0, height: 320 },
   content: { flexGrow: 1 },
   header: { paddingTop: spacing.sm },
   toolbar: {
