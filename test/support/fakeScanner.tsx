@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import type { CameraPermission, ScannerViewProps } from '@/lib/device/types';
 
@@ -7,7 +7,7 @@ export function createFakeScanner(initialPermission: CameraPermission) {
   const mountedViews = new Set<ScannerViewProps>();
 
   function FakeScannerView(props: ScannerViewProps) {
-    useEffect(() => {
+    useLayoutEffect(() => {
       mountedViews.add(props);
       return () => void mountedViews.delete(props);
     });

@@ -1,4 +1,4 @@
-import { render, screen, userEvent, within } from '@testing-library/react-native';
+import { act, render, screen, userEvent, within } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
@@ -33,7 +33,9 @@ export async function renderApp(
       <App apiUrl={server.url} device={device} />
     </SafeAreaProvider>,
   );
-  await screen.findAllByRole('heading');
+  // Flushes the session restore and the camera permission check, which involve no I/O here.
+  await act(async () => {});
+  await screen.findAllByText(/./);
   return { device };
 }
 
