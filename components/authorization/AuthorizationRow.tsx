@@ -18,7 +18,7 @@ export function AuthorizationRow({ authorization, onPress }: AuthorizationRowPro
   const { company_name: companyName, role, effective_status: status } = authorization;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, status !== 'pending' && styles.compact]}>
       <Pressable
         role="button"
         aria-label={`${companyName}, ${role}, ${statusAppearances[status].label}`}
@@ -44,6 +44,7 @@ export function AuthorizationRow({ authorization, onPress }: AuthorizationRowPro
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginTop: spacing.sm },
+  compact: { paddingVertical: spacing.md },
   summary: { margin: -spacing.md, padding: spacing.md },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -2,7 +2,7 @@ export const syncFailureContent = {
   offline: {
     icon: 'cloud-offline-outline',
     label: 'Offline',
-    notice: "You're offline. This is the copy saved on this phone.",
+    notice: "You're offline. This is a saved copy.",
     title: "You're offline",
     advice: 'Connect once to load your authorizations. After that, your cards work without signal.',
   },

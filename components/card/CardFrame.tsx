@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { palettes } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
@@ -8,14 +8,19 @@ import { ColorSchemeOverride } from '@/hooks/useTheme';
 
 import { getCardWidth } from './cardLayout';
 
+type CardFrameProps = { header: ReactNode; children: ReactNode };
+
 /** White in both themes, because scanners expect dark modules on a light background. */
-export function CardFrame(viewProps: Omit<ViewProps, 'style'>): ReactElement {
+export function CardFrame({ header, children }: CardFrameProps): ReactElement {
   const width = getCardWidth(useWindowDimensions().width);
-  const isSmallScreen = useIsSmallScreen();
+  const paddingStyle = useIsSmallScreen() ? styles.compactPadding : styles.padding;
 
   return (
     <ColorSchemeOverride value="light">
-      <View style={[styles.card, isSmallScreen && styles.compact, { width }]} {...viewProps} />
+      <View style={[styles.card, { width }]}>
+        <View style={[styles.header, paddingStyle]}>{header}</View>
+        <View style={[styles.body, paddingStyle]}>{children}</View>
+      </View>
     </ColorSchemeOverride>
   );
 }
@@ -24,11 +29,18 @@ const styles = StyleSheet.create({
   card: {
     flex: 1,
     alignSelf: 'center',
-    maxHeight: 640,
-    gap: spacing.md,
-    padding: spacing.lg + spacing.xs,
+    maxHeight: 660,
+    overflow: 'hidden',
     borderRadius: radii.sheet,
     backgroundColor: palettes.light.surface,
   },
-  compact: { gap: spacing.sm, padding: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    backgroundColor: palettes.light.primaryTint,
+  },
+  body: { flex: 1 },
+  padding: { paddingHorizontal: spacing.lg + spacing.xs, paddingVertical: spacing.lg },
+  compactPadding: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

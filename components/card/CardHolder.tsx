@@ -7,15 +7,15 @@ import { spacing } from '@/constants/spacing';
 import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useOwnPhotoUri } from '@/hooks/useOwnPhotoUri';
 
+import { LONG_TEXT_LENGTH } from './cardLayout';
 import { CardText } from './CardText';
 
 const MAX_TITLE_LENGTH = 18;
-const MAX_SUBTITLE_LENGTH = 32;
 
 type CardHolderProps = { name: string; role: string };
 
 function getNameSize(name: string, isSmallScreen: boolean): TextSize {
-  if (name.length > MAX_SUBTITLE_LENGTH) return isSmallScreen ? 'caption' : 'small';
+  if (name.length > LONG_TEXT_LENGTH) return isSmallScreen ? 'caption' : 'small';
   if (name.length > MAX_TITLE_LENGTH) return isSmallScreen ? 'small' : 'subtitle';
   return isSmallScreen ? 'subtitle' : 'title';
 }
@@ -23,6 +23,8 @@ function getNameSize(name: string, isSmallScreen: boolean): TextSize {
 export function CardHolder({ name, role }: CardHolderProps): ReactElement {
   const photoUri = useOwnPhotoUri();
   const isSmallScreen = useIsSmallScreen();
+  const hasLongText = Math.max(name.length, role.length) > LONG_TEXT_LENGTH;
+  const roleSize = isSmallScreen ? 'small' : 'body';
 
   return (
     <View style={styles.row}>
@@ -31,14 +33,14 @@ export function CardHolder({ name, role }: CardHolderProps): ReactElement {
         <CardText
           size={getNameSize(name, isSmallScreen)}
           weight="semiBold"
-          numberOfLines={isSmallScreen ? 3 : 4}
+          numberOfLines={isSmallScreen ? 4 : 5}
         >
           {name}
         </CardText>
         <CardText
-          size={isSmallScreen ? 'small' : 'body'}
+          size={hasLongText ? 'caption' : roleSize}
           color="textSecondary"
-          numberOfLines={isSmallScreen ? 1 : 2}
+          numberOfLines={isSmallScreen ? 2 : 3}
         >
           {role}
         </CardText>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { spacing } from '@/constants/spacing';
 import { createQrPayload } from '@/lib/publicId';
 
 const INITIAL_SIZE = 160;
@@ -33,6 +34,7 @@ export function CardQrCode({ publicId }: { publicId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // The quiet zone is blank, so it may extend into the card's padding.
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: -spacing.md },
   code: { position: 'absolute' },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider } from '@/components/common/Divider';
 import { Skeleton } from '@/components/common/Skeleton';
 import { spacing } from '@/constants/spacing';
 import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
@@ -12,13 +11,15 @@ export function CardSkeleton(): ReactElement {
   const qrSize = useIsSmallScreen() ? 150 : 220;
 
   return (
-    <View style={styles.container}>
-      <CardFrame accessible role="progressbar" aria-label="Loading your card">
-        <View style={styles.row}>
-          <Skeleton width={40} height={40} />
-          <Skeleton width="50%" height={16} />
-        </View>
-        <Divider />
+    <View accessible role="progressbar" aria-label="Loading your card" style={styles.container}>
+      <CardFrame
+        header={
+          <>
+            <Skeleton width={40} height={40} />
+            <Skeleton width="50%" height={16} />
+          </>
+        }
+      >
         <View style={styles.row}>
           <Skeleton width={72} height={72} />
           <Skeleton width="55%" height={24} />

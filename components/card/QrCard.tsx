@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CompanyLogo } from '@/components/common/CompanyLogo';
-import { Divider } from '@/components/common/Divider';
 import { PublicIdText } from '@/components/common/PublicIdText';
 import { spacing } from '@/constants/spacing';
 import { useDependencies } from '@/hooks/useDependencies';
@@ -12,7 +11,7 @@ import { getCheckAddress } from '@/lib/checkAddress';
 
 import { CardFrame } from './CardFrame';
 import { CardHolder } from './CardHolder';
-import { MAX_CARD_FONT_SCALE } from './cardLayout';
+import { LONG_TEXT_LENGTH, MAX_CARD_FONT_SCALE } from './cardLayout';
 import { CardQrCode } from './CardQrCode';
 import { CardText } from './CardText';
 
@@ -20,47 +19,49 @@ import { CardText } from './CardText';
 export function QrCard({ card }: { card: RepresentativeAuthorization }): ReactElement {
   const { apiUrl } = useDependencies();
   const isSmallScreen = useIsSmallScreen();
+  const companySize = isSmallScreen ? 'small' : 'body';
   const hintSize = isSmallScreen ? 'caption' : 'small';
 
   return (
-    <CardFrame>
-      <View style={styles.company}>
-        <CompanyLogo
-          name={card.company_name}
-          logoUrl={card.company_logo_url}
-          size={isSmallScreen ? 32 : 40}
-        />
-        <CardText
-          size={isSmallScreen ? 'small' : 'body'}
-          weight="semiBold"
-          numberOfLines={isSmallScreen ? 1 : 2}
-          style={styles.fill}
-        >
-          {card.company_name}
-        </CardText>
-      </View>
-      <Divider />
-      <View style={styles.fill}>
-        <CardHolder name={card.rep_name} role={card.role} />
-        <CardQrCode publicId={card.public_id} />
-        <PublicIdText
-          publicId={card.public_id}
-          size="title"
-          align="center"
-          maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
-        />
-        <CardText size={hintSize} color="textSecondary" align="center">
-          No app? Type this ID at
-        </CardText>
-        <CardText size={hintSize} weight="medium" align="center">
-          {getCheckAddress(apiUrl)}
-        </CardText>
-      </View>
+    <CardFrame
+      header={
+        <>
+          <CompanyLogo
+            name={card.company_name}
+            logoUrl={card.company_logo_url}
+            size={isSmallScreen ? 32 : 40}
+          />
+          <CardText
+            size={card.company_name.length > LONG_TEXT_LENGTH ? 'caption' : companySize}
+            weight="semiBold"
+            numberOfLines={isSmallScreen ? 2 : 4}
+            style={styles.companyName}
+          >
+            {card.company_name}
+          </CardText>
+        </>
+      }
+    >
+      <CardHolder name={card.rep_name} role={card.role} />
+      <CardQrCode publicId={card.public_id} />
+      <PublicIdText
+        publicId={card.public_id}
+        size="title"
+        align="center"
+        maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
+        style={!isSmallScreen && styles.publicId}
+      />
+      <CardText size={hintSize} color="textSecondary" align="center">
+        No app? Type this ID at
+      </CardText>
+      <CardText size={hintSize} weight="medium" align="center">
+        {getCheckAddress(apiUrl)}
+      </CardText>
     </CardFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  company: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
+  companyName: { flex: 1 },
+  publicId: { marginBottom: spacing.xs },
 });
