@@ -24,6 +24,8 @@ export function DomainBadge({ website, status }: DomainBadgeProps): ReactElement
   }
 
   const { icon, label } = domainAppearances[status];
+  // A line break after "not" would leave "confirmed" on a line of its own.
+  const nonBreakingLabel = label.replaceAll(' ', '\u00A0');
   const isConfirmed = status === 'confirmed';
   const color = isConfirmed ? 'primary' : 'textSecondary';
 
@@ -42,7 +44,7 @@ export function DomainBadge({ website, status }: DomainBadgeProps): ReactElement
           <AppText size="small" weight={isConfirmed ? 'medium' : 'regular'} color={color}>
             {getWebsiteDomain(website)}
           </AppText>
-          {` · ${label}`}
+          {` · ${nonBreakingLabel}`}
         </AppText>
       </Pressable>
       <DomainSheet

@@ -7,7 +7,7 @@ import { spacing } from '@/constants/spacing';
 /** Holds the actions of a screen without a tab bar, clear of the home indicator. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.lg);
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
 
   return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
 }

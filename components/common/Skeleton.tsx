@@ -1,16 +1,16 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { radii } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
-const PULSE_DURATION_MS = 800;
+const PULSE_ANIMATION: CSSAnimationProperties = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+  animationDuration: '800ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 type SkeletonProps = { width?: DimensionValue; height: number; borderRadius?: number };
 
@@ -20,16 +20,14 @@ export function Skeleton({
   borderRadius = radii.tile,
 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
+  const isMotionReduced = useReducedMotion();
 
   return (
     <Animated.View
-      style={[{ width, height, borderRadius, backgroundColor: colors.border }, pulseStyle]}
+      style={[
+        { width, height, borderRadius, backgroundColor: colors.border },
+        !isMotionReduced && PULSE_ANIMATION,
+      ]}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Gradient } from '@/components/common/Gradient';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
@@ -21,7 +21,8 @@ export function CameraPanel({ onPublicId }: CameraPanelProps): ReactElement {
   const isForeground = useIsForeground();
 
   return (
-    <Gradient style={styles.panel}>
+    // The iOS keyboard has no key that closes it, and it covers the tab bar.
+    <Gradient style={styles.panel} onTouchEnd={Keyboard.dismiss}>
       {permission === 'undetermined' && (
         <CameraNotice reason="undetermined" onAction={requestPermission} />
       )}

@@ -36,7 +36,8 @@ export function CompanyCard({ result, domainStatus }: CompanyCardProps): ReactEl
           {description}
         </AppText>
       ) : null}
-      {website ? <WebsiteLink website={website} /> : null}
+      {/* An unconfirmed website opens only from the badge's sheet, which warns about it. */}
+      {website && domainStatus === 'confirmed' ? <WebsiteLink website={website} /> : null}
       <Divider />
       <View>
         <DetailRow label="Issued" value={formatDate(result.issued_at)} isCompact />

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { DividedScrollView } from '@/components/common/DividedScrollView';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PublicIdText } from '@/components/common/PublicIdText';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
@@ -36,17 +38,20 @@ export function FailureView({
   return (
     <>
       <ScreenHeader title="Verification" onClose={onClose} />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <EmptyState
-          {...content}
-          titleSize="title"
-          detail={
-            <Card style={styles.publicId}>
-              <PublicIdText publicId={publicId} size="subtitle" />
-            </Card>
-          }
-        />
-      </ScrollView>
+      {/* The fade shows that a retry ran, even when it fails at once in the same way. */}
+      <Animated.View entering={FadeIn} style={styles.body}>
+        <DividedScrollView contentContainerStyle={styles.content}>
+          <EmptyState
+            {...content}
+            titleSize="title"
+            detail={
+              <Card style={styles.publicId}>
+                <PublicIdText publicId={publicId} size="subtitle" />
+              </Card>
+            }
+          />
+        </DividedScrollView>
+      </Animated.View>
       <ScreenFooter>
         <Button label={actionLabel} onPress={failure === 'not_found' ? onEditId : onRetry} />
         <Button label="Verify another" variant="secondary" onPress={onVerifyAnother} />
@@ -56,6 +61,7 @@ export function FailureView({
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
   content: { flexGrow: 1 },
   publicId: {
     alignSelf: 'center',

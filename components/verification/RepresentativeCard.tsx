@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { PublicIdText } from '@/components/common/PublicIdText';
-import type { TextSize } from '@/constants/fonts';
 import { spacing } from '@/constants/spacing';
 import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import type { VerifyResult } from '@/lib/api/types';
@@ -13,26 +12,30 @@ import type { VerifyResult } from '@/lib/api/types';
 import { RepresentativePhoto } from './RepresentativePhoto';
 import { getAdvice } from './resultContent';
 
-const LONG_TEXT_LENGTH = 36;
-const MAX_TITLE_LENGTH = 24;
-const LONG_WORD_PATTERN = /\S{13}/;
-
-/** Long names are set smaller, so that words stay whole and the company stays in view. */
-function getNameSize(name: string, isSmallScreen: boolean): TextSize {
-  if (name.length > LONG_TEXT_LENGTH) return 'body';
-  const fitsAsTitle = name.length <= MAX_TITLE_LENGTH && !LONG_WORD_PATTERN.test(name);
-  return fitsAsTitle && !isSmallScreen ? 'title' : 'subtitle';
-}
+const LONG_TEXT_LENGTH = 30;
+const LONG_WORD_PATTERN = /[^\s-]{12}/;
+const LARGE_FONT_SCALE = 1.3;
 
 export function RepresentativeCard({ result }: { result: VerifyResult }): ReactElement {
   const isSmallScreen = useIsSmallScreen();
+  const { fontScale } = useWindowDimensions();
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
   const photoUrl = hasPhotoFailed ? null : result.rep_photo_url;
-  const nameSize = getNameSize(result.rep_name, isSmallScreen);
-  const isRoleSmall = nameSize !== 'title' || result.role.length > LONG_TEXT_LENGTH;
+
+  const isNameLong = result.rep_name.length > LONG_TEXT_LENGTH;
+  const isRoleSmall = isSmallScreen || result.role.length > LONG_TEXT_LENGTH;
+  // Beside the photo, such a name would break inside a word.
+  const isNameAbovePhoto =
+    isNameLong || LONG_WORD_PATTERN.test(result.rep_name) || fontScale > LARGE_FONT_SCALE;
+  const name = (
+    <AppText size={isNameLong || isSmallScreen ? 'subtitle' : 'title'} weight="semiBold">
+      {result.rep_name}
+    </AppText>
+  );
 
   return (
     <Card style={styles.card}>
+      {isNameAbovePhoto && name}
       <View style={styles.row}>
         <RepresentativePhoto
           name={result.rep_name}
@@ -40,9 +43,7 @@ export function RepresentativeCard({ result }: { result: VerifyResult }): ReactE
           onError={() => setHasPhotoFailed(true)}
         />
         <View style={styles.identity}>
-          <AppText size={nameSize} weight="semiBold">
-            {result.rep_name}
-          </AppText>
+          {!isNameAbovePhoto && name}
           <AppText size={isRoleSmall ? 'small' : 'body'}>{result.role}</AppText>
           <PublicIdText
             publicId={result.public_id}

@@ -12,7 +12,7 @@ import { PhotoViewer } from './PhotoViewer';
 type RepresentativePhotoProps = { name: string; photoUrl: string | null; onError: () => void };
 
 export function usePhotoSize(): number {
-  return useIsSmallScreen() ? 88 : 120;
+  return useIsSmallScreen() ? 88 : 116;
 }
 
 export function RepresentativePhoto({

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
+import { DividedScrollView } from '@/components/common/DividedScrollView';
 import { Gradient } from '@/components/common/Gradient';
 import { IconButton } from '@/components/common/IconButton';
 import type { GradientName } from '@/constants/colors';
@@ -36,7 +37,7 @@ export function ResultLayout({
   return (
     <>
       <Gradient name={gradient} style={[styles.header, { paddingTop: top }]}>
-        <View style={[styles.status, isSmallScreen && styles.statusRow]}>
+        <View style={isSmallScreen ? styles.statusRow : styles.statusColumn}>
           {emblem}
           <AppText
             role="heading"
@@ -52,19 +53,17 @@ export function ResultLayout({
           size={isSmallScreen ? 'small' : 'body'}
           weight="medium"
           color={color}
-          align="center"
+          align={isSmallScreen ? 'left' : 'center'}
           numberOfLines={2}
         >
           {summary}
         </AppText>
-        <View style={[styles.closeButton, { top }]}>
+        <View style={[styles.closeButton, { top, [isSmallScreen ? 'right' : 'left']: spacing.lg }]}>
           <IconButton icon="close" label="Close" color={color} onPress={onClose} />
         </View>
       </Gradient>
       <View style={[styles.sheet, { backgroundColor: colors.background }]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <DividedScrollView contentContainerStyle={styles.content}>{children}</DividedScrollView>
       </View>
     </>
   );
@@ -72,14 +71,14 @@ export function ResultLayout({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: radii.sheet + spacing.md },
-  status: {
+  statusColumn: { alignItems: 'center', gap: 2 },
+  statusRow: {
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
   },
-  statusRow: { flexDirection: 'row', marginBottom: spacing.xs },
-  closeButton: { position: 'absolute', left: spacing.lg },
+  closeButton: { position: 'absolute' },
   sheet: {
     flex: 1,
     marginTop: -radii.sheet,
@@ -87,5 +86,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: 0 },
 });

@@ -2,7 +2,6 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { statusAppearances } from '@/constants/statuses';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -14,6 +13,7 @@ import { playStatusHaptic } from '@/lib/statusHaptics';
 import { CompanyCard } from './CompanyCard';
 import { CompanyWarning, getCompanyWarning } from './CompanyWarning';
 import { RepresentativeCard } from './RepresentativeCard';
+import { ResultActions } from './ResultActions';
 import { getStatusHeadline } from './resultContent';
 import { ResultLayout } from './ResultLayout';
 import { StatusEmblem } from './StatusEmblem';
@@ -60,13 +60,7 @@ export function ResultView({
       <ScreenFooter>
         {/* In the footer, no long name or description can push the warning out of view. */}
         {status === 'active' && <CompanyWarning domainStatus={domainStatus} />}
-        {status === 'pending' && <Button label="Check again" icon="refresh" onPress={onRetry} />}
-        <Button
-          label="Verify another"
-          icon="scan-outline"
-          variant={status === 'pending' ? 'secondary' : 'primary'}
-          onPress={onVerifyAnother}
-        />
+        <ResultActions status={status} onRetry={onRetry} onVerifyAnother={onVerifyAnother} />
       </ScreenFooter>
     </>
   );

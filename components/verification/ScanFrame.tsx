@@ -21,7 +21,12 @@ export function ScanFrame(): ReactElement {
 
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg style={StyleSheet.absoluteFill} viewBox={`0 0 ${SCAN_FRAME_SIZE} ${SCAN_FRAME_SIZE}`}>
+      <Svg
+        width="100%"
+        height="100%"
+        style={StyleSheet.absoluteFill}
+        viewBox={`0 0 ${SCAN_FRAME_SIZE} ${SCAN_FRAME_SIZE}`}
+      >
         <Path d={SQUARE_PATH + WINDOW_PATH} fill={colors.backdrop} fillRule="evenodd" />
         <Path
           d={CORNERS_PATH}

@@ -48,10 +48,10 @@ export function ScanOverlay({ notice, children }: ScanOverlayProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1, pointerEvents: 'box-none' },
+  overlay: { flex: 1 },
   top: { justifyContent: 'space-between' },
   instructions: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
-  frameRow: { flexDirection: 'row', flexShrink: 1, height: SCAN_FRAME_SIZE, pointerEvents: 'none' },
+  frameRow: { flexDirection: 'row', flexShrink: 1, height: SCAN_FRAME_SIZE },
   notice: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
   controls: {
     flexDirection: 'row',

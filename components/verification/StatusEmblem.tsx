@@ -20,7 +20,7 @@ type StatusEmblemProps = { icon?: IconName; tone?: Tone };
 /** The disc in the result's header. Without `icon`, it shows a spinner. */
 export function StatusEmblem({ icon, tone }: StatusEmblemProps): ReactElement {
   const { colors } = useTheme();
-  const size = useIsSmallScreen() ? TOUCH_TARGET_SIZE : 72;
+  const size = useIsSmallScreen() ? TOUCH_TARGET_SIZE : 68;
   const scale = useSharedValue(icon ? 0.6 : 1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const haloStyle = { width: size, height: size, padding: size / 12, backgroundColor: colors.halo };

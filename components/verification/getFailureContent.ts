@@ -38,7 +38,7 @@ const FAILURE_CONTENTS: Record<VerificationFailure, FailureContent> = {
   },
   unexpected: {
     icon: 'alert-circle-outline',
-    title: "We couldn't complete this check",
+    title: "The check didn't work",
     message:
       "This person hasn't been checked. Try again, and if you're on public Wi-Fi, switch to mobile data.",
     actionLabel: 'Try again',

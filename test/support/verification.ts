@@ -1,0 +1,35 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { RepresentativeAuthorization } from '@/lib/api/types';
+
+import type { ApiServer } from './apiServer';
+import type { FakeDevice } from './fakeDevice';
+import { renderApp } from './renderApp';
+
+export const VERIFY_ROUTE = 'GET /verify/{publicId}';
+export const COMPANY_ROUTE = 'GET /verify/{publicId}/company';
+
+export async function renderAppAndScan(server: ApiServer, publicId: string, device?: FakeDevice) {
+  const app = await renderApp(server, { device });
+  await app.device.scanner.scan(`repauth:v1:${publicId}`);
+  return app;
+}
+
+export function scanAuthorization(
+  server: ApiServer,
+  overrides?: Partial<RepresentativeAuthorization>,
+) {
+  return renderAppAndScan(server, server.addAuthorization(overrides).public_id);
+}
+
+export function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}
+
+export function getIdField() {
+  return screen.getByLabelText('Enter ID');
+}
+
+export async function advanceTime(durationMs: number) {
+  await act(async () => jest.advanceTimersByTime(durationMs));
+}

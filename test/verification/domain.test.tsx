@@ -1,0 +1,91 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { setUpApiServer } from '@/test/support/apiServer';
+import { pressButton } from '@/test/support/renderApp';
+import { COMPANY_ROUTE, findHeading, scanAuthorization } from '@/test/support/verification';
+
+const WARNING =
+  "Sentby hasn't confirmed who runs this company. Call them on a number you already have.";
+
+const server = setUpApiServer();
+
+it('shows a confirmed domain without a warning', async () => {
+  await scanAuthorization(server, { company_website: 'https://www.northgate.example/about' });
+
+  expect(await screen.findByText('northgate.example · confirmed')).toBeOnTheScreen();
+  expect(screen.queryByText(WARNING)).not.toBeOnTheScreen();
+});
+
+it.each([null, 'other.example'])('warns when the verified domain is %s', async (domain) => {
+  await scanAuthorization(server, { company_verified_domain: domain });
+
+  expect(await screen.findByText('northgate.example · not confirmed')).toBeOnTheScreen();
+  expect(screen.getByText(WARNING)).toBeOnTheScreen();
+});
+
+it('warns about a company without a website', async () => {
+  await scanAuthorization(server, { company_website: null, company_verified_domain: null });
+
+  expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+});
+
+it.each([
+  { status: 500, body: { code: 'internal_error', message: 'Internal error' } },
+  { status: 200, body: { verified_domain: true } },
+  'disconnect' as const,
+])('stays Active and warns when the confirmation request yields %j', async (fault) => {
+  server.injectFault(COMPANY_ROUTE, fault);
+
+  await scanAuthorization(server);
+
+  expect(await screen.findByText('northgate.example · could not be checked')).toBeOnTheScreen();
+  expect(screen.getByText('Active')).toBeOnTheScreen();
+  expect(screen.getByText(WARNING)).toBeOnTheScreen();
+});
+
+it('shows the status while the confirmation is under way', async () => {
+  server.holdResponses(COMPANY_ROUTE);
+
+  await scanAuthorization(server);
+
+  expect(await findHeading('Active')).toBeOnTheScreen();
+  expect(screen.getByText('Checking who runs this company…')).toBeOnTheScreen();
+});
+
+it('announces the warning with the status', async () => {
+  await scanAuthorization(server, { company_verified_domain: null });
+
+  await screen.findByText(WARNING);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    `Active. Authorized by Northgate Energy. Maya Okafor, Field Technician. ${WARNING}`,
+  );
+});
+
+it('leaves a non-ASCII domain in punycode', async () => {
+  await scanAuthorization(server, {
+    company_website: 'https://xn--nrthgate-nbh.example',
+    company_verified_domain: 'xn--nrthgate-nbh.example',
+  });
+
+  expect(await screen.findByText('xn--nrthgate-nbh.example · confirmed')).toBeOnTheScreen();
+});
+
+it('explains the confirmation when the row is tapped', async () => {
+  await scanAuthorization(server);
+
+  await pressButton(/northgate.example · confirmed/);
+
+  expect(screen.getByText(/^Confirmed means/)).toBeOnTheScreen();
+  expect(screen.getByText(/with one from a bill/)).toBeOnTheScreen();
+});
+
+it('opens an unconfirmed website from the explanation', async () => {
+  const { device } = await scanAuthorization(server, { company_verified_domain: null });
+  await pressButton(/northgate.example · not confirmed/);
+
+  await userEvent.press(screen.getByRole('link', { name: 'Open website' }));
+
+  expect(device.openUrl).toHaveBeenCalledWith('https://northgate.example');
+});
