@@ -1,0 +1,85 @@
+import { expect, SAMPLE_IDS, test } from '@/e2e/support';
+
+import {
+  exhaustRateLimit,
+  failNextCheck,
+  getMainHeading,
+  openCheck,
+  submitId,
+  UNKNOWN_ID,
+} from './support';
+
+test("the site's root leads to the ID field", async ({ page }) => {
+  await page.goto('/');
+
+  await expect(page.getByLabel('Enter ID')).toBeInViewport();
+});
+
+test('links companies to the dashboard', async ({ page }) => {
+  await page.goto('/check');
+
+  await expect(page.getByRole('link', { name: 'Open the dashboard' })).toHaveAttribute(
+    'href',
+    '/dashboard/',
+  );
+});
+
+test('verifies an ID typed in lower case with spaces', async ({ page }) => {
+  await page.goto('/check');
+
+  await submitId(page, ' au 7k4m q9tx ');
+
+  await expect(getMainHeading(page)).toHaveText('Active');
+});
+
+test('keeps an invalid ID in the field and says what is wrong', async ({ page }) => {
+  await page.goto('/check');
+
+  await submitId(page, 'AU-7K4M-Q0TX');
+
+  const field = page.getByLabel('Enter ID');
+  await expect(field).toHaveAccessibleDescription('IDs never contain 0, O, 1 or I. Look again.');
+  await expect(field).toHaveValue('AU-7K4M-Q0TX');
+});
+
+test('offers an unknown ID for editing', async ({ page }) => {
+  await openCheck(page, UNKNOWN_ID);
+
+  await expect(getMainHeading(page)).toHaveText('No authorization found with this ID');
+  await expect(page.getByLabel('Edit ID')).toHaveValue(UNKNOWN_ID);
+});
+
+test('says when there were too many checks', async ({ page }) => {
+  await exhaustRateLimit(page);
+
+  await openCheck(page, SAMPLE_IDS.active);
+
+  await expect(getMainHeading(page)).toHaveText('Too many checks, try again shortly');
+});
+
+test('Try again repeats a check that failed', async ({ page }) => {
+  await failNextCheck(page, SAMPLE_IDS.active);
+  await openCheck(page, SAMPLE_IDS.active);
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(getMainHeading(page)).toHaveText('Active');
+});
+
+test('keeps the typed ID when the browser is offline', async ({ page, context }) => {
+  await page.goto('/check');
+  await context.setOffline(true);
+
+  await submitId(page, SAMPLE_IDS.active);
+
+  await expect(page.getByRole('alert')).toHaveText('Verification needs a connection');
+  await expect(page.getByLabel('Enter ID')).toHaveValue(SAMPLE_IDS.active);
+});
+
+test('Verify another opens an empty field', async ({ page }) => {
+  await openCheck(page, SAMPLE_IDS.active);
+
+  await page.getByRole('link', { name: 'Verify another' }).click();
+
+  await expect(page.getByLabel('Enter ID')).toBeEmpty();
+});

@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+
+import { SAMPLE_IDS } from '@/e2e/support';
+
+import { exhaustRateLimit, failNextCheck, openCheck, submitId, UNKNOWN_ID } from './support';
+
+/** Opens each state of the page, for the accessibility tests and the screenshots. */
+export const PAGE_STATES: Record<string, (page: Page) => Promise<unknown>> = {
+  home: (page) => page.goto('/check'),
+  'invalid-id': (page) => openCheck(page, 'AU-7K4M-Q0TX'),
+  'unknown-id': (page) => openCheck(page, UNKNOWN_ID),
+  active: (page) => openCheck(page, SAMPLE_IDS.active),
+  'active-without-photo': (page) => openCheck(page, SAMPLE_IDS.activeWithoutPhoto),
+  'active-unconfirmed': (page) => openCheck(page, SAMPLE_IDS.activeWithUnverifiedDomain),
+  pending: (page) => openCheck(page, SAMPLE_IDS.pending),
+  revoked: (page) => openCheck(page, SAMPLE_IDS.revoked),
+  rejected: (page) => openCheck(page, SAMPLE_IDS.rejected),
+  expired: (page) => openCheck(page, SAMPLE_IDS.expired),
+  'enlarged-photo': async (page) => {
+    await openCheck(page, SAMPLE_IDS.active);
+    await page.getByLabel('Enlarge photo').click();
+  },
+  'domain-explanation': async (page) => {
+    await openCheck(page, SAMPLE_IDS.activeWithUnverifiedDomain);
+    await page.getByText('· not confirmed').click();
+  },
+  'out-of-date': async (page) => {
+    await page.clock.install();
+    await openCheck(page, SAMPLE_IDS.active);
+    await page.clock.fastForward('02:00');
+  },
+  offline: async (page) => {
+    await page.goto('/check', { waitUntil: 'networkidle' });
+    await page.context().setOffline(true);
+    await submitId(page, SAMPLE_IDS.active);
+  },
+  'rate-limited': async (page) => {
+    await exhaustRateLimit(page);
+    await openCheck(page, SAMPLE_IDS.active);
+  },
+  error: async (page) => {
+    await failNextCheck(page, SAMPLE_IDS.active);
+    await openCheck(page, SAMPLE_IDS.active);
+  },
+};
