@@ -5,6 +5,24 @@ import { openTab, renderApp } from '@/test/support/renderApp';
 
 const server = setUpApiServer();
 
+function expectTabs(names) {
+  const tabs = screen.getAllByRole('tab');
+  expect(tabs).toHaveLength(names.length);
+  names.forEach((name, index) => expect(tabs[index]).toHaveAccessibleName(name));
+}
+
+it('shows two tabs to a verifier', async () => {
+  await renderApp(server);
+
+  expectTabs(['Verify', 'Account']);
+});
+
+it('shows four tabs to a representative', async () => {
+  await renderApp(server, { user: server.addUser() });
+
+  expectTabs(['Verify', 'My Card', 'Authorizations', 'Account']);
+});
+
 it('tells a signed-out user who an account is for', async () => {
   await renderApp(server);
 
