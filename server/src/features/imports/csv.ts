@@ -6,7 +6,7 @@ import { ApiError } from '../../http/errors.ts';
 import { MAX_FILE_BYTES } from './schemas.ts';
 
 // An unrestricted detector garbles some short files.
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 // An .xls file is a CFB container, and a Numbers document is a ZIP archive.
 const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'ods', 'cfb', 'zip'];
 // Excel hides this line, so it has no row number.

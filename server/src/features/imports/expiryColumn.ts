@@ -3,6 +3,13 @@ import { mapInBatches } from './batches.ts';
 import { getExpiryTime, parseExpiry, type ParsedExpiry } from './dates.ts';
 import type { DateOrder } from './schemas.ts';
 
+const NO_EXPIRY_PATTERN = /^(|\p{Dash}|n\/a|none|never|no end date|no expiry)$/iu;
+// HR systems write this date for an open-ended contract.
+const NO_EXPIRY_DATE = '9999-12-31';
+
+/** Null means no end date. */
+export type Expiry = Date | null | 'unreadable';
+
 interface ExpiryCell extends ParsedExpiry {
   text: string;
 }
@@ -25,17 +32,23 @@ function inferDateOrder(cells: ExpiryCell[]): DateOrder {
   );
 }
 
-/** Maps each of `texts` to its expiry time, or to null when it is not a date. */
+function getExpiry(cell: ExpiryCell, dateOrder: DateOrder, timeZone: string): Expiry {
+  const date = cell[dateOrder];
+  if (date === NO_EXPIRY_DATE || NO_EXPIRY_PATTERN.test(cell.text)) return null;
+  return date ? getExpiryTime(date, cell.time, timeZone) : 'unreadable';
+}
+
+/** Returns the expiry of each of `texts`. A text that many rows share is parsed once. */
 export async function readExpiryColumn(
   texts: string[],
   timeZone: string,
   requestedOrder?: DateOrder,
-): Promise<Map<string, Date | null>> {
+): Promise<Map<string, Expiry>> {
   const cells = await mapInBatches([...new Set(texts)], (text) => ({ text, ...parseExpiry(text) }));
   const dateOrder = requestedOrder ?? inferDateOrder(cells);
-  const entries = await mapInBatches(cells, (cell) => {
-    const date = cell[dateOrder];
-    return [cell.text, date ? getExpiryTime(date, cell.time, timeZone) : null] as const;
-  });
+  const entries = await mapInBatches(
+    cells,
+    (cell) => [cell.text, getExpiry(cell, dateOrder, timeZone)] as const,
+  );
   return new Map(entries);
 }

@@ -34,10 +34,10 @@ export async function importStaffList(
 ): Promise<ImportResult> {
   const { header, records } = await readStaffList(input.file);
   const expiryTexts = records.map((record) => record.expiry);
-  const expiryTimes = await readExpiryColumn(expiryTexts, input.time_zone, input.date_order);
+  const expiries = await readExpiryColumn(expiryTexts, input.time_zone, input.date_order);
 
   let rows = await mapInBatches(records, (record) =>
-    validateRecord(record, expiryTimes.get(record.expiry) ?? null, context.clock.now()),
+    validateRecord(record, expiries.get(record.expiry) ?? null, context.clock.now()),
   );
   rows = await markDuplicates(context, admin.company.id, rows);
   if (!input.include_revoked) rows = await markPreviouslyRevoked(context, admin.company.id, rows);

@@ -2,11 +2,13 @@ import type { FieldErrors } from '../../http/errors.ts';
 import { validateInput } from '../../http/validation.ts';
 import { getExpiryErrors } from '../authorizations/service.ts';
 import { issueSchema } from '../issuing/schemas.ts';
+import type { Expiry } from './expiryColumn.ts';
 import type { ImportRow } from './schemas.ts';
 import type { StaffRecord } from './staffList.ts';
 
-/** Applies the issue form's rules. `expiresAt` is null when the expiry is empty or unreadable. */
-export function validateRecord(record: StaffRecord, expiresAt: Date | null, now: Date): ImportRow {
+/** Applies the issue form's rules. */
+export function validateRecord(record: StaffRecord, expiry: Expiry, now: Date): ImportRow {
+  const expiresAt = expiry === 'unreadable' ? null : expiry;
   const fields = { rep_name: record.name, rep_email: record.email, role: record.role };
   const result = validateInput(issueSchema, { ...fields, expires_at: expiresAt?.toISOString() });
 
@@ -14,7 +16,7 @@ export function validateRecord(record: StaffRecord, expiresAt: Date | null, now:
     ...(result.isValid ? {} : result.fieldErrors),
     ...getExpiryErrors(expiresAt, now),
   };
-  if (record.expiry && !expiresAt) fieldErrors.expires_at = 'invalid';
+  if (expiry === 'unreadable') fieldErrors.expires_at = 'invalid';
   if (record.hasExtraCells) fieldErrors.row = 'too_long';
 
   return {

@@ -4,7 +4,7 @@ import { IoCheckmark } from 'react-icons/io5';
 import { Page } from '../../components/Page';
 import classes from './ImportLayout.module.css';
 
-const STEP_LABELS = ['Choose file', 'Review', 'Done'];
+const STEP_LABELS = ['Upload', 'Review', 'Done'];
 const STEP_INDEXES = { upload: 0, checking: 1, dateOrder: 1, review: 1, summary: 2 };
 
 interface ImportLayoutProps {

@@ -27,7 +27,7 @@ export function ImportSummary({ fileName, rows, onRestart }: ImportSummaryProps)
           title={`${formatCount(issuedCount, 'authorization')} issued`}
           description={
             issuedCount > 0
-              ? 'We’re emailing each person what to do next. Their authorization stays pending until they accept it in the Sentby app.'
+              ? 'We’re emailing everyone what to do next. They stay pending until they accept in the Sentby app.'
               : 'These rows changed after you reviewed them. An earlier attempt or another admin may have issued them already.'
           }
         >

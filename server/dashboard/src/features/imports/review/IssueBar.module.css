@@ -7,15 +7,13 @@
   gap: 0.75rem;
   min-height: calc(var(--control-height) + 1.625rem);
   padding: 0.75rem 1rem;
-  border: var(--border);
+  border: 1px solid var(--color-input-border);
   border-radius: var(--mantine-radius-lg);
   background: var(--color-surface);
-  box-shadow: var(--shadow-floating);
-}
-
-/* Keeps a control that receives the focus from scrolling under the bar. */
-html:has(.bar) {
-  scroll-padding-bottom: 11rem;
+  /* Hides the rows that scroll past the bar's edges. */
+  box-shadow:
+    0 0 0.5rem 0.75rem var(--color-background),
+    0 0.5rem 0 0.5rem var(--color-background);
 }
 
 .actions {

@@ -13,8 +13,8 @@ interface StaffRowProps {
   includesRevoked: boolean;
 }
 
-function formatExpiry({ expires_at, expiry_text }: ImportRow): string {
-  if (!expires_at) return expiry_text || 'No end date';
+function formatExpiry({ expires_at, expiry_text, field_errors }: ImportRow): string {
+  if (!expires_at) return field_errors.expires_at ? expiry_text : 'No end date';
   return toExpiryValue(expires_at).time ? formatDateTime(expires_at) : formatDate(expires_at);
 }
 
@@ -31,7 +31,7 @@ export function StaffRow({ row, includesRevoked }: StaffRowProps): ReactNode {
     <tr>
       <td className={classes.numberColumn}>{row.row_number}</td>
       <td className={classes.nameColumn}>
-        <Text fw={600} lineClamp={3} c={getErrorColor('rep_name')}>
+        <Text fw={600} lineClamp={4} c={getErrorColor('rep_name')}>
           {row.rep_name || 'No name'}
         </Text>
         <Text size="xs" lineClamp={2} c={getErrorColor('rep_email') ?? 'dimmed'}>
@@ -39,7 +39,7 @@ export function StaffRow({ row, includesRevoked }: StaffRowProps): ReactNode {
         </Text>
       </td>
       <td className={classes.roleColumn}>
-        <Text lineClamp={3} c={getErrorColor('role')}>
+        <Text lineClamp={4} c={getErrorColor('role')}>
           {row.role || 'No role'}
         </Text>
       </td>

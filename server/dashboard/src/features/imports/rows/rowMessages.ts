@@ -1,5 +1,4 @@
 import type { FieldErrorCode, ImportRow } from '../../../api/types';
-import { getFieldMessage } from '../../../lib/fieldMessages';
 
 const FIELD_LABELS: Record<string, string> = {
   rep_name: 'name',
@@ -25,7 +24,7 @@ function describeFieldError(row: ImportRow, field: string, code: FieldErrorCode)
     case 'too_short':
       return `${subject} is too short.`;
     case 'too_long':
-      return `${subject} is too long.${field === 'rep_email' ? '' : ` ${getFieldMessage(field, code)}`}`;
+      return `${subject} is too long.`;
     case 'forbidden_characters':
       return `${subject} has hidden or unreadable characters. Type it again.`;
     case 'in_past':
@@ -33,7 +32,7 @@ function describeFieldError(row: ImportRow, field: string, code: FieldErrorCode)
     default:
       return field === 'expires_at'
         ? describeUnreadableDate(row.expiry_text)
-        : `${subject} isn’t valid.`;
+        : `${subject} should look like name@company.com.`;
   }
 }
 
