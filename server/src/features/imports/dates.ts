@@ -66,14 +66,12 @@ export function parseExpiry(text: string): ParsedExpiry {
   const time = applyParsers(timeText.replace(/\s/g, ''), TIME_PARSERS);
   if (!time) return UNREADABLE_EXPIRY;
   const isoTime = time.toISOTime({ includeOffset: false }) + offset.replace(/UTC/i, 'Z');
-  return { ...parseDate(dateText), time: isoTime };
+  // Spreadsheets and databases append midnight to a plain date.
+  return { ...parseDate(dateText), time: isoTime === '00:00:00.000' ? undefined : isoTime };
 }
 
 /** A date without a time lasts to the end of that day in `zone`. */
 export function getExpiryTime(date: string, time: string | undefined, zone: string): Date {
-  // Spreadsheets and databases append midnight to a plain date.
-  if (!time || time === '00:00:00.000') {
-    return DateTime.fromISO(date, { zone }).endOf('day').toJSDate();
-  }
+  if (!time) return DateTime.fromISO(date, { zone }).endOf('day').toJSDate();
   return DateTime.fromISO(`${date}T${time}`, { zone }).toJSDate();
 }

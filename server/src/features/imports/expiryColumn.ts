@@ -34,7 +34,7 @@ function inferDateOrder(cells: ExpiryCell[]): DateOrder {
 
 function getExpiry(cell: ExpiryCell, dateOrder: DateOrder, timeZone: string): Expiry {
   const date = cell[dateOrder];
-  if (date === NO_EXPIRY_DATE || NO_EXPIRY_PATTERN.test(cell.text)) return null;
+  if (NO_EXPIRY_PATTERN.test(cell.text) || (date === NO_EXPIRY_DATE && !cell.time)) return null;
   return date ? getExpiryTime(date, cell.time, timeZone) : 'unreadable';
 }
 
