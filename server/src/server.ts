@@ -14,9 +14,9 @@ export interface RunningServer {
 }
 
 export async function startServer(context: Context, options?: AppOptions): Promise<RunningServer> {
-  const worker = await startWorker(context);
   const server = createServer(createApp(context, options));
   await once(server.listen(context.config.port, context.config.host), 'listening');
+  const worker = startWorker(context);
 
   async function closeHttpServer(): Promise<void> {
     // Without this header, a busy keep-alive connection would stay open until the timeout.

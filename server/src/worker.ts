@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, type Task, type TaskList } from 'graphile-worker';
 import type { Context } from './context.ts';
 import { createPool } from './database/client.ts';
@@ -19,6 +21,7 @@ const CRONTAB = `
 `;
 
 const CONCURRENT_JOB_COUNT = 6;
+const RESTART_DELAY_MS = 1000;
 
 interface Worker {
   stop(): Promise<void>;
@@ -46,20 +49,41 @@ function createQueueLogger({ logger }: Context): Logger {
   });
 }
 
-export async function startWorker(context: Context): Promise<Worker> {
+export function startWorker(context: Context): Worker {
   const pgPool = createPool(context.config.databaseUrl, CONCURRENT_JOB_COUNT);
-  const runner = await run({
-    pgPool,
-    taskList: createTaskList(context),
-    crontab: CRONTAB,
-    concurrency: CONCURRENT_JOB_COUNT,
-    logger: createQueueLogger(context),
-    noHandleSignals: true,
-  });
+  const stopController = new AbortController();
+  const stopRequested = once(stopController.signal, 'abort');
+
+  async function runQueue(): Promise<void> {
+    const runner = await run({
+      pgPool,
+      taskList: createTaskList(context),
+      crontab: CRONTAB,
+      concurrency: CONCURRENT_JOB_COUNT,
+      logger: createQueueLogger(context),
+      noHandleSignals: true,
+      // Without batching, a failure to record a job's outcome is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    await Promise.race([runner.promise, stopRequested.then(() => runner.stop())]);
+  }
+
+  // The runner ends when it loses PostgreSQL during a job, and does not restart itself.
+  async function runQueueUntilStopped(): Promise<void> {
+    while (!stopController.signal.aborted) {
+      await runQueue().catch((error: unknown) => {
+        context.logger.error({ error: describeErrorForLog(error) }, 'Job queue stopped');
+      });
+      await Promise.race([sleep(RESTART_DELAY_MS, null, { ref: false }), stopRequested]);
+    }
+    await pgPool.end();
+  }
+
+  const stopped = runQueueUntilStopped();
   return {
-    async stop() {
-      await runner.stop();
-      await pgPool.end();
+    stop() {
+      stopController.abort();
+      return stopped;
     },
   };
 }

@@ -22,7 +22,7 @@ export type MailJob = z.output<typeof mailJobSchema>;
 
 export interface MailKind {
   /** Queued jobs store it, so renaming it needs a migration. */
-  taskName: string;
+  taskName: `send_${string}_mail`;
   priority: keyof typeof PRIORITY_NUMBERS;
   /** Runs before each delivery attempt. Returns null when the mail no longer applies. */
   composeMail(context: Context, job: MailJob): Promise<MailContent | null>;

@@ -39,9 +39,11 @@ export async function deleteExhaustedJobs(executor: Executor): Promise<void> {
     ))`);
 }
 
+/** Judges by mail jobs only, because the other jobs have no bound on their duration. */
 export async function unlockWorkers(executor: Executor, lockedBefore: Date): Promise<void> {
   await executor.execute(sql`
     select graphile_worker.force_unlock_workers(array(
-      select distinct locked_by from graphile_worker.jobs where locked_at < ${lockedBefore}
+      select distinct locked_by from graphile_worker.jobs
+      where locked_at < ${lockedBefore} and task_identifier like 'send%mail'
     ))`);
 }
