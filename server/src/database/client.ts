@@ -9,6 +9,8 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const REQUEST_TIMEOUT_MS = 2500;
 const BULK_TIMEOUT_MS = 300_000;
+const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
+const DEADLOCK_DETECTED = '40P01';
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function createPool(databaseUrl: string, connectionCount: number): pg.Pool {
@@ -49,16 +51,22 @@ export function connectBulkDatabase(databaseUrl: string): Database {
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
-/** Checks the connection out itself, because `database.transaction` leaks it when BEGIN fails. */
+/** Runs `callback` again if PostgreSQL rolled it back to resolve a deadlock. */
 export async function runInTransaction<Result>(
   database: Database,
   callback: (transaction: Executor) => Promise<Result>,
 ): Promise<Result> {
-  const client = await database.$client.connect();
-  try {
-    return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback);
-  } finally {
-    client.release();
+  for (let attemptNumber = 1; ; attemptNumber++) {
+    // `database.transaction` would check a connection out too, but leaks it when BEGIN fails.
+    const client = await database.$client.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback);
+    } catch (error) {
+      const isDeadlock = getErrorCode(error) === DEADLOCK_DETECTED;
+      if (!isDeadlock || attemptNumber === MAX_TRANSACTION_ATTEMPT_COUNT) throw error;
+    } finally {
+      client.release();
+    }
   }
 }
 

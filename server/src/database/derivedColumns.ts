@@ -5,11 +5,14 @@ export function getRoleKey(role: string): string {
   return role.toLowerCase();
 }
 
-/** Applied to stored text and to search terms, so that "zoe o'neil" finds "Zoë O’Neil". */
+/**
+ * Applied to stored text and to search terms, so that "zoe o'neil" finds "Zoë O’Neil". Upper case
+ * also folds ı, ς and ß, which lower case does not.
+ */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
-    .toLowerCase()
+    .toUpperCase()
     .replace(/[\u0300-\u036F]/g, '')
     .replace(/\p{Dash}/gu, '-')
     .replaceAll('’', "'");

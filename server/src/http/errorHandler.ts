@@ -6,6 +6,7 @@ import { describeErrorForLog, getErrorCode } from '../lib/errorDetails.ts';
 import { ApiError, type ErrorBody } from './errors.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const EXCLUSION_VIOLATION = '23P01';
 
 // Express and its body parser report a malformed request as an error with a 4xx status.
 const requestErrorSchema = z.object({ status: z.int().min(400).max(499) });
@@ -25,6 +26,9 @@ function toApiError(error: unknown): ApiError {
   }
   if (getErrorCode(error) === FOREIGN_KEY_VIOLATION) {
     return new ApiError('not_found', 'A concurrent request deleted the resource');
+  }
+  if (getErrorCode(error) === EXCLUSION_VIOLATION) {
+    return new ApiError('duplicate_authorization', 'A concurrent request issued a duplicate');
   }
   return new ApiError('internal_error', 'Unexpected server error', { cause: error });
 }

@@ -17,7 +17,8 @@ function getCookieOptions({ config }: Context): CookieOptions {
 }
 
 export function readRefreshToken(request: Request, bodyToken: string | undefined): string {
-  return String((usesCookie(request) ? request.cookies[COOKIE_NAME] : bodyToken) ?? '');
+  const token: unknown = usesCookie(request) ? request.cookies[COOKIE_NAME] : bodyToken;
+  return typeof token === 'string' ? token : '';
 }
 
 /** Returns the response body, after moving the refresh token to the cookie where requested. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
-import { runInTransaction, type Executor } from '../../database/client.ts';
+import { isDatabaseUnavailable, runInTransaction, type Executor } from '../../database/client.ts';
 import { ApiError } from '../../http/errors.ts';
 import { encodeImage, type ImageKind } from './images.ts';
 
@@ -53,7 +53,8 @@ export async function replaceImage(
     });
     return key;
   } catch (error) {
-    await deleteImage(context, key);
+    // After a lost connection, the commit may have succeeded and the row may hold the new key.
+    if (!isDatabaseUnavailable(error)) await deleteImage(context, key);
     throw error;
   }
 }
