@@ -1,20 +1,26 @@
 import { describe, expect, it } from 'vitest';
-import { createDnsResolver } from '../../src/adapters/dnsResolver.ts';
+import { loadConfig } from '../../src/config.ts';
+import { createContext } from '../../src/context.ts';
 import { startDnsServer } from '../support/dnsServer.ts';
+import { environment } from '../support/environment.ts';
 
 const RECORD_NAME = '_sentby.cedar.example';
 
-describe('the DNS adapter', () => {
+function createResolver(dnsServer) {
+  return createContext(loadConfig({ ...environment, DNS_SERVER: dnsServer })).dnsResolver;
+}
+
+describe('the DNS adapter with DNS_SERVER', () => {
   it('returns each TXT record with its strings joined', async () => {
     const records = [['first'], ['sentby-', 'verification']];
-    const resolver = createDnsResolver(await startDnsServer({ code: 'NOERROR', records }));
+    const resolver = createResolver(await startDnsServer({ code: 'NOERROR', records }));
 
     expect(await resolver.resolveTxtRecords(RECORD_NAME)).toEqual(['first', 'sentby-verification']);
   });
 
   it('returns a corrected record on the next lookup', async () => {
     const records = [['mistyped']];
-    const resolver = createDnsResolver(await startDnsServer({ code: 'NOERROR', records }));
+    const resolver = createResolver(await startDnsServer({ code: 'NOERROR', records }));
     await resolver.resolveTxtRecords(RECORD_NAME);
 
     records[0] = ['corrected'];
@@ -23,19 +29,19 @@ describe('the DNS adapter', () => {
   });
 
   it.each(['NXDOMAIN', 'NOERROR'] as const)('returns no records for an empty %s', async (code) => {
-    const resolver = createDnsResolver(await startDnsServer({ code }));
+    const resolver = createResolver(await startDnsServer({ code }));
 
     expect(await resolver.resolveTxtRecords(RECORD_NAME)).toEqual([]);
   });
 
   it.each(['SERVFAIL', 'REFUSED'] as const)('rejects on %s', async (code) => {
-    const resolver = createDnsResolver(await startDnsServer({ code }));
+    const resolver = createResolver(await startDnsServer({ code }));
 
     await expect(resolver.resolveTxtRecords(RECORD_NAME)).rejects.toThrow(code);
   });
 
   it('rejects when the server does not respond', async () => {
-    const resolver = createDnsResolver(await startDnsServer());
+    const resolver = createResolver(await startDnsServer());
 
     await expect(resolver.resolveTxtRecords(RECORD_NAME)).rejects.toThrow('ETIMEOUT');
   });

@@ -1,0 +1,84 @@
+import { describe, expect, it, vi } from 'vitest';
+import {
+  context,
+  createCompany,
+  expectAbsentFromLogs,
+  generateEmail,
+  issueAuthorization,
+  logLines,
+  PASSWORD,
+  refreshSession,
+  request,
+  requestAs,
+  requestSignUpCode,
+  signInWithCode,
+  smtpRefusalCodes,
+  startInstanceWithWorker,
+} from '../support/index.ts';
+
+describe('the log', () => {
+  it('has one line with the route pattern for each request', async () => {
+    await request().get('/verify/AU-ZZZZ-ZZZZ');
+
+    expect(logLines.map((line) => JSON.parse(line))).toEqual([
+      {
+        level: 30,
+        method: 'GET',
+        route: '/verify/:publicId',
+        status: 404,
+        duration_ms: expect.any(Number),
+      },
+    ]);
+  });
+
+  it('holds no address, password, code or token of a sign-up', async () => {
+    const email = generateEmail();
+    const code = await requestSignUpCode(email, PASSWORD);
+
+    const { body } = await signInWithCode(email, code);
+    await requestAs({ accessToken: body.access_token }).get('/me');
+    await refreshSession(body.refresh_token);
+
+    expectAbsentFromLogs(email, PASSWORD, code, body.access_token, body.refresh_token);
+  });
+
+  it.each(['/company/authorizations?search=Okafor', '/unknown/Okafor', '/verify/Okafor%E0'])(
+    'holds no name from the URL %s',
+    async (url) => {
+      await requestAs((await createCompany()).admin).get(url);
+
+      expectAbsentFromLogs('Okafor');
+    },
+  );
+
+  it('holds no part of a malformed body', async () => {
+    await request().post('/auth/login').type('json').send(`{"password": ${PASSWORD}}`);
+
+    expectAbsentFromLogs(PASSWORD);
+  });
+
+  it('holds the SQLSTATE of a failed query, but none of its parameters', async () => {
+    const { admin } = await createCompany();
+    vi.spyOn(context, 'generatePublicId').mockReturnValue('violates the check constraint');
+
+    await issueAuthorization(admin, { rep_name: 'Okafor', rep_email: 'maya@example.test' });
+
+    expect(logLines.join('')).toContain('"code":"23514"');
+    expectAbsentFromLogs('Okafor', 'maya@example.test');
+  });
+
+  it.each([451, 550])(
+    'holds no address from an SMTP %i reply that quotes it',
+    async (replyCode) => {
+      const instance = await startInstanceWithWorker();
+      const email = generateEmail();
+      smtpRefusalCodes.set(email, replyCode);
+
+      await request().post('/auth/signup').send({ email });
+      await expect.poll(() => logLines.join('')).toContain('send_sign_up_mail');
+      await instance.stop();
+
+      expectAbsentFromLogs(email);
+    },
+  );
+});
