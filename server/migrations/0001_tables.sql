@@ -122,10 +122,10 @@ ALTER TABLE "daily_email_counts" ADD CONSTRAINT "daily_email_counts_user_id_user
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "authorization_events_history" ON "authorization_events" USING btree ("authorization_id","kind","at");--> statement-breakpoint
 CREATE INDEX "authorization_events_actor" ON "authorization_events" USING btree ("actor_user_id") WHERE "authorization_events"."actor_user_id" is not null;--> statement-breakpoint
-CREATE INDEX "authorizations_company_order" ON "authorizations" USING btree ("company_id","issued_at","id");--> statement-breakpoint
+CREATE INDEX "authorizations_company_order" ON "authorizations" USING btree ("company_id","issued_at","id","status","expires_at","search_text");--> statement-breakpoint
 CREATE INDEX "authorizations_company_status" ON "authorizations" USING btree ("company_id","status","expires_at");--> statement-breakpoint
 CREATE INDEX "authorizations_company_role" ON "authorizations" USING btree ("company_id","role");--> statement-breakpoint
-CREATE INDEX "authorizations_search" ON "authorizations" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "authorizations_search" ON "authorizations" USING gin ("company_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "authorizations_email" ON "authorizations" USING btree ("rep_email");--> statement-breakpoint
 CREATE INDEX "authorizations_user" ON "authorizations" USING btree ("rep_user_id") WHERE "authorizations"."rep_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "company_admins_company" ON "company_admins" USING btree ("company_id");--> statement-breakpoint

@@ -49,10 +49,22 @@ export const authorizations = pgTable(
     searchText: text().notNull(),
   },
   (table) => [
-    index('authorizations_company_order').on(table.companyId, table.issuedAt, table.id),
+    // The last three columns let a page or a count be filtered without reading the table.
+    index('authorizations_company_order').on(
+      table.companyId,
+      table.issuedAt,
+      table.id,
+      table.status,
+      table.expiresAt,
+      table.searchText,
+    ),
     index('authorizations_company_status').on(table.companyId, table.status, table.expiresAt),
     index('authorizations_company_role').on(table.companyId, table.role),
-    index('authorizations_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    index('authorizations_search').using(
+      'gin',
+      table.companyId,
+      table.searchText.op('gin_trgm_ops'),
+    ),
     index('authorizations_email').on(table.repEmail),
     index('authorizations_user').on(table.repUserId).where(isNotNull(table.repUserId)),
     check(

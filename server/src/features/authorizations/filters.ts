@@ -13,10 +13,7 @@ function containsTerm(term: string): SQL {
 function matchesSearch(search: string): SQL | undefined {
   const terms = normalizeSearchText(search).split(/\s+/);
   const publicId = parsePublicId(search);
-  return or(
-    and(...terms.map(containsTerm)),
-    publicId ? eq(authorizations.publicId, publicId) : undefined,
-  );
+  return or(and(...terms.map(containsTerm)), publicId ? containsTerm(publicId) : undefined);
 }
 
 export function matchesFilter(companyId: string, filter: Filter, now: Date): SQL | undefined {

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import {
   COMMON_AUTHORIZATION_COLUMNS,
@@ -20,10 +20,11 @@ export interface AuthorizationRow extends Omit<CompanyAuthorization, 'rep_photo_
   photoKey: string | null;
 }
 
-function selectNewestFirst(
+const NEWEST_FIRST = [desc(authorizations.issuedAt), desc(authorizations.id)];
+
+function selectAuthorizations(
   executor: Executor,
   condition: SQL | undefined,
-  limit: number,
   now: Date,
 ): Promise<AuthorizationRow[]> {
   const warningEnd = addDuration(now, EXPIRY_WARNING_PERIOD);
@@ -39,8 +40,7 @@ function selectNewestFirst(
     .from(authorizations)
     .leftJoin(users, eq(users.id, authorizations.repUserId))
     .where(condition)
-    .orderBy(desc(authorizations.issuedAt), desc(authorizations.id))
-    .limit(limit);
+    .orderBy(...NEWEST_FIRST);
 }
 
 export async function findAuthorization(
@@ -50,7 +50,7 @@ export async function findAuthorization(
   now: Date,
 ): Promise<AuthorizationRow | undefined> {
   const condition = and(eq(authorizations.companyId, companyId), eq(authorizations.id, id));
-  const [row] = await selectNewestFirst(executor, condition, 1, now);
+  const [row] = await selectAuthorizations(executor, condition, now);
   return row;
 }
 
@@ -60,12 +60,16 @@ export function findAuthorizations(
   { cursor, limit, ...filter }: PageQuery,
   now: Date,
 ): Promise<AuthorizationRow[]> {
-  const condition = and(
-    matchesFilter(companyId, filter, now),
-    cursor &&
-      sql`(${authorizations.issuedAt}, ${authorizations.id}) < (${cursor.at}, ${cursor.id})`,
-  );
-  return selectNewestFirst(executor, condition, limit, now);
+  const { id, issuedAt } = authorizations;
+  const isAfterCursor = cursor && sql`(${issuedAt}, ${id}) < (${cursor.at}, ${cursor.id})`;
+  // Selecting only the IDs first needs no table rows, however many entries the filter skips.
+  const pageIds = executor
+    .select({ id })
+    .from(authorizations)
+    .where(and(matchesFilter(companyId, filter, now), isAfterCursor))
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit);
+  return selectAuthorizations(executor, inArray(id, pageIds), now);
 }
 
 export async function countByStatus(
@@ -101,7 +105,7 @@ export async function findOpenIds(
     .select({ id: authorizations.id })
     .from(authorizations)
     .where(and(matchesFilter(companyId, filter, now), isOpen(now)))
-    .orderBy(desc(authorizations.issuedAt), desc(authorizations.id))
+    .orderBy(...NEWEST_FIRST)
     .limit(limit);
   return rows.map((row) => row.id);
 }
