@@ -1,7 +1,6 @@
 import { and, between, count, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import type { Cursor } from '../../database/paging.ts';
-import { createOncePerDatabase } from '../../database/perDatabase.ts';
 import { getOnlyRow } from '../../database/rows.ts';
 import {
   authorizationEvents as events,
@@ -9,6 +8,7 @@ import {
   users,
   type NewEventRow,
 } from '../../database/schema/index.ts';
+import { memoizeByReference } from '../../lib/memoize.ts';
 import type { HistoryItem } from './schemas.ts';
 
 const CHANGE_KINDS = eventKind.enumValues.filter((kind) => kind !== 'viewed_by_verifier');
@@ -60,7 +60,7 @@ const isVerification = and(
   sql`${events.kind} = 'viewed_by_verifier'`,
 );
 
-const getVerificationStatements = createOncePerDatabase((database) => ({
+const getVerificationStatements = memoizeByReference((database: Executor) => ({
   findLast: database
     .select({ id: events.id, at: events.at })
     .from(events)

@@ -5,13 +5,13 @@ import {
   getVerifiedDomain,
   getVisiblePhotoKey,
 } from '../../database/expressions.ts';
-import { createOncePerDatabase } from '../../database/perDatabase.ts';
 import {
   authorizationEvents,
   authorizations,
   companies,
   users,
 } from '../../database/schema/index.ts';
+import { memoizeByReference } from '../../lib/memoize.ts';
 import type { CompanyConfirmation, VerifyResult } from './schemas.ts';
 
 interface VerificationRow
@@ -22,16 +22,19 @@ interface VerificationRow
   logoKey: string | null;
 }
 
-const publicIdMatches = eq(authorizations.publicId, sql.placeholder('publicId'));
-
-const getVerificationStatement = createOncePerDatabase((database) => {
+const getVerificationStatement = memoizeByReference((database: Executor) => {
   const now = sql.placeholder('now');
-  const insertedEvent = database.$with('inserted_event', {}).as(sql`
+  const publicIds = sql.placeholder('publicIds');
+  // Only a deletion in progress holds a conflicting lock. Waiting for it would fail the batch.
+  const insertedEvents = database.$with('inserted_events', {}).as(sql`
     insert into ${authorizationEvents} (authorization_id, kind, at)
-    select id, 'viewed_by_verifier', ${now} from ${authorizations} where ${publicIdMatches}`);
+    select id, 'viewed_by_verifier', ${now}
+    from unnest(${publicIds}::text[]) as requested (public_id)
+    join ${authorizations} using (public_id)
+    for key share of ${authorizations} skip locked`);
 
   return database
-    .with(insertedEvent)
+    .with(insertedEvents)
     .select({
       public_id: authorizations.publicId,
       effective_status: getEffectiveStatus(now),
@@ -49,26 +52,25 @@ const getVerificationStatement = createOncePerDatabase((database) => {
     .from(authorizations)
     .innerJoin(companies, eq(companies.id, authorizations.companyId))
     .leftJoin(users, eq(users.id, authorizations.repUserId))
-    .where(publicIdMatches)
-    .prepare('record_verification');
+    .where(sql`${authorizations.publicId} = any(${publicIds})`)
+    .prepare('record_verifications');
 });
 
-/** Reads the authorization and writes its `viewed_by_verifier` event in one statement. */
-export async function recordVerification(
+/** Reads the authorizations, and writes one event for each of `publicIds`, in one statement. */
+export function recordVerifications(
   database: Executor,
-  publicId: string,
+  publicIds: readonly string[],
   now: Date,
-): Promise<VerificationRow | undefined> {
-  const [row] = await getVerificationStatement(database).execute({ publicId, now });
-  return row;
+): Promise<VerificationRow[]> {
+  return getVerificationStatement(database).execute({ publicIds, now });
 }
 
-const getConfirmationStatement = createOncePerDatabase((database) =>
+const getConfirmationStatement = memoizeByReference((database: Executor) =>
   database
     .select({ verified_domain: getVerifiedDomain() })
     .from(authorizations)
     .innerJoin(companies, eq(companies.id, authorizations.companyId))
-    .where(publicIdMatches)
+    .where(eq(authorizations.publicId, sql.placeholder('publicId')))
     .prepare('find_company_confirmation'),
 );
 
