@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
+import { DividedScrollView } from '@/components/common/DividedScrollView';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { spacing } from '@/constants/spacing';
 import type { AuthorizationList } from '@/hooks/useAuthorizationList';
@@ -37,7 +38,8 @@ export function AuthorizationDetail({
 
   return (
     <>
-      <ScrollView
+      <DividedScrollView
+        alwaysBounceVertical
         refreshControl={<PullToRefresh refetch={refetch} />}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
@@ -50,7 +52,7 @@ export function AuthorizationDetail({
           description={authorization.company_description}
           website={authorization.company_website}
         />
-      </ScrollView>
+      </DividedScrollView>
       {status === 'pending' && (
         <ScreenFooter>
           <AnswerButtons authorization={authorization} />

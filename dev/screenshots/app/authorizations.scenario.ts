@@ -1,0 +1,63 @@
+import { getRow, openTab, signInToTab } from '@/e2e/app/representativeSteps';
+import { createAccount, getUrl, SAMPLE_REPRESENTATIVE, test } from '@/e2e/support';
+
+import { captureScreen } from '../support';
+
+test('authorizations', async ({ page, context }) => {
+  await signInToTab(page, SAMPLE_REPRESENTATIVE, 'Authorizations');
+  await getRow(page, 'Pending').waitFor();
+  await captureScreen(page, 'authorizations');
+
+  await page.getByRole('button', { name: /^Reject/ }).click();
+  await captureScreen(page, 'authorizations-reject');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: /^Accept/ }).click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'authorizations-offline');
+});
+
+test('authorization detail', async ({ page }) => {
+  await signInToTab(page, SAMPLE_REPRESENTATIVE, 'Authorizations');
+
+  for (const statusLabel of ['Active', 'Pending', 'Expired']) {
+    await getRow(page, statusLabel).click();
+    await captureScreen(page, `detail-${statusLabel.toLowerCase()}`);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+});
+
+test('no authorizations', async ({ page }) => {
+  await signInToTab(page, await createAccount(), 'Authorizations');
+  await page.getByText('No authorizations yet.').waitFor();
+  await captureScreen(page, 'authorizations-empty');
+
+  await openTab(page, 'My Card');
+  await captureScreen(page, 'card-empty');
+});
+
+test('authorizations loading', async ({ page }) => {
+  await page.route(getUrl('server', '/authorizations'), () => {});
+  await signInToTab(page, SAMPLE_REPRESENTATIVE, 'Verify');
+  // Stops the request timeout, which would replace the skeletons.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.reload();
+
+  await openTab(page, 'Authorizations');
+  await captureScreen(page, 'authorizations-loading');
+
+  await openTab(page, 'My Card');
+  await captureScreen(page, 'card-loading');
+});
+
+test('authorizations not loaded', async ({ page, context }) => {
+  await page.route(getUrl('server', '/authorizations'), (route) => route.fulfill({ status: 502 }));
+  await signInToTab(page, SAMPLE_REPRESENTATIVE, 'Authorizations');
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'authorizations-error');
+
+  await context.setOffline(true);
+  await openTab(page, 'My Card');
+  await captureScreen(page, 'card-offline-unsaved');
+});
