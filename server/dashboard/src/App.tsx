@@ -1,4 +1,5 @@
 import { MantineProvider } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import { Notifications } from '@mantine/notifications';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -16,6 +17,9 @@ function getStyleNonce(): string {
 }
 
 export function App(): ReactNode {
+  // Toasts appear over the company's name, where they cover no control.
+  const hasSidebar = useMediaQuery('(width >= 60em)');
+
   return (
     <MantineProvider
       theme={theme}
@@ -25,7 +29,11 @@ export function App(): ReactNode {
     >
       <IconContext value={ICON_DEFAULTS}>
         <QueryClientProvider client={queryClient}>
-          <Notifications position="top-center" limit={3} />
+          <Notifications
+            position={hasSidebar ? 'bottom-left' : 'top-center'}
+            containerWidth={360}
+            limit={3}
+          />
           <RouterProvider router={router} />
         </QueryClientProvider>
       </IconContext>

@@ -9,7 +9,8 @@ describe('getInitials', () => {
     ['cher', 'C'],
     ['Иван Петров', 'ИП'],
     ['Northgate (UK)', 'NU'],
-    ['𠮷田', '𠮷'],
+    ['𠮷田 美咲', '𠮷'],
+    ['ليلى الحسيني', 'ل'],
   ])('abbreviates %s to %s', (name, expected) => {
     expect(getInitials(name)).toBe(expected);
   });

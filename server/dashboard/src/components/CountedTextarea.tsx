@@ -18,6 +18,8 @@ export function CountedTextarea({
       {...props}
       value={value}
       dir="auto"
+      autosize
+      minRows={3}
       description={
         <Flex component="span" justify="space-between" gap="md">
           <span>{description}</span>

@@ -23,7 +23,7 @@ export function EmptyState({
         <Icon size={32} />
       </ThemeIcon>
       <Title order={2}>{title}</Title>
-      <Text c="dimmed" maw={420}>
+      <Text c="dimmed" maw={420} textWrap="balance">
         {description}
       </Text>
       {children && (

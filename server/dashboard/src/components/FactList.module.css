@@ -18,6 +18,5 @@
     margin: 0;
     font-weight: 500;
     text-align: end;
-    white-space: pre-line;
   }
 }

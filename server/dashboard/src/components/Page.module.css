@@ -1,11 +1,13 @@
 .page {
+  --page-width: 104rem;
   container: page / inline-size;
   display: flex;
   flex-direction: column;
   gap: 1.25rem;
   width: 100%;
-  max-width: 92rem;
-  margin-inline: auto;
+  max-width: var(--page-width);
+  /* Pages of every width start at the same edge, so the heading stays in place between them. */
+  margin-left: max(0px, 50% - var(--page-width) / 2);
   padding: clamp(1rem, 2.2vw, 1.75rem);
 
   &[data-width='medium'] {
@@ -13,7 +15,7 @@
   }
 
   &[data-width='narrow'] {
-    max-width: 52rem;
+    max-width: 56rem;
   }
 }
 

@@ -23,8 +23,10 @@ export function resolveVariantColors({
   color = 'primary',
   variant,
 }: VariantColorsResolverInput): VariantColorResolverResult {
-  const solid = getToken(color);
-  const tint = getToken(`${color}-tint`);
+  // Mantine's own components also ask for colors that are not a Tone, such as gray.
+  const tone = color in colors ? color : 'primary';
+  const solid = getToken(tone);
+  const tint = getToken(`${tone}-tint`);
   const base = {
     background: 'transparent',
     hover: tint,

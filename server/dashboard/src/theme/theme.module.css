@@ -86,13 +86,20 @@
   background: rgb(5 8 20 / 58%);
 }
 
+.avatarInitials {
+  font-size: calc(var(--avatar-size) * 0.35);
+  font-weight: 600;
+}
+
 .notification {
-  border: var(--border);
+  background: var(--color-primary);
   border-radius: var(--mantine-radius-lg);
   box-shadow: var(--shadow-floating);
 }
 
 .notificationText {
-  color: var(--color-text);
+  background: none;
+  color: var(--color-on-primary);
   font-weight: 500;
+  outline-color: currentcolor;
 }

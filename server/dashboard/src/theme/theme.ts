@@ -27,6 +27,7 @@ export const theme = createTheme({
     ActionIcon: { defaultProps: { variant: 'subtle', size: 44, radius: 'xl' } },
     Anchor: { defaultProps: { fw: 600, size: 'sm' } },
     Autocomplete: { classNames: { dropdown: classes.dropdown, option: classes.option } },
+    Avatar: { classNames: { placeholder: classes.avatarInitials } },
     Button: {
       defaultProps: { radius: 'xl', variant: 'filled' },
       classNames: { root: classes.button },
@@ -44,7 +45,11 @@ export const theme = createTheme({
     },
     Modal: { classNames: { overlay: classes.overlay } },
     Notification: {
-      classNames: { root: classes.notification, description: classes.notificationText },
+      classNames: {
+        root: classes.notification,
+        description: classes.notificationText,
+        closeButton: classes.notificationText,
+      },
     },
     Radio: { classNames: { radio: classes.checkbox, icon: classes.checkboxIcon } },
     Text: { defaultProps: { size: 'sm' } },

@@ -46,6 +46,7 @@
     --color-warning-tint: #3a2a08;
     --color-danger: #fca5a5;
     --color-danger-tint: #3f1518;
+    --color-device: #3a4468;
   }
 }
 

@@ -18,7 +18,6 @@ interface AdminRowProps {
 export function AdminRow({ admin, isOnlyAdmin }: AdminRowProps): ReactNode {
   const isCurrentUser = useUser()?.id === admin.user_id;
   const name = admin.display_name ?? admin.email;
-  const addedText = `Admin since ${formatDate(admin.added_at)}`;
 
   return (
     <MemberRow
@@ -28,7 +27,17 @@ export function AdminRow({ admin, isOnlyAdmin }: AdminRowProps): ReactNode {
           <bdi>{name}</bdi> {isCurrentUser && <Pill tone="primary">You</Pill>}
         </>
       }
-      description={admin.display_name ? `${admin.email} · ${addedText}` : addedText}
+      description={
+        <>
+          {admin.display_name && (
+            <>
+              {admin.email}
+              <br />
+            </>
+          )}
+          Admin since {formatDate(admin.added_at)}
+        </>
+      }
     >
       {!isCurrentUser && (
         <ConfirmButton

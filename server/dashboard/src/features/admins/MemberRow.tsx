@@ -5,7 +5,7 @@ import classes from './MemberRow.module.css';
 interface MemberRowProps {
   avatar: ReactNode;
   title: ReactNode;
-  description: string;
+  description: ReactNode;
   /** The row's action. */
   children: ReactNode;
 }

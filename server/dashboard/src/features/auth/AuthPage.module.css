@@ -77,7 +77,7 @@
 
   .illustration {
     display: block;
-    margin-bottom: -4.75rem;
+    margin-bottom: -6.375rem;
   }
 
   .main {

@@ -12,7 +12,8 @@ export function PasswordField(props: PasswordInputProps): ReactNode {
       autoComplete="new-password"
       leftSection={<IoLockClosedOutline />}
       visibilityToggleIcon={VisibilityIcon}
-      visibilityToggleButtonProps={{ 'aria-label': 'Show password', tabIndex: 0, color: 'primary' }}
+      visibilityToggleButtonProps={{ 'aria-label': 'Show password' }}
+      visibilityToggleFocusable
       {...props}
     />
   );

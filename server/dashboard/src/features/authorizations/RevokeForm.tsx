@@ -23,8 +23,7 @@ export function RevokeForm({ onRevoke, onClose }: RevokeFormProps): ReactNode {
       </Text>
       <CountedTextarea
         label="Reason (optional)"
-        description="Only your company’s admins see the reason."
-        rows={3}
+        description="Only your admins see the reason."
         characterLimit={MAX_REASON_LENGTH}
         data-autofocus
         {...form.getInputProps('reason')}

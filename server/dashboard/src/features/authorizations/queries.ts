@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api } from '../../api/client';
-import { queryKeys } from '../../api/queryClient';
+import { queryClient, queryKeys } from '../../api/queryClient';
 import { getData } from '../../api/request';
 import type { Authorization, HistoryItem, ResponseBody, StatusCounts } from '../../api/types';
 import { getTimeZone } from '../../lib/dates';
@@ -17,6 +17,8 @@ export const PAGE_SIZE = 25;
 /** Picks up representatives' answers. React Query pauses polling in a hidden tab. */
 const POLL_INTERVAL_MS = 5000;
 
+const PAGE_QUERY_KEY = [...queryKeys.authorizations, 'page'];
+
 export type AuthorizationPage = ResponseBody<'/company/authorizations'>;
 
 export function useAuthorizationPage(
@@ -25,7 +27,7 @@ export function useAuthorizationPage(
 ): UseQueryResult<AuthorizationPage> {
   const query = { ...filters, cursor, limit: PAGE_SIZE };
   return useQuery({
-    queryKey: [...queryKeys.authorizations, 'page', query],
+    queryKey: [...PAGE_QUERY_KEY, query],
     queryFn: ({ signal }) =>
       getData(api.GET('/company/authorizations', { params: { query }, signal })),
     placeholderData: keepPreviousData,
@@ -43,10 +45,20 @@ export function useStatusCounts(search: string | undefined): UseQueryResult<Stat
   });
 }
 
+function findListedAuthorization(id: string): Authorization | undefined {
+  return queryClient
+    .getQueriesData<AuthorizationPage>({ queryKey: PAGE_QUERY_KEY, type: 'active' })
+    .flatMap(([, page]) => page?.items ?? [])
+    .find((authorization) => authorization.id === id);
+}
+
+/** Starts from the table's row, which is more recent than an earlier response would be. */
 export function useAuthorization(id: string): UseQueryResult<Authorization> {
   return useQuery({
     queryKey: [...queryKeys.authorizations, 'detail', id],
     queryFn: () => getData(api.GET('/company/authorizations/{id}', { params: { path: { id } } })),
+    placeholderData: () => findListedAuthorization(id),
+    gcTime: 0,
     refetchInterval: (query) => query.state.data && POLL_INTERVAL_MS,
   });
 }

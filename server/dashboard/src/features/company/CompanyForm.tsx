@@ -42,8 +42,7 @@ export function CompanyForm({
         )}
         <CountedTextarea
           label="Description (optional)"
-          description="A sentence or two about what you do."
-          rows={4}
+          description="What you do, in a sentence or two."
           characterLimit={MAX_DESCRIPTION_LENGTH}
           {...form.getInputProps('description')}
         />

@@ -1,21 +1,43 @@
 import { Button } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { IoRefresh } from 'react-icons/io5';
 import { useOutletContext } from 'react-router';
+import { hasErrorCode } from '../../../api/apiError';
 import type { Authorization } from '../../../api/types';
-import { showSuccessToast } from '../../../lib/toasts';
+import { showErrorToast, showSuccessToast } from '../../../lib/toasts';
 import { changeExpiry, revokeAuthorization } from '../authorizationService';
 import type { OpenIssueDialog } from '../AuthorizationsPage';
 import { EditActions } from '../EditActions';
 import { isEditable } from '../statuses';
 
+async function reportChange(change: Promise<Authorization>, successMessage: string): Promise<void> {
+  try {
+    await change;
+    showSuccessToast(successMessage);
+  } catch (error) {
+    // A final status removes the dialog that would have shown this error.
+    if (!hasErrorCode(error, 'invalid_transition')) throw error;
+    showErrorToast(error);
+  }
+}
+
 export function DetailActions({ authorization }: { authorization: Authorization }): ReactNode {
   const openIssueDialog = useOutletContext<OpenIssueDialog>();
+  const [hasRequestedRevoke, setHasRequestedRevoke] = useState(false);
   const { id, rep_name, expires_at } = authorization;
+
+  function submitRevocation(reason: string): Promise<void> {
+    setHasRequestedRevoke(true);
+    return reportChange(revokeAuthorization(id, reason), 'Authorization revoked');
+  }
 
   if (!isEditable(authorization)) {
     return (
-      <Button leftSection={<IoRefresh />} onClick={() => openIssueDialog(authorization)}>
+      <Button
+        autoFocus={hasRequestedRevoke}
+        leftSection={<IoRefresh />}
+        onClick={() => openIssueDialog(authorization)}
+      >
         Issue again
       </Button>
     );
@@ -24,12 +46,8 @@ export function DetailActions({ authorization }: { authorization: Authorization 
     <EditActions
       subject={`${rep_name}’s authorization`}
       currentExpiry={expires_at}
-      onChangeExpiry={(expiresAt) =>
-        changeExpiry(id, expiresAt).then(() => showSuccessToast('Expiry changed'))
-      }
-      onRevoke={(reason) =>
-        revokeAuthorization(id, reason).then(() => showSuccessToast('Authorization revoked'))
-      }
+      onChangeExpiry={(expiresAt) => reportChange(changeExpiry(id, expiresAt), 'Expiry changed')}
+      onRevoke={submitRevocation}
     />
   );
 }

@@ -1,8 +1,10 @@
 import { Group, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { IoLockClosedOutline } from 'react-icons/io5';
 import type { Authorization } from '../../../api/types';
 import { CopyField } from '../../../components/CopyField';
 import { FactList } from '../../../components/FactList';
+import { Notice } from '../../../components/Notice';
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { formatDate, formatDateTime } from '../../../lib/dates';
 import { ExpiryBadge } from '../expiry/ExpiryBadge';
@@ -19,7 +21,7 @@ export function DetailSummary({ authorization }: { authorization: Authorization 
   } = authorization;
   return (
     <>
-      <Group wrap="nowrap" align="flex-start" pr="xl">
+      <Group wrap="nowrap" align="flex-start" pr={44}>
         <PersonAvatar
           name={rep_name}
           photoUrl={authorization.rep_photo_url}
@@ -48,9 +50,16 @@ export function DetailSummary({ authorization }: { authorization: Authorization 
             ? formatDateTime(expires_at)
             : 'No end date',
           Revoked: revoked_at && formatDateTime(revoked_at),
-          Reason: authorization.revoke_reason,
         }}
       />
+      {authorization.revoke_reason && (
+        <Notice icon={IoLockClosedOutline}>
+          <Text size="xs" mt={2}>
+            Reason, for admins only
+          </Text>
+          <bdi>{authorization.revoke_reason}</bdi>
+        </Notice>
+      )}
     </>
   );
 }

@@ -48,7 +48,14 @@ export function History({ authorizationId }: { authorizationId: string }): React
           <li key={event.id}>
             <ThemeIcon size={32}>{EVENT_ICONS[event.kind]}</ThemeIcon>
             <div>
-              <Text fw={500}>{describeEvent(event)}</Text>
+              <Text fw={500}>
+                {describeEvent(event)}{' '}
+                {event.actor_email && (
+                  <Text span size="xs" c="dimmed">
+                    by {event.actor_email}
+                  </Text>
+                )}
+              </Text>
               <Text size="xs" c="dimmed">
                 {describeEventTime(event)}
               </Text>

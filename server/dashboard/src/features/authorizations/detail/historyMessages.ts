@@ -2,11 +2,11 @@ import type { HistoryItem } from '../../../api/types';
 import { formatCount } from '../../../lib/counts';
 import { formatDateTime, formatDay, formatTime } from '../../../lib/dates';
 
-export function describeEvent({ kind, count, actor_email, expires_at }: HistoryItem): string {
+export function describeEvent({ kind, count, expires_at }: HistoryItem): string {
   if (kind === 'viewed_by_verifier')
     return `Checked ${count === 1 ? 'once' : formatCount(count, 'time')}`;
 
-  const action = {
+  return {
     issued: 'Issued',
     claimed: 'Claimed',
     accepted: 'Accepted',
@@ -16,7 +16,6 @@ export function describeEvent({ kind, count, actor_email, expires_at }: HistoryI
       ? `Expiry changed to ${formatDateTime(expires_at)}`
       : 'Expiry removed',
   }[kind];
-  return actor_email ? `${action} by ${actor_email}` : action;
 }
 
 export function describeEventTime({ at, count }: HistoryItem): string {
