@@ -70,3 +70,13 @@ test('shows a non-ASCII domain in punycode', async ({ page }) => {
 
   await expect(page.getByText('xn--bcher-kva.example · not confirmed')).toBeVisible();
 });
+
+test('links to an unconfirmed website only from the explanation', async ({ page }) => {
+  await openCheck(page, await createActiveId({}));
+  const websiteLink = page.getByRole('link', { name: 'Open website' });
+  await expect(websiteLink).toBeHidden();
+
+  await page.getByText('· not confirmed').click();
+
+  await expect(websiteLink).toBeVisible();
+});

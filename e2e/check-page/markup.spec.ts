@@ -1,4 +1,11 @@
-import { createAccount, createAuthorization, createCompany, expect, test } from '@/e2e/support';
+import {
+  createAccount,
+  createAuthorization,
+  createCompany,
+  expect,
+  generateDomain,
+  test,
+} from '@/e2e/support';
 
 import { openCheck } from './support';
 
@@ -8,7 +15,8 @@ test('markup in every field stays text', async ({ page }) => {
   const company = await createCompany({
     name: `C ${MARKUP}`,
     description: `D ${MARKUP}`,
-    website: `https://northgate.example/${MARKUP}`,
+    website: `https://${generateDomain()}/${MARKUP}`,
+    isDomainVerified: true,
   });
   const { public_id } = await createAuthorization({
     company,

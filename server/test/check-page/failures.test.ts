@@ -1,7 +1,7 @@
 import { createServer } from 'node:net';
 import { expect, it, onTestFinished } from 'vitest';
+import { listenOnFreePort, LOOPBACK_ADDRESS } from '../../dev/loopback.ts';
 import { request, runConcurrently, startInstance } from '../support/index.ts';
-import { listenOnLoopback, LOOPBACK_ADDRESS } from '../support/loopback.ts';
 
 const UNKNOWN_ID = 'AU-ZZZZ-ZZZZ';
 
@@ -70,7 +70,7 @@ it.each(['/check', '/check?id=0'])('does not count %s against the limit', async 
 it('answers 503 in HTML when the database is unavailable', async () => {
   const failingDatabase = createServer((socket) => socket.destroy());
   onTestFinished(() => void failingDatabase.close());
-  const port = await listenOnLoopback(failingDatabase);
+  const port = await listenOnFreePort(failingDatabase);
   const instance = await startInstance({
     DATABASE_URL: `postgres://sentby@${LOOPBACK_ADDRESS}:${port}/sentby`,
   });
@@ -78,5 +78,5 @@ it('answers 503 in HTML when the database is unavailable', async () => {
   const response = await request({ instance }).get(`/check?id=${UNKNOWN_ID}`);
 
   expect(response.status).toBe(503);
-  expect(response.text).toContain('We couldn&#39;t complete this check');
+  expect(response.text).toContain('The check didn&#39;t work');
 });

@@ -27,7 +27,7 @@ const RATE_LIMITED: Failure = {
 
 const UNEXPECTED: Failure = {
   icon: 'alertCircleOutline',
-  title: "We couldn't complete this check",
+  title: "The check didn't work",
   message:
     "This person hasn't been checked. Try again, or call the company on a number you already have.",
   retryLabel: 'Try again',
