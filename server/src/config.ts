@@ -1,24 +1,28 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { z } from 'zod';
 
 const httpUrl = z.url({ protocol: /^https?$/ });
+const originUrl = httpUrl.refine((url) => URL.parse(url)?.pathname === '/', 'Expected no path');
+
+function isSocketAddress(text: string): boolean {
+  const [, ipv4, ipv6] = /^(?:([\d.]+)|\[(.+)\])(?::\d+)?$/.exec(text) ?? [];
+  return isIP(ipv4 ?? ipv6 ?? '') !== 0;
+}
 
 const configSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-    PUBLIC_URL: httpUrl,
+    PUBLIC_URL: originUrl,
     AUTH_SECRET: z.string().min(32),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string().includes('@'),
     MEDIA_DIRECTORY: z.string(),
     TRUST_PROXY: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-    DNS_SERVER: z
-      .string()
-      .regex(/^([\d.]+|\[[\da-f:]+\])(:\d+)?$/i, 'Expected address:port')
-      .optional(),
+    DNS_SERVER: z.string().refine(isSocketAddress, 'Expected address:port').optional(),
     IOS_APP_URL: httpUrl.optional(),
     ANDROID_APP_URL: httpUrl.optional(),
   })
