@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run, type Task, type TaskList } from 'graphile-worker';
+import { Logger, run, type Job, type Task, type TaskList } from 'graphile-worker';
 import type { Context } from './context.ts';
 import { createPool } from './database/client.ts';
 import { signInMail, signUpMail } from './features/auth/mail.ts';
@@ -42,10 +42,11 @@ export function createTaskList(context: Context): TaskList {
 
 /** Drops the queue's own messages, because they quote the messages of errors. */
 function createQueueLogger({ logger }: Context): Logger {
-  return new Logger((scope) => (level, _message, metadata) => {
+  return new Logger(() => (level, _message, metadata) => {
     if (level !== 'error') return;
     const error = describeErrorForLog(metadata?.error);
-    logger.error({ task: scope.taskIdentifier, error }, 'Job queue error');
+    const job = metadata?.job as Job | undefined;
+    logger.error({ task: job?.task_identifier, attempt: job?.attempts, error }, 'Job queue error');
   });
 }
 
@@ -53,6 +54,10 @@ export function startWorker(context: Context): Worker {
   const pgPool = createPool(context.config.databaseUrl, CONCURRENT_JOB_COUNT);
   const stopController = new AbortController();
   const stopRequested = once(stopController.signal, 'abort');
+
+  function logUnhandledRejection(error: unknown): void {
+    context.logger.error({ error: describeErrorForLog(error) }, 'Unhandled rejection');
+  }
 
   async function runQueue(): Promise<void> {
     const runner = await run({
@@ -62,14 +67,15 @@ export function startWorker(context: Context): Worker {
       concurrency: CONCURRENT_JOB_COUNT,
       logger: createQueueLogger(context),
       noHandleSignals: true,
-      // Without batching, a failure to record a job's outcome is an unhandled rejection.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
     await Promise.race([runner.promise, stopRequested.then(() => runner.stop())]);
   }
 
-  // The runner ends when it loses PostgreSQL during a job, and does not restart itself.
+  // The queue fails to start while PostgreSQL is unreachable.
   async function runQueueUntilStopped(): Promise<void> {
+    // The queue does not await the query that records a job's outcome, whose failure would end
+    // the process. Its batching options do await it, but can hang the queue after an outage.
+    process.on('unhandledRejection', logUnhandledRejection);
     while (!stopController.signal.aborted) {
       await runQueue().catch((error: unknown) => {
         context.logger.error({ error: describeErrorForLog(error) }, 'Job queue stopped');
@@ -77,6 +83,7 @@ export function startWorker(context: Context): Worker {
       await Promise.race([sleep(RESTART_DELAY_MS, null, { ref: false }), stopRequested]);
     }
     await pgPool.end();
+    process.off('unhandledRejection', logUnhandledRejection);
   }
 
   const stopped = runQueueUntilStopped();

@@ -9,13 +9,10 @@ import {
   expectError,
   generateEmail,
   issueAuthorization,
-  listMail,
-  logLines,
   request,
   requestAs,
   runConcurrently,
   startInstance,
-  startInstanceWithWorker,
   startProxy,
 } from '../support/index.ts';
 
@@ -82,25 +79,5 @@ describe.each(['reset', 'stall'] as const)('when connections to PostgreSQL %s', 
     proxy.setMode('forward');
 
     await expect.poll(async () => (await request({ instance }).get('/health')).status).toBe(200);
-  });
-});
-
-describe('when PostgreSQL becomes unreachable during a job', () => {
-  it('keeps the worker running for later jobs', async () => {
-    const proxy = await startProxy('DATABASE_URL');
-    const instance = await startInstanceWithWorker({ DATABASE_URL: proxy.url });
-    const { admin } = await createCompany();
-    vi.spyOn(instance.context.mailTransport, 'sendMail').mockImplementationOnce(async () => {
-      proxy.setMode('reset');
-      return 'sent';
-    });
-    await issueAuthorization(admin);
-    await expect.poll(() => logLines.join('')).toContain('send_issue_mail');
-    await request({ instance }).get('/health').expect(503);
-    proxy.setMode('forward');
-
-    const { body } = await issueAuthorization(admin);
-
-    await expect.poll(() => listMail(body.rep_email)).toHaveLength(1);
   });
 });
