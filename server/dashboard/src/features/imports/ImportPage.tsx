@@ -92,7 +92,7 @@ export function ImportPage(): ReactNode {
               underline="always"
               onClick={() => preview.mutate(preview.variables)}
             >
-              Try again
+              Send the same file
             </Anchor>
           }
         />

@@ -51,7 +51,8 @@ export function describeFileProblem(error: unknown): FileProblem | null {
     case 'too_many_rows':
       return {
         title: `has more than ${formatCount(limit, 'row')}`,
-        advice: 'Nothing was issued. Split the list and import one part at a time.',
+        advice:
+          'Nothing was issued. Delete any empty rows at its end, or split the list into smaller files.',
       };
     case 'payload_too_large':
       return {

@@ -54,7 +54,7 @@ export function ImportReview({
         issueCount={rows.length - skippedRows.length}
         skippedCount={skippedRows.length}
         isIssuing={isIssuing}
-        notice={
+        errorNotice={
           issueError && (
             <FileErrorNotice
               fileName={file.name}

@@ -7,7 +7,7 @@ interface IssueBarProps {
   issueCount: number;
   skippedCount: number;
   isIssuing: boolean;
-  notice: ReactNode;
+  errorNotice: ReactNode;
   secondaryAction: ReactNode;
   onIssue: () => void;
 }
@@ -16,7 +16,7 @@ export function IssueBar({
   issueCount,
   skippedCount,
   isIssuing,
-  notice,
+  errorNotice,
   secondaryAction,
   onIssue,
 }: IssueBarProps): ReactNode {
@@ -35,7 +35,7 @@ export function IssueBar({
   }
   return (
     <div className={classes.bar}>
-      {notice}
+      {errorNotice}
       <div className={classes.actions}>
         <div className={classes.summary}>
           <Text fw={600}>
@@ -49,7 +49,13 @@ export function IssueBar({
           </Text>
         </div>
         {secondaryAction}
-        <Button className={classes.issueButton} disabled={issueCount === 0} onClick={onIssue}>
+        {/* The progress bar replaced this button, so it takes the focus back after a failure. */}
+        <Button
+          autoFocus={Boolean(errorNotice)}
+          className={classes.issueButton}
+          disabled={issueCount === 0}
+          onClick={onIssue}
+        >
           {issueCount > 0 ? `Issue ${authorizations}` : 'Nothing to issue'}
         </Button>
       </div>
