@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { CONTROL_HEIGHT, PRESSED_OPACITY, spacing } from '@/constants/spacing';
@@ -17,7 +17,9 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const paddingBottom = Math.max(insets.bottom - spacing.sm, 0);
+  // Android's navigation buttons fill their inset, while the iOS home indicator leaves room.
+  const insetOverlap = Platform.OS === 'android' ? 0 : spacing.md;
+  const paddingBottom = Math.max(insets.bottom - insetOverlap, 0);
 
   return (
     <View

@@ -32,7 +32,7 @@ export function SignedOutAccount({ onSignIn, onSignUp }: SignedOutAccountProps):
           Do you represent a company?
         </AppText>
         <AppText size="small" color="onHeaderSecondary">
-          Sign in to get your card. To check someone else, you need no account.
+          Sign in to get your card. No account is needed to check someone else.
         </AppText>
       </View>
       {!isSmallScreen && <CardIllustration />}
