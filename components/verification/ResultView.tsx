@@ -37,7 +37,10 @@ export function ResultView({
   const warning = status === 'active' ? getCompanyWarning(domainStatus) : '';
 
   // One message, because a second announcement would interrupt the status.
-  useAnnouncement(`${label}. ${summary}. ${result.rep_name}, ${result.role}. ${warning}`.trim());
+  useAnnouncement(
+    `${label}. ${summary}. ${result.rep_name}, ${result.role}. ${warning}`.trim(),
+    'high',
+  );
   useEffect(() => {
     void playStatusHaptic(status);
   }, [status]);

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { RepresentativeAuthorization } from '@/lib/api/types';
 
@@ -28,6 +29,14 @@ export function findHeading(name: string) {
 
 export function getIdField() {
   return screen.getByLabelText('Enter ID');
+}
+
+export function getResultAnnouncements() {
+  const announce =
+    Platform.OS === 'ios'
+      ? AccessibilityInfo.announceForAccessibilityWithOptions
+      : AccessibilityInfo.announceForAccessibility;
+  return jest.mocked(announce).mock.calls.map(([message]) => message);
 }
 
 export async function advanceTime(durationMs: number) {

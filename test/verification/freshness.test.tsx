@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { setAppState } from '@/test/support/appState';
@@ -7,6 +6,7 @@ import { pressButton } from '@/test/support/renderApp';
 import {
   advanceTime,
   findHeading,
+  getResultAnnouncements,
   renderAppAndScan,
   VERIFY_ROUTE,
 } from '@/test/support/verification';
@@ -35,9 +35,9 @@ it('never renders the earlier answer when an ID is checked again', async () => {
   await findHeading('Revoked');
 
   // Every rendered result is announced, however briefly it is on screen.
-  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
-    [expect.stringMatching(/^Active/)],
-    [expect.stringMatching(/^Revoked/)],
+  expect(getResultAnnouncements()).toEqual([
+    expect.stringMatching(/^Active/),
+    expect.stringMatching(/^Revoked/),
   ]);
 });
 

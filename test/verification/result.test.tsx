@@ -1,12 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
 
 import { formatDate, formatDateTime } from '@/lib/formatDate';
 import { setUpApiServer } from '@/test/support/apiServer';
 import { pressButton, renderApp } from '@/test/support/renderApp';
 import {
   findHeading,
+  getResultAnnouncements,
   renderAppAndScan,
   scanAuthorization,
   VERIFY_ROUTE,
@@ -58,7 +58,7 @@ it('announces the status and the representative to screen readers', async () => 
 
   await findHeading('Revoked');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(getResultAnnouncements()).toContain(
     'Revoked. No longer authorized. Maya Okafor, Field Technician.',
   );
 });
