@@ -30,6 +30,9 @@ export const textSizes = {
 
 export const MAX_FONT_SCALE = 2;
 
+/** For text outside a scroll view, which at a larger scale would crowd out the content. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
+
 /** Headings stop growing here, so that one word still fits a 320 pt screen. */
 export const MAX_SCALED_FONT_SIZE = 36;
 

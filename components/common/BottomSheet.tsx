@@ -1,12 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '@/constants/colors';
@@ -18,8 +13,14 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 
-const SLIDE_DISTANCE = 320;
-const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
+const SLIDE_IN_ANIMATION: CSSAnimationProperties = {
+  animationName: {
+    from: { transform: [{ translateY: 320 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: '260ms',
+  animationTimingFunction: 'ease-out',
+};
 
 export type BottomSheetProps = {
   isVisible: boolean;
@@ -42,13 +43,8 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useScrollToEndOnKeyboard();
-
-  useEffect(() => {
-    offset.set(withTiming(isVisible ? 0 : SLIDE_DISTANCE, SLIDE_TIMING));
-  }, [isVisible, offset]);
 
   return (
     <Modal
@@ -72,7 +68,11 @@ export function BottomSheet({
         />
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { backgroundColor: colors.surface }, slideStyle]}
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface },
+            !isMotionReduced && SLIDE_IN_ANIMATION,
+          ]}
         >
           <ScrollView
             ref={scrollRef}

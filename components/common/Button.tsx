@@ -20,6 +20,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 const VARIANT_COLORS = {
   primary: { background: 'primary', border: 'transparent', content: 'onPrimary' },
   secondary: { background: 'surface', border: 'border', content: 'primary' },
@@ -78,6 +80,7 @@ export function Button({
           weight="semiBold"
           color={content}
           align="center"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           style={styles.label}
         >
           {label}

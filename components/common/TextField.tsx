@@ -80,7 +80,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   border: {
     flex: 1,
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Notice } from '@/components/common/Notice';
-import { textSizes } from '@/constants/fonts';
+import { MAX_FIXED_FONT_SCALE, textSizes } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 import type { DomainStatus } from '@/lib/companyDomain';
@@ -11,9 +11,6 @@ import type { DomainStatus } from '@/lib/companyDomain';
 const WARNING =
   "Sentby hasn't confirmed who runs this company. Call them on a number you already have.";
 const WARNING_LINE_COUNT = 3;
-
-// The warning does not scroll, so at a larger scale it would cover the representative.
-const MAX_WARNING_FONT_SCALE = 1.4;
 
 type CompanyWarningProps = { domainStatus: DomainStatus };
 
@@ -36,7 +33,7 @@ export function CompanyWarning({ domainStatus }: CompanyWarningProps): ReactElem
       </View>
     );
   }
-  return <Notice tone="warning" message={WARNING} maxFontScale={MAX_WARNING_FONT_SCALE} />;
+  return <Notice tone="warning" message={WARNING} maxFontScale={MAX_FIXED_FONT_SCALE} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,13 +2,14 @@ import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
-import { fontFamilies } from '@/constants/fonts';
+import { fontFamilies, MAX_FIXED_FONT_SCALE } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
 import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useTheme } from '@/hooks/useTheme';
 import { formatTypedId, parseTypedId, type TypedIdError } from '@/lib/publicId';
+
+import { VerifyButton } from './VerifyButton';
 
 // An input cannot take focus until the result screen has finished closing.
 const SCREEN_TRANSITION_MS = 400;
@@ -82,7 +83,7 @@ export function PublicIdForm({
               field.onChange(formatTypedId(text, field.value));
             }}
             onSubmitEditing={submitTypedId}
-            action={<Button label="Verify" onPress={submitTypedId} />}
+            action={<VerifyButton onPress={submitTypedId} />}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
@@ -91,7 +92,7 @@ export function PublicIdForm({
             returnKeyType="go"
             submitBehavior="submit"
             maxLength={MAX_INPUT_LENGTH}
-            maxFontSizeMultiplier={1.25}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             style={[!isSmallScreen && styles.spacedText, field.value !== '' && styles.typedText]}
           />
         )}

@@ -23,12 +23,13 @@ export function RepresentativeCard({ result }: { result: VerifyResult }): ReactE
   const photoUrl = hasPhotoFailed ? null : result.rep_photo_url;
 
   const isNameLong = result.rep_name.length > LONG_TEXT_LENGTH;
+  const shortNameSize = isSmallScreen ? 'subtitle' : 'title';
   const isRoleSmall = isSmallScreen || result.role.length > LONG_TEXT_LENGTH;
   // Beside the photo, such a name would break inside a word.
   const isNameAbovePhoto =
     isNameLong || LONG_WORD_PATTERN.test(result.rep_name) || fontScale > LARGE_FONT_SCALE;
   const name = (
-    <AppText size={isNameLong || isSmallScreen ? 'subtitle' : 'title'} weight="semiBold">
+    <AppText size={isNameLong ? 'body' : shortNameSize} weight="semiBold">
       {result.rep_name}
     </AppText>
   );

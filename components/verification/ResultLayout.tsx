@@ -7,6 +7,7 @@ import { DividedScrollView } from '@/components/common/DividedScrollView';
 import { Gradient } from '@/components/common/Gradient';
 import { IconButton } from '@/components/common/IconButton';
 import type { GradientName } from '@/constants/colors';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
 import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useTheme } from '@/hooks/useTheme';
@@ -44,7 +45,7 @@ export function ResultLayout({
             size={isSmallScreen ? 'title' : 'display'}
             weight="bold"
             color={color}
-            maxFontSizeMultiplier={1.25}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -55,6 +56,7 @@ export function ResultLayout({
           color={color}
           align={isSmallScreen ? 'left' : 'center'}
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {summary}
         </AppText>

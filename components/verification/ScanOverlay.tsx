@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
 import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,10 +29,16 @@ export function ScanOverlay({ notice, children }: ScanOverlayProps): ReactElemen
             weight="semiBold"
             color="onHeader"
             align="center"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             Check who&apos;s there
           </AppText>
-          <AppText size="small" color="onHeader" align="center">
+          <AppText
+            size="small"
+            color="onHeader"
+            align="center"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             Point the camera at {isSmallScreen ? 'their QR code' : 'the QR code on their card'}
           </AppText>
         </View>

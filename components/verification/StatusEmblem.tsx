@@ -1,11 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '@/components/common/Icon';
 import type { Tone } from '@/constants/colors';
@@ -13,7 +8,14 @@ import { radii, TOUCH_TARGET_SIZE } from '@/constants/spacing';
 import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { ColorSchemeOverride, useTheme } from '@/hooks/useTheme';
 
-const SCALE_TIMING = { duration: 280, easing: Easing.out(Easing.back(2)) };
+const SCALE_IN_ANIMATION: CSSAnimationProperties = {
+  animationName: {
+    from: { transform: [{ scale: 0.6 }] },
+    '65%': { transform: [{ scale: 1.08 }] },
+    to: { transform: [{ scale: 1 }] },
+  },
+  animationDuration: '320ms',
+};
 
 type StatusEmblemProps = { icon?: IconName; tone?: Tone };
 
@@ -21,16 +23,14 @@ type StatusEmblemProps = { icon?: IconName; tone?: Tone };
 export function StatusEmblem({ icon, tone }: StatusEmblemProps): ReactElement {
   const { colors } = useTheme();
   const size = useIsSmallScreen() ? TOUCH_TARGET_SIZE : 68;
-  const scale = useSharedValue(icon ? 0.6 : 1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const isMotionReduced = useReducedMotion();
   const haloStyle = { width: size, height: size, padding: size / 12, backgroundColor: colors.halo };
 
-  useEffect(() => {
-    scale.set(withTiming(1, SCALE_TIMING));
-  }, [scale]);
-
   return (
-    <Animated.View aria-hidden style={[styles.halo, haloStyle, scaleStyle]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.halo, haloStyle, icon && !isMotionReduced && SCALE_IN_ANIMATION]}
+    >
       <View style={[styles.disc, { backgroundColor: colors.white }]}>
         {icon ? (
           <ColorSchemeOverride value="light">

@@ -39,6 +39,14 @@ export function getResultAnnouncements() {
   return jest.mocked(announce).mock.calls.map(([message]) => message);
 }
 
+/** Task queues stay real, because a task left in a fake one stalls the next test. */
+export function enableFakeTimers() {
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+}
+
 export async function advanceTime(durationMs: number) {
   await act(async () => jest.advanceTimersByTime(durationMs));
 }

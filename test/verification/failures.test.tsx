@@ -5,6 +5,7 @@ import { createFakeDevice } from '@/test/support/fakeDevice';
 import { pressButton } from '@/test/support/renderApp';
 import {
   advanceTime,
+  enableFakeTimers,
   findHeading,
   renderAppAndScan,
   scanAuthorization,
@@ -53,7 +54,7 @@ it('verifies by itself when the connection returns', async () => {
 });
 
 it('times out after 8 seconds', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
+  enableFakeTimers();
   server.holdResponses(VERIFY_ROUTE);
   await scanAuthorization(server);
 

@@ -5,6 +5,7 @@ import { setAppState } from '@/test/support/appState';
 import { pressButton } from '@/test/support/renderApp';
 import {
   advanceTime,
+  enableFakeTimers,
   findHeading,
   getResultAnnouncements,
   renderAppAndScan,
@@ -24,7 +25,7 @@ async function showActiveResultThenRevoke() {
   return { device, publicId: authorization.public_id };
 }
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+beforeEach(enableFakeTimers);
 
 it('never renders the earlier answer when an ID is checked again', async () => {
   const { device, publicId } = await showActiveResultThenRevoke();

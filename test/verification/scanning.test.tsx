@@ -4,6 +4,7 @@ import { setUpApiServer } from '@/test/support/apiServer';
 import { openTab, pressButton, renderApp } from '@/test/support/renderApp';
 import {
   advanceTime,
+  enableFakeTimers,
   findHeading,
   renderAppAndScan,
   VERIFY_ROUTE,
@@ -19,7 +20,7 @@ async function returnFromResult() {
   return { scanner: device.scanner, publicId };
 }
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+beforeEach(enableFakeTimers);
 
 it('makes one request and one result from thirty callbacks', async () => {
   const { public_id } = server.addAuthorization();
