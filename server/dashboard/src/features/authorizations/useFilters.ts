@@ -19,8 +19,13 @@ export function useFilters(): [Filters, (filters: Filters) => void] {
   function setFilters({ status, search }: Filters): void {
     setParameters(
       { ...(status && { status }), ...(search && { search }) },
-      // Typing adds no history entries.
-      { replace: status === filters.status, preventScrollReset: true },
+      {
+        // Typing adds no history entries.
+        replace: status === filters.status,
+        preventScrollReset: true,
+        // In a transition, a click right after typing would still see the previous search.
+        flushSync: true,
+      },
     );
   }
 
