@@ -1,10 +1,12 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { test, type Page, type PageScreenshotOptions } from '@playwright/test';
+import { test, type Page, type PageScreenshotOptions, type ViewportSize } from '@playwright/test';
 
 import { VIEWPORTS } from '@/e2e/support';
 import { ROOT_DIRECTORY } from '@/e2e/support/baseConfig';
+
+type CaptureOptions = Pick<PageScreenshotOptions, 'fullPage'> & { extraViewports?: ViewportSize[] };
 
 const PHONE_PROJECTS = ['app', 'check-page'];
 const PHONE_VIEWPORTS = [VIEWPORTS.smallPhone, VIEWPORTS.phone];
@@ -30,7 +32,7 @@ async function takeStableScreenshot(page: Page, options: PageScreenshotOptions):
 export async function captureScreen(
   page: Page,
   name: string,
-  options: Pick<PageScreenshotOptions, 'fullPage'> = {},
+  { extraViewports = [], ...options }: CaptureOptions = {},
 ): Promise<void> {
   const projectName = test.info().project.name;
   const viewports = PHONE_PROJECTS.includes(projectName) ? PHONE_VIEWPORTS : BROWSER_VIEWPORTS;
@@ -38,7 +40,7 @@ export async function captureScreen(
   const style = projectName === 'app' ? '.preview-control { display: none }' : undefined;
   await mkdir(outputDirectory, { recursive: true });
 
-  for (const viewport of viewports) {
+  for (const viewport of [...extraViewports, ...viewports]) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });

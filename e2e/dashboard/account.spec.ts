@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+
+import {
+  createAccount,
+  createCompany,
+  expect,
+  openDashboard,
+  signInToDashboard,
+  test,
+} from '@/e2e/support';
+
+import { clickButton, clickDialogButton, submitSignIn } from './helpers';
+
+async function deleteAccount(page: Page) {
+  await clickButton(page, 'Delete account');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await clickDialogButton(page, 'Delete account');
+}
+
+test('a reload and a second tab at the same time both keep the session', async ({
+  page,
+  context,
+}) => {
+  const { admin } = await createCompany();
+  await signInToDashboard(page, admin);
+  await page.waitForURL('/dashboard/authorizations');
+  const secondTab = await context.newPage();
+
+  await Promise.all([page.reload(), openDashboard(secondTab)]);
+
+  await expect(page.getByText('No authorizations yet')).toBeVisible();
+  await expect(secondTab.getByText('No authorizations yet')).toBeVisible();
+});
+
+test('an unreachable server at startup offers a retry that keeps the session', async ({ page }) => {
+  await page.route('/auth/refresh', (route) => route.abort(), { times: 1 });
+  await signInToDashboard(page, await createAccount());
+
+  await clickButton(page, 'Try again');
+
+  await expect(page).toHaveURL('/dashboard/welcome');
+});
+
+test('signing out lasts across a page load', async ({ page }) => {
+  await signInToDashboard(page, await createAccount(), '/account');
+
+  await clickButton(page, 'Sign out');
+  await page.waitForURL('/dashboard/sign-in');
+  await openDashboard(page, '/account');
+
+  await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeVisible();
+});
+
+test('a deleted account cannot sign in', async ({ page }) => {
+  const account = await createAccount();
+  await signInToDashboard(page, account, '/account');
+
+  await deleteAccount(page);
+  await submitSignIn(page, account.email, account.password);
+
+  await expect(page.getByRole('alert')).toContainText('don’t match');
+});
+
+test("a company's last admin is told to remove the company first", async ({ page }) => {
+  const { admin } = await createCompany();
+  await signInToDashboard(page, admin, '/account');
+
+  await deleteAccount(page);
+
+  await expect(page.getByRole('alert')).toContainText('remove the company first');
+});
