@@ -11,6 +11,7 @@ import { CardSlide } from './CardSlide';
 import { QrCard } from './QrCard';
 
 const ADJACENT_SCALE = 0.9;
+const SNAP_MOMENTUM_SECONDS = 0.2;
 
 type CardCarouselProps = {
   cards: RepresentativeAuthorization[];
@@ -57,7 +58,10 @@ export function CardCarousel({ cards, selectedId, onSelect }: CardCarouselProps)
         data={cards}
         defaultIndex={selectedIndex}
         loop={false}
-        scrollEnabled={hasSeveralCards}
+        overscrollEnabled={false}
+        // The default mode undoes a drag of any length if the finger stops before it lifts.
+        snapMode="nearest"
+        snapMomentum={SNAP_MOMENTUM_SECONDS}
         layout={{
           type: 'parallax',
           scale: 1,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { User } from '@/lib/api/types';
 import type { ApiServer } from '@/test/support/apiServer';
@@ -12,8 +12,4 @@ export async function openMyCard(server: ApiServer, user?: Partial<User>) {
 
 export function findQrCode() {
   return screen.findByRole('img', { name: 'QR code' });
-}
-
-export async function advanceTime(milliseconds: number) {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }

@@ -1,0 +1,180 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { findRow, openAuthorizations } from '@/test/authorizations/steps';
+import { setUpApiServer } from '@/test/support/apiServer';
+import { SAVED_PHOTO_URI, type FakeDevice } from '@/test/support/fakeDevice';
+import { confirmInSheet, openTab, pressButton, renderApp } from '@/test/support/renderApp';
+import { advanceTime, enableFakeTimers } from '@/test/support/verification';
+
+import { findQrCode, openMyCard } from './steps';
+
+const TWO_MINUTES_MS = 120_000;
+
+const server = setUpApiServer();
+
+/** Stays on the Verify tab, so nothing depends on My Card having been opened. */
+async function launchOnline() {
+  const user = server.addUser({ photo_url: `${server.url}/media/maya.jpg` });
+  const { device } = await renderApp(server, { user });
+  await waitFor(() => expect(AsyncStorage.setItem).toHaveBeenCalled());
+  return device;
+}
+
+async function restartOnMyCard(device: FakeDevice) {
+  await screen.unmountAsync();
+  await renderApp(server, { device });
+  await openTab('My Card');
+}
+
+async function restartOffline(device: FakeDevice) {
+  server.isReachable = false;
+  await device.network.setConnected(false);
+  await restartOnMyCard(device);
+}
+
+function addExpiringAuthorization() {
+  enableFakeTimers();
+  return server.addAuthorization({
+    expires_at: new Date(Date.now() + TWO_MINUTES_MS).toISOString(),
+  });
+}
+
+it('shows a saved card, marked as offline', async () => {
+  const { public_id: publicId } = server.addAuthorization();
+  const device = await launchOnline();
+
+  await restartOffline(device);
+
+  expect(await screen.findByText(publicId)).toBeOnTheScreen();
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+it('shows the saved photo on a saved card', async () => {
+  server.addAuthorization();
+  const device = await launchOnline();
+
+  await restartOffline(device);
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('Photo of Maya Okafor')).toHaveProp('source', [
+      { uri: SAVED_PHOTO_URI },
+    ]),
+  );
+});
+
+it('shows a saved card without waiting for a slow server', async () => {
+  server.addAuthorization();
+  const device = await launchOnline();
+  server.holdResponses('GET /authorizations');
+
+  await restartOnMyCard(device);
+
+  await findQrCode();
+  expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
+});
+
+it('marks a saved card as offline when the network does not reach the server', async () => {
+  server.addAuthorization();
+  const device = await launchOnline();
+  server.isReachable = false;
+
+  await restartOnMyCard(device);
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+});
+
+it('marks a saved card as not updated after a server error', async () => {
+  server.addAuthorization();
+  const device = await launchOnline();
+  server.injectError('GET /authorizations', 503, 'database_unavailable');
+
+  await restartOnMyCard(device);
+
+  expect(await screen.findByText('Not updated')).toBeOnTheScreen();
+});
+
+it('saves a card as soon as it is accepted', async () => {
+  server.addAuthorization({ effective_status: 'pending' });
+  const { device } = await openAuthorizations(server);
+  await pressButton(/^Accept/);
+  await findRow('Active');
+
+  await restartOffline(device);
+
+  expect(await findQrCode()).toBeOnTheScreen();
+});
+
+it('shows no saved card past its expiry', async () => {
+  addExpiringAuthorization();
+  const device = await launchOnline();
+  jest.setSystemTime(Date.now() + TWO_MINUTES_MS);
+
+  await restartOffline(device);
+
+  expect(await screen.findByText('No active authorization to show.')).toBeOnTheScreen();
+});
+
+it('removes a saved card that expires while it is open', async () => {
+  const { public_id: publicId } = addExpiringAuthorization();
+  await restartOffline(await launchOnline());
+  await findQrCode();
+
+  await advanceTime(TWO_MINUTES_MS);
+
+  expect(await screen.findByText('This authorization has expired.')).toBeOnTheScreen();
+  expect(screen.queryByText(publicId)).not.toBeOnTheScreen();
+});
+
+it('removes a saved card that was revoked once the connection returns', async () => {
+  const authorization = server.addAuthorization();
+  const device = await launchOnline();
+  server.isReachable = false;
+  await restartOnMyCard(device);
+  await screen.findByText('Offline');
+  await device.network.setConnected(false);
+  authorization.effective_status = 'revoked';
+
+  server.isReachable = true;
+  await device.network.setConnected(true);
+
+  expect(await screen.findByText('Card removed')).toBeOnTheScreen();
+});
+
+it('shows the saved list with an offline notice', async () => {
+  server.addAuthorization();
+  await restartOffline(await launchOnline());
+
+  await openTab('Authorizations');
+
+  expect(await findRow('Active')).toBeOnTheScreen();
+  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+});
+
+it('asks for a connection when nothing is saved', async () => {
+  server.isReachable = false;
+
+  await openMyCard(server);
+
+  expect(await screen.findByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
+});
+
+it('treats an unreadable saved list as missing', async () => {
+  server.isReachable = false;
+  jest.mocked(AsyncStorage.getItem).mockResolvedValueOnce('[{"id":');
+
+  await openMyCard(server);
+
+  expect(await screen.findByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
+});
+
+it('deletes the saved cards on sign-out', async () => {
+  server.addAuthorization();
+  await launchOnline();
+  await openTab('Account');
+
+  await pressButton('Sign out');
+  await confirmInSheet('Sign out?', 'Sign out');
+
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+});

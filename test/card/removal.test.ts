@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { findRow } from '@/test/authorizations/steps';
+import { setUpApiServer } from '@/test/support/apiServer';
+import { openTab, pressButton } from '@/test/support/renderApp';
+import { advanceTime, enableFakeTimers } from '@/test/support/verification';
+
+import { findQrCode, openMyCard } from './steps';
+
+// Under fake timers, a query advances the clock for as long as its timeout.
+const WITHIN_30_SECONDS = { timeout: 30_000, interval: 250 };
+
+const server = setUpApiServer();
+
+async function showCard() {
+  enableFakeTimers();
+  const authorization = server.addAuthorization();
+  await openMyCard(server);
+  await findQrCode();
+  return authorization;
+}
+
+it.each([
+  ['revoked', 'Northgate Energy has revoked this authorization.'],
+  ['expired', 'This authorization has expired.'],
+] as const)(
+  'replaces an open card with a notice within 30 seconds once it is %s',
+  async (status, notice) => {
+    const authorization = await showCard();
+
+    authorization.effective_status = status;
+
+    expect(await screen.findByText(notice, {}, WITHIN_30_SECONDS)).toBeOnTheScreen();
+    expect(screen.queryByText(authorization.public_id)).not.toBeOnTheScreen();
+  },
+);
+
+it('shows the remaining card after the notice is dismissed', async () => {
+  const revoked = server.addAuthorization({ role: 'Installer' });
+  const remaining = await showCard();
+  revoked.effective_status = 'revoked';
+  await screen.findByText('Card removed', {}, WITHIN_30_SECONDS);
+
+  await pressButton('Got it');
+
+  expect(screen.queryByText('Card removed')).not.toBeOnTheScreen();
+  expect(screen.getByText(remaining.public_id)).toBeOnTheScreen();
+});
+
+it('gives no notice of a revocation that the list has already shown', async () => {
+  const authorization = await showCard();
+  authorization.effective_status = 'revoked';
+  await openTab('Authorizations');
+  await findRow('Revoked');
+
+  await openTab('My Card');
+
+  expect(screen.getByText('No active authorization to show.')).toBeOnTheScreen();
+  expect(screen.queryByText('Card removed')).not.toBeOnTheScreen();
+});
+
+it('stops polling on leaving the tab', async () => {
+  await showCard();
+  await openTab('Verify');
+  const requestCount = server.getRequests('GET /authorizations').length;
+
+  await advanceTime(60_000);
+
+  expect(server.getRequests('GET /authorizations')).toHaveLength(requestCount);
+});
+
+it("keeps a card that the server reports as active when the phone's clock is ahead", async () => {
+  server.addAuthorization({ expires_at: new Date(Date.now() - 60_000).toISOString() });
+
+  await openMyCard(server);
+
+  expect(await findQrCode()).toBeOnTheScreen();
+});
