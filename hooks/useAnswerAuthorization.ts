@@ -12,7 +12,7 @@ import { useCurrentUser } from './useCurrentUser';
 import { useDependencies } from './useDependencies';
 
 const SUCCESS_MESSAGES: Record<Answer, string> = {
-  accept: 'Accepted. Your card is ready in My Card.',
+  accept: 'Accepted. Your card is ready.',
   reject: 'Authorization rejected.',
 };
 

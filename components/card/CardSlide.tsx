@@ -12,7 +12,11 @@ export function CardSlide({ relativeProgress, children }: CardSlideProps): React
     opacity: interpolate(Math.abs(relativeProgress.get()), [0, 1], [1, ADJACENT_OPACITY], 'clamp'),
   }));
 
-  return <Animated.View style={[styles.slide, fadeStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View needsOffscreenAlphaCompositing style={[styles.slide, fadeStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({

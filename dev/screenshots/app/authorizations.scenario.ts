@@ -1,5 +1,12 @@
 import { getRow, openTab, signInToTab } from '@/e2e/app/representativeSteps';
-import { createAccount, getUrl, SAMPLE_REPRESENTATIVE, test } from '@/e2e/support';
+import {
+  createAccount,
+  createAuthorization,
+  createCompany,
+  getUrl,
+  SAMPLE_REPRESENTATIVE,
+  test,
+} from '@/e2e/support';
 
 import { captureScreen } from '../support';
 
@@ -26,6 +33,31 @@ test('authorization detail', async ({ page }) => {
     await captureScreen(page, `detail-${statusLabel.toLowerCase()}`);
     await page.getByRole('button', { name: 'Back' }).click();
   }
+});
+
+test('authorization accepted, revoked, then deleted with its company', async ({ page }) => {
+  const company = await createCompany({ isDomainVerified: true });
+  const representative = await createAccount();
+  await createAuthorization({ status: 'pending', company, representative, role: 'Surveyor' });
+  const { id } = await createAuthorization({ status: 'pending', company, representative });
+  await signInToTab(page, representative, 'Authorizations');
+  await page.getByRole('button', { name: /^Accept Field Technician/ }).click();
+  await getRow(page, 'Active').waitFor();
+  await captureScreen(page, 'authorizations-accepted');
+
+  await company.admin.client.POST('/authorizations/{id}/revoke', {
+    params: { path: { id } },
+    body: {},
+  });
+  await getRow(page, 'Active').click();
+  await page.getByText('The company revoked this authorization.').waitFor();
+  await captureScreen(page, 'detail-revoked');
+
+  await company.admin.client.DELETE('/company');
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await page.getByText('This authorization is no longer available.').waitFor();
+  await captureScreen(page, 'detail-unavailable');
 });
 
 test('no authorizations', async ({ page }) => {
