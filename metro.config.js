@@ -1,7 +1,7 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-const config = getDefaultConfig(__dirname);
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 
 // The server is a separate package, and Metro must neither watch nor resolve its files.
 const serverDirectory = path.join(__dirname, 'server', path.sep);

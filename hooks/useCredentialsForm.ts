@@ -1,14 +1,13 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, type Control } from 'react-hook-form';
-import type { GenericSchema } from 'valibot';
+import type { Struct } from 'superstruct';
 
-import { normalizeEmail } from '@/lib/forms/schemas';
+import { createResolver, normalizeEmail } from '@/lib/forms/schemas';
 import type { Credentials } from '@/services/authApi';
 
 import { useFormMutation } from './useFormMutation';
 
 type CredentialsFormOptions = {
-  schema: GenericSchema<Credentials>;
+  schema: Struct<Credentials>;
   initialEmail?: string;
   onSubmitPassword: (credentials: Credentials) => Promise<void>;
   onRequestCode: (email: string) => Promise<void>;
@@ -29,7 +28,7 @@ export type CredentialsFormState = {
 /** An email and password form that can also be submitted with the email alone, for a code. */
 export function useCredentialsForm(options: CredentialsFormOptions): CredentialsFormState {
   const form = useForm<Credentials>({
-    resolver: valibotResolver(options.schema),
+    resolver: createResolver(options.schema),
     defaultValues: { email: options.initialEmail ?? '', password: '' },
   });
   const submission = useFormMutation(form, options.onSubmitPassword, options.describePasswordError);

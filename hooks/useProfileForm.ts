@@ -1,7 +1,6 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, type Control } from 'react-hook-form';
 
-import { profileSchema } from '@/lib/forms/schemas';
+import { createResolver, profileSchema } from '@/lib/forms/schemas';
 import { updateDisplayName, uploadPhoto } from '@/services/accountApi';
 
 import { useCurrentUser } from './useCurrentUser';
@@ -23,7 +22,7 @@ export function useProfileForm(): ProfileFormState {
   const user = useCurrentUser();
   const picker = usePhotoPicker();
   const form = useForm({
-    resolver: valibotResolver(profileSchema),
+    resolver: createResolver(profileSchema),
     defaultValues: { display_name: user?.display_name ?? '' },
   });
 

@@ -1,35 +1,35 @@
-import * as v from 'valibot';
+import { enums, is, nullable, pattern, refine, string, type, type Struct } from 'superstruct';
 
 import { ApiError } from '@/lib/api/apiError';
 import type { ApiClient } from '@/lib/api/client';
 import type { VerifyResult } from '@/lib/api/types';
 
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
-const httpUrlSchema = v.pipe(v.string(), v.url(), v.regex(/^https?:/));
+const timestampSchema = refine(string(), 'timestamp', (value) => !Number.isNaN(Date.parse(value)));
+const httpUrlSchema = refine(pattern(string(), /^https?:/), 'url', (value) => URL.canParse(value));
 
-const verifyResultSchema: v.GenericSchema<VerifyResult> = v.object({
-  public_id: v.string(),
-  effective_status: v.picklist(['active', 'pending', 'revoked', 'rejected', 'expired']),
-  rep_name: v.string(),
-  role: v.string(),
-  rep_photo_url: v.nullable(v.string()),
-  company_name: v.string(),
-  company_logo_url: v.nullable(v.string()),
-  company_website: v.nullable(httpUrlSchema),
-  company_description: v.nullable(v.string()),
+const verifyResultSchema: Struct<VerifyResult> = type({
+  public_id: string(),
+  effective_status: enums(['active', 'pending', 'revoked', 'rejected', 'expired']),
+  rep_name: string(),
+  role: string(),
+  rep_photo_url: nullable(string()),
+  company_name: string(),
+  company_logo_url: nullable(string()),
+  company_website: nullable(httpUrlSchema),
+  company_description: nullable(string()),
   issued_at: timestampSchema,
-  expires_at: v.nullable(timestampSchema),
+  expires_at: nullable(timestampSchema),
   checked_at: timestampSchema,
 });
 
-const companyConfirmationSchema = v.object({ verified_domain: v.nullable(v.string()) });
+const companyConfirmationSchema = type({ verified_domain: nullable(string()) });
 
 // Bodies are validated because a captive portal or a proxy can answer 200 with anything.
 export async function fetchVerifyResult(api: ApiClient, publicId: string): Promise<VerifyResult> {
   const body = await api.request((client, init) =>
     client.GET('/verify/{publicId}', { ...init, params: { path: { publicId } } }),
   );
-  if (!v.is(verifyResultSchema, body) || body.public_id !== publicId) {
+  if (!is(body, verifyResultSchema) || body.public_id !== publicId) {
     throw new ApiError('unexpected_response', `The body is not a VerifyResult for ${publicId}`);
   }
   return body;
@@ -42,7 +42,7 @@ export async function fetchVerifiedDomain(
   const body = await api.request((client, init) =>
     client.GET('/verify/{publicId}/company', { ...init, params: { path: { publicId } } }),
   );
-  if (!v.is(companyConfirmationSchema, body)) {
+  if (!is(body, companyConfirmationSchema)) {
     throw new ApiError('unexpected_response', 'The body is not a CompanyConfirmation');
   }
   return body.verified_domain;

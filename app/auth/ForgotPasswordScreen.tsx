@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -9,7 +8,7 @@ import { FormError } from '@/components/form/FormError';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormMutation } from '@/hooks/useFormMutation';
-import { emailSchema } from '@/lib/forms/schemas';
+import { createResolver, emailSchema } from '@/lib/forms/schemas';
 import { requestCode } from '@/services/authApi';
 
 export function ForgotPasswordScreen({
@@ -17,7 +16,7 @@ export function ForgotPasswordScreen({
   route,
 }: RootScreenProps<'ForgotPassword'>): ReactElement {
   const { publicApi } = useDependencies();
-  const form = useForm({ resolver: valibotResolver(emailSchema), defaultValues: route.params });
+  const form = useForm({ resolver: createResolver(emailSchema), defaultValues: route.params });
   const codeRequest = useFormMutation(form, async ({ email }) => {
     await requestCode(publicApi, email);
     navigation.navigate('ResetPassword', { email });

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -12,7 +11,7 @@ import { Button } from '@/components/common/Button';
 import { FormError } from '@/components/form/FormError';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFormMutation } from '@/hooks/useFormMutation';
-import { resetPasswordSchema } from '@/lib/forms/schemas';
+import { createResolver, resetPasswordSchema } from '@/lib/forms/schemas';
 import { showToast } from '@/lib/toast';
 import { requestCode, resetPassword } from '@/services/authApi';
 
@@ -23,7 +22,7 @@ export function ResetPasswordScreen({
   const { publicApi, session } = useDependencies();
   const { email } = route.params;
   const form = useForm({
-    resolver: valibotResolver(resetPasswordSchema),
+    resolver: createResolver(resetPasswordSchema),
     defaultValues: { code: '', password: '' },
   });
   const reset = useFormMutation(form, async (values) => {

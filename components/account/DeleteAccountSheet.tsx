@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -10,7 +9,7 @@ import { useDeleteAccount } from '@/hooks/useAccountActions';
 import { useAuthorizations } from '@/hooks/useAuthorizations';
 import { describeAccountDeletion } from '@/lib/describeAccountDeletion';
 import { getErrorMessage } from '@/lib/errorMessages';
-import { DELETE_CONFIRMATION, deleteAccountSchema } from '@/lib/forms/schemas';
+import { createResolver, DELETE_CONFIRMATION, deleteAccountSchema } from '@/lib/forms/schemas';
 
 type DeleteAccountSheetProps = { isVisible: boolean; onClose: () => void };
 
@@ -18,7 +17,7 @@ export function DeleteAccountSheet({ isVisible, onClose }: DeleteAccountSheetPro
   const { data: authorizations } = useAuthorizations();
   const deletion = useDeleteAccount();
   const form = useForm({
-    resolver: valibotResolver(deleteAccountSchema),
+    resolver: createResolver(deleteAccountSchema),
     defaultValues: { confirmation: '' },
   });
 

@@ -1,11 +1,10 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/common/Button';
 import { FormError } from '@/components/form/FormError';
 import { useFormMutation } from '@/hooks/useFormMutation';
-import { codeSchema } from '@/lib/forms/schemas';
+import { createResolver, codeSchema } from '@/lib/forms/schemas';
 
 import { CodeField } from './CodeField';
 import { ResendCode } from './ResendCode';
@@ -17,7 +16,7 @@ type CodeFormProps = {
 };
 
 export function CodeForm({ submitLabel, onSubmit, onResend }: CodeFormProps): ReactElement {
-  const form = useForm({ resolver: valibotResolver(codeSchema), defaultValues: { code: '' } });
+  const form = useForm({ resolver: createResolver(codeSchema), defaultValues: { code: '' } });
   const submission = useFormMutation(form, ({ code }) => onSubmit(code));
   const submitForm = form.handleSubmit(submission.mutate);
 

@@ -1,50 +1,58 @@
-import * as v from 'valibot';
+import { superstructResolver } from '@hookform/resolvers/superstruct';
+import type { FieldValues, Resolver } from 'react-hook-form';
+import { coerce, object, refine, string, trimmed, type Struct } from 'superstruct';
 
 import { FIELD_MESSAGES } from './fieldMessages';
 
 export const CODE_LENGTH = 6;
 export const DELETE_CONFIRMATION = 'DELETE';
 
+// Only catches typing mistakes early. The server decides which addresses are valid.
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+
+export function createResolver<Values extends FieldValues>(
+  schema: Struct<Values>,
+): Resolver<Values> {
+  return superstructResolver(schema, { coerce: true });
+}
+
 export function normalizeEmail(email: string): string {
   return email.trim().toLowerCase();
 }
 
-// Only catches typing mistakes early. The server decides which addresses are valid.
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
-
-const emailField = v.pipe(
-  v.string(),
-  v.transform(normalizeEmail),
-  v.nonEmpty(FIELD_MESSAGES.email.required),
-  v.regex(EMAIL_PATTERN, FIELD_MESSAGES.email.invalid),
-);
-
-const newPasswordField = v.pipe(
-  v.string(),
-  v.minLength(8, FIELD_MESSAGES.password.too_short),
-  v.maxLength(128, FIELD_MESSAGES.password.too_long),
-);
-
-const codeField = v.pipe(v.string(), v.length(CODE_LENGTH, FIELD_MESSAGES.code.invalid));
-
-export const signInSchema = v.object({
-  email: emailField,
-  password: v.pipe(v.string(), v.nonEmpty(FIELD_MESSAGES.password.required)),
-});
-export const signUpSchema = v.object({ email: emailField, password: newPasswordField });
-export const emailSchema = v.object({ email: emailField });
-export const codeSchema = v.object({ code: codeField });
-export const resetPasswordSchema = v.object({ code: codeField, password: newPasswordField });
-
-export const profileSchema = v.object({
-  display_name: v.pipe(
-    v.string(),
-    v.trim(),
-    v.nonEmpty(FIELD_MESSAGES.display_name.required),
-    v.maxLength(80, FIELD_MESSAGES.display_name.too_long),
-  ),
+const emailField = refine(coerce(string(), string(), normalizeEmail), 'email', (email) => {
+  if (!email) return FIELD_MESSAGES.email.required;
+  return EMAIL_PATTERN.test(email) || FIELD_MESSAGES.email.invalid;
 });
 
-export const deleteAccountSchema = v.object({
-  confirmation: v.pipe(v.string(), v.trim(), v.value(DELETE_CONFIRMATION)),
+const passwordField = refine(
+  string(),
+  'password',
+  ({ length }) => length > 0 || FIELD_MESSAGES.password.required,
+);
+
+const newPasswordField = refine(string(), 'newPassword', ({ length }) => {
+  if (length < 8) return FIELD_MESSAGES.password.too_short;
+  return length <= 128 || FIELD_MESSAGES.password.too_long;
+});
+
+const codeField = refine(
+  string(),
+  'code',
+  ({ length }) => length === CODE_LENGTH || FIELD_MESSAGES.code.invalid,
+);
+
+const displayNameField = refine(trimmed(string()), 'displayName', ({ length }) => {
+  if (length === 0) return FIELD_MESSAGES.display_name.required;
+  return length <= 80 || FIELD_MESSAGES.display_name.too_long;
+});
+
+export const signInSchema = object({ email: emailField, password: passwordField });
+export const signUpSchema = object({ email: emailField, password: newPasswordField });
+export const emailSchema = object({ email: emailField });
+export const codeSchema = object({ code: codeField });
+export const resetPasswordSchema = object({ code: codeField, password: newPasswordField });
+export const profileSchema = object({ display_name: displayNameField });
+export const deleteAccountSchema = object({
+  confirmation: refine(trimmed(string()), 'confirmation', (text) => text === DELETE_CONFIRMATION),
 });

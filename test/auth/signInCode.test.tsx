@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { fillField, findSelectedTab, pressButton } from '@/test/support/renderApp';
+import { enableFakeTimers } from '@/test/support/verification';
 
 import { enterEmailedCode, openSignIn } from './steps';
 
@@ -69,7 +70,7 @@ it('offers sign-up with the same email when no code arrives', async () => {
 
 describe('resending', () => {
   beforeEach(async () => {
-    jest.useFakeTimers({ advanceTimers: true });
+    enableFakeTimers();
     await requestCode(server.addUser().email);
   });
 

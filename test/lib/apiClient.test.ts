@@ -1,6 +1,7 @@
 import { createApiClient } from '@/lib/api/client';
 import { requestCode } from '@/services/authApi';
 import { setUpApiServer } from '@/test/support/apiServer';
+import { enableFakeTimers } from '@/test/support/verification';
 
 const server = setUpApiServer();
 const ROUTE = 'POST /auth/otp/request';
@@ -37,7 +38,7 @@ it.each([
 });
 
 it('times out after 8 seconds', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
+  enableFakeTimers();
   server.holdResponses(ROUTE);
   const request = sendRequest();
 
