@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { OverlayModal } from './OverlayModal';
 
 const SLIDE_IN_ANIMATION: CSSAnimationProperties = {
   animationName: {
@@ -47,15 +48,7 @@ export function BottomSheet({
   const scrollRef = useScrollToEndOnKeyboard();
 
   return (
-    <Modal
-      aria-label={title}
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <OverlayModal label={title} isVisible={isVisible} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { backgroundColor: colors.backdrop }]}
@@ -89,7 +82,7 @@ export function BottomSheet({
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayModal>
   );
 }
 

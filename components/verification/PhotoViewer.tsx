@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { OverlayModal } from '@/components/common/OverlayModal';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useTheme } from '@/hooks/useTheme';
@@ -18,15 +19,7 @@ export function PhotoViewer({
   const { colors } = useTheme();
 
   return (
-    <Modal
-      aria-label={name}
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <OverlayModal label={name} isVisible={isVisible} onClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         style={[styles.fill, { backgroundColor: colors.viewerBackground }]}
@@ -46,7 +39,7 @@ export function PhotoViewer({
           <Button label="Back to the result" variant="translucent" onPress={onClose} />
         </ScreenFooter>
       </View>
-    </Modal>
+    </OverlayModal>
   );
 }
 

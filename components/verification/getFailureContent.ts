@@ -18,7 +18,7 @@ const FAILURE_CONTENTS: Record<VerificationFailure, FailureContent> = {
     actionLabel: 'Try again',
   },
   timeout: {
-    icon: 'cellular-outline',
+    icon: 'cloud-offline-outline',
     title: 'Verification needs a connection',
     message:
       "No answer came in time, so this person hasn't been checked. Find a better signal, then try again.",
@@ -33,7 +33,7 @@ const FAILURE_CONTENTS: Record<VerificationFailure, FailureContent> = {
   out_of_date: {
     icon: 'timer-outline',
     title: 'This check is out of date',
-    message: 'An authorization can change at any time. Check again to see where it stands now.',
+    message: 'An authorization can change at any time. Check again for its latest status.',
     actionLabel: 'Check again',
   },
   unexpected: {

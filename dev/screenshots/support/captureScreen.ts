@@ -40,10 +40,11 @@ export async function captureScreen(
   const style = projectName === 'app' ? '.preview-control { display: none }' : undefined;
   await mkdir(outputDirectory, { recursive: true });
 
-  for (const viewport of [...extraViewports, ...viewports]) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
+  // The color scheme changes first: directly after a resize, the page can miss its change event.
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of [...extraViewports, ...viewports]) {
+      await page.setViewportSize(viewport);
       const image = await takeStableScreenshot(page, { animations: 'disabled', style, ...options });
       const fileName = `${name}.${viewport.width}.${colorScheme}.png`;
       await writeFile(path.join(outputDirectory, fileName), image);
