@@ -64,6 +64,10 @@ describe('getExpiryInMonths', () => {
 });
 
 describe('describeExpiry', () => {
+  it.each(['', '20277-03-04'])('explains a date alone while the date is "%s"', (date) => {
+    expect(describeExpiry({ date, time: '' })).toContain('A date alone means the end of that day');
+  });
+
   it('names the end of the day and the time zone for a date alone', () => {
     vi.stubEnv('TZ', 'America/New_York');
 

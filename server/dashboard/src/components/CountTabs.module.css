@@ -42,6 +42,10 @@
   text-align: center;
   vertical-align: top;
 
+  &:empty {
+    visibility: hidden;
+  }
+
   [data-active] & {
     background: var(--color-primary);
     color: var(--color-on-primary);

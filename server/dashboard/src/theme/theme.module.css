@@ -25,6 +25,10 @@
     box-shadow: 0 0 0 1px var(--input-bd);
   }
 
+  &:is([type='date'], [type='time'])[value='']:valid:not(:focus-within) {
+    color: var(--color-text-secondary);
+  }
+
   /* Safari on iOS zooms in on a field whose text is smaller than this. */
   @media (pointer: coarse) {
     font-size: 1rem;

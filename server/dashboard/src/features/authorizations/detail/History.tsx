@@ -51,7 +51,7 @@ export function History({ authorizationId }: { authorizationId: string }): React
               <Text fw={500}>
                 {describeEvent(event)}{' '}
                 {event.actor_email && (
-                  <Text span size="xs" c="dimmed">
+                  <Text span display="inline-block" size="xs" c="dimmed">
                     by {event.actor_email}
                   </Text>
                 )}

@@ -46,7 +46,8 @@ export function getExpiryInMonths(monthCount: number): ExpiryValue {
 
 export function describeExpiry(value: ExpiryValue): string {
   const timeZone = `your time zone (${getTimeZone().replaceAll('_', ' ')})`;
-  const timestamp = toTimestamp(value);
+  // While a year is being typed, it may have more digits than Date can parse.
+  const timestamp = Number.isNaN(getEndOfDay(value.date).getTime()) ? null : toTimestamp(value);
   if (!timestamp) return `A date alone means the end of that day in ${timeZone}.`;
   return value.time
     ? `Expires on ${formatDateTime(timestamp)} in ${timeZone}.`

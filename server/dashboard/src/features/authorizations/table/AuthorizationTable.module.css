@@ -72,7 +72,7 @@
   }
 }
 
-@container page (width < 36rem) {
+@container page (width < 39rem) {
   .idColumn {
     display: none;
   }

@@ -34,7 +34,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
       ref={inputRef}
       role="searchbox"
       aria-label="Search by name, email or ID"
-      placeholder="Search by name, email or ID"
+      placeholder="Name, email or ID"
       enterKeyHint="search"
       autoComplete="off"
       spellCheck={false}
