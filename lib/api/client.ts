@@ -4,7 +4,7 @@ import { ApiError } from './apiError';
 import type { paths } from './schema';
 import type { ErrorBody } from './types';
 
-export const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 8000;
 
 type CallInit = {
   signal: AbortSignal;

@@ -27,7 +27,7 @@ it('reports a render error as a crash', async () => {
 
 it('returns to Verify after a render error', async () => {
   const device = await renderCrashingApp();
-  device.scanner.View = () => null;
+  device.scanner.View = createFakeDevice().scanner.View;
 
   await pressButton('Back to Verify');
 
