@@ -6,6 +6,7 @@ import {
   SAMPLE_ADMIN,
   signInToDashboard,
   test,
+  VIEWPORTS,
 } from '@/e2e/support';
 
 import { clickButton, fillIssueForm, getDetailPanel } from './helpers';
@@ -76,6 +77,26 @@ test("the role field suggests the company's roles", async ({ page }) => {
   await page.keyboard.type('meter r');
 
   await expect(page.getByRole('option')).toHaveText(['Meter Reader']);
+});
+
+test.describe('on a phone', () => {
+  test.use({ isMobile: true, hasTouch: true });
+
+  test('the role suggestions open inside the screen', async ({ page }) => {
+    await signInToDashboard(page, SAMPLE_ADMIN);
+    await page.setViewportSize(VIEWPORTS.narrowBrowser);
+    await page.getByRole('table').waitFor();
+    await clickButton(page, 'Issue authorization');
+    await page.getByLabel('Full name').fill('Maya Okafor');
+
+    await page.getByRole('combobox', { name: 'Role' }).tap();
+
+    await expect(page.getByRole('listbox')).toBeInViewport({ ratio: 1 });
+    await expect(page.locator('html')).toHaveJSProperty(
+      'scrollWidth',
+      VIEWPORTS.narrowBrowser.width,
+    );
+  });
 });
 
 test('a duplicate links to the existing authorization', async ({ page }) => {

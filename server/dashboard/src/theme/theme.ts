@@ -26,7 +26,11 @@ export const theme = createTheme({
   components: {
     ActionIcon: { defaultProps: { variant: 'subtle', size: 44, radius: 'xl' } },
     Anchor: { defaultProps: { fw: 600, size: 'sm' } },
-    Autocomplete: { classNames: { dropdown: classes.dropdown, option: classes.option } },
+    Autocomplete: {
+      // A centered dropdown is placed before it has its width, which widens the page on a phone.
+      defaultProps: { comboboxProps: { position: 'bottom-start' } },
+      classNames: { dropdown: classes.dropdown, option: classes.option },
+    },
     Avatar: { classNames: { placeholder: classes.avatarInitials } },
     Button: {
       defaultProps: { radius: 'xl', variant: 'filled' },
