@@ -29,12 +29,13 @@ export interface Context extends Adapters {
 /** Builds every dependency. The development entry and the tests pass stand-ins as `overrides`. */
 export function createContext(config: Config, overrides: Partial<Adapters> = {}): Context {
   const database = connectDatabase(config.databaseUrl);
+  const clock = overrides.clock ?? systemClock;
   return {
     config,
     database,
     bulkDatabase: connectBulkDatabase(config.databaseUrl),
-    rateLimiter: createRateLimiter(database, config.authSecret),
-    clock: systemClock,
+    rateLimiter: createRateLimiter(database, clock, config.authSecret),
+    clock,
     mailTransport: createSmtpTransport(config.smtpUrl, config.mailFrom),
     mediaStorage: createDiskStorage(config.mediaDirectory),
     dnsResolver: createDnsResolver(config.dnsServer),

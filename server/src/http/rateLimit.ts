@@ -1,10 +1,12 @@
-import { getTableName } from 'drizzle-orm';
 import type { Request } from 'express';
 import ipaddr from 'ipaddr.js';
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import type { Clock } from '../adapters/clock.ts';
 import type { Database } from '../database/client.ts';
-import { rateLimits } from '../database/schema/index.ts';
+import { decrementCounter, incrementCounters } from '../database/counters.ts';
+import { createBatchLoader } from '../lib/batchLoader.ts';
 import { computeKeyedHash } from '../lib/keyedHash.ts';
+import { memoizeByReference } from '../lib/memoize.ts';
+import { addDuration } from '../lib/time.ts';
 import { ApiError } from './errors.ts';
 
 export interface RateLimit {
@@ -14,51 +16,42 @@ export interface RateLimit {
 }
 
 export interface RateLimiter {
-  /** Counts one use of `limit` by `subject`, or throws `rate_limited` and counts nothing. */
+  /** Counts one use of `limit` by `subject`, and throws `rate_limited` above the limit. */
   consumePoint(limit: RateLimit, subject: string): Promise<void>;
   /** Reverses `consumePoint`, for limits on failures, after an attempt that succeeded. */
   refundPoint(limit: RateLimit, subject: string): Promise<void>;
 }
 
-/** Counts in PostgreSQL, so that every instance sees the same counters. */
-export function createRateLimiter(database: Database, secret: string): RateLimiter {
-  const stores = new Map<RateLimit, RateLimiterPostgres>();
-
-  function getStore(limit: RateLimit): RateLimiterPostgres {
-    const store =
-      stores.get(limit) ??
-      new RateLimiterPostgres({
-        storeClient: database.$client,
-        tableName: getTableName(rateLimits),
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-        keyPrefix: limit.name,
-        points: limit.maxCount,
-        duration: limit.windowSeconds,
-      });
-    stores.set(limit, store);
-    return store;
-  }
+/**
+ * Counts in PostgreSQL, so that every instance sees the same counters. Concurrent requests share
+ * one statement, which the PostgreSQL stores of rate limit libraries do not offer.
+ */
+export function createRateLimiter(database: Database, clock: Clock, secret: string): RateLimiter {
+  const getCounterLoader = memoizeByReference((limit: RateLimit) =>
+    createBatchLoader((keys: readonly string[]) => {
+      const now = clock.now();
+      const windowEnd = addDuration(now, { seconds: limit.windowSeconds });
+      return incrementCounters(database, keys, now, windowEnd);
+    }),
+  );
 
   // Subjects are email and IP addresses, which the table must not hold.
-  function hashSubject(subject: string): string {
-    return computeKeyedHash(secret, 'rate-limit', subject);
+  function getKey(limit: RateLimit, subject: string): string {
+    return `${limit.name}:${computeKeyedHash(secret, 'rate-limit', subject)}`;
   }
 
-  async function refundPoint(limit: RateLimit, subject: string): Promise<void> {
-    await getStore(limit).reward(hashSubject(subject));
-  }
+  return {
+    async consumePoint(limit, subject) {
+      const { points, expiresAt } = await getCounterLoader(limit).load(getKey(limit, subject));
+      if (points <= limit.maxCount) return;
 
-  async function consumePoint(limit: RateLimit, subject: string): Promise<void> {
-    const { consumedPoints, msBeforeNext } = await getStore(limit).penalty(hashSubject(subject));
-    if (consumedPoints <= limit.maxCount) return;
-
-    await refundPoint(limit, subject);
-    const message = `Exceeded ${limit.name}: ${limit.maxCount} in ${limit.windowSeconds} s`;
-    throw new ApiError('rate_limited', message, { retryAfterMs: msBeforeNext });
-  }
-
-  return { consumePoint, refundPoint };
+      const message = `Exceeded ${limit.name}: ${limit.maxCount} in ${limit.windowSeconds} s`;
+      const retryAfterMs = expiresAt.getTime() - clock.now().getTime();
+      throw new ApiError('rate_limited', message, { retryAfterMs });
+    },
+    refundPoint: (limit, subject) =>
+      decrementCounter(database, getKey(limit, subject), limit.maxCount),
+  };
 }
 
 /** Returns the client's IPv4 address or IPv6 /64 prefix; one subscriber controls a whole /64. */

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { oneTimeCodes } from '../../src/database/schema/index.ts';
 import {
-  advanceRateLimitTime,
+  clock,
   countStatuses,
   createUser,
   database,
@@ -74,7 +74,7 @@ describe('code requests for one address', () => {
     const email = generateEmail();
     await runConcurrently(5, () => requestCodeFromNewIp('/auth/otp/request', email));
 
-    await advanceRateLimitTime({ minutes });
+    clock.advanceTime({ minutes });
 
     expect((await requestCodeFromNewIp('/auth/otp/request', email)).status).toBe(expectedStatus);
   });
@@ -90,7 +90,7 @@ describe('failed attempts for one address', () => {
     async ({ failureCount, hours, expectedStatus }) => {
       const { email } = await createUser();
       await sendWrongCodes(failureCount, email);
-      await advanceRateLimitTime({ hours });
+      clock.advanceTime({ hours });
 
       const response = await signInWithCode(email, await requestSignInCode(email));
 

@@ -70,8 +70,8 @@ describe('pruning', () => {
 
   it('deletes only the expired rate limit counters', async () => {
     await database.insert(rateLimits).values([
-      { key: 'test:expired', expire: ONE_MINUTE_AGO.getTime() },
-      { key: 'test:current', expire: TOMORROW.getTime() },
+      { key: 'test:expired', points: 1, expiresAt: ONE_MINUTE_AGO },
+      { key: 'test:current', points: 1, expiresAt: TOMORROW },
     ]);
 
     await runScheduledTask('prune_expired_rows');

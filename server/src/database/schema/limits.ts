@@ -1,12 +1,12 @@
-import { bigint, date, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { date, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts.ts';
+import { timestamptz } from './columns.ts';
 
-/** Has the columns that rate-limiter-flexible expects. A migration makes the table unlogged. */
+/** One counter for each limit and subject. A migration makes the table unlogged. */
 export const rateLimits = pgTable('rate_limits', {
   key: text().primaryKey(),
-  points: integer().notNull().default(0),
-  /** Milliseconds since the epoch. */
-  expire: bigint({ mode: 'number' }),
+  points: integer().notNull(),
+  expiresAt: timestamptz().notNull(),
 });
 
 /** Counts the emails that an admin caused on one UTC day. */

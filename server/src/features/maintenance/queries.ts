@@ -1,4 +1,4 @@
-import { and, eq, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, notExists, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import {
   dailyEmailCounts,
@@ -14,8 +14,16 @@ export async function deleteExpiredRows(executor: Executor, now: Date): Promise<
   await executor.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, now));
   await executor.delete(sessions).where(lt(sessions.expiresAt, now));
   await executor.delete(invitations).where(lt(invitations.expiresAt, now));
-  await executor.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
   await executor.delete(dailyEmailCounts).where(lt(dailyEmailCounts.day, getUtcDay(now)));
+
+  // In key order, as requests lock them, so that the two cannot deadlock.
+  const expiredKeys = executor
+    .select({ key: rateLimits.key })
+    .from(rateLimits)
+    .where(lt(rateLimits.expiresAt, now))
+    .orderBy(rateLimits.key)
+    .for('update');
+  await executor.delete(rateLimits).where(inArray(rateLimits.key, expiredKeys));
 }
 
 /** Keeps a user who holds a code, since they may be about to confirm. */
