@@ -10,6 +10,13 @@ it("redirects the site's root to the page", async () => {
   expect(response.headers.location).toBe('/check');
 });
 
+it('shows the ID form when a browser requests an unknown path', async () => {
+  const response = await request().get('/chek').accept('text/html,*/*;q=0.8');
+
+  expect(response.status).toBe(404);
+  expect(response.text).toContain('<form action="/check">');
+});
+
 it.each([
   ['active', 'Active'],
   ['pending', 'Pending'],

@@ -1,5 +1,5 @@
 import compression from 'compression';
-import { Router, type Request, type Response } from 'express';
+import { Router, type NextFunction, type Request, type Response } from 'express';
 import type { Context } from '../../context.ts';
 import { createErrorHandler } from '../../http/errorHandler.ts';
 import type { ApiError } from '../../http/errors.ts';
@@ -44,6 +44,12 @@ function sendFailurePage(response: Response, error: ApiError): void {
   response.send(renderFailurePage(error.code, response.locals.publicId));
 }
 
+/** Only a browser navigation prefers HTML. Other clients get the API's `route_not_found`. */
+function requireNavigation(request: Request, response: Response, next: NextFunction): void {
+  response.vary('Accept');
+  next(request.accepts('json', 'html') === 'html' ? undefined : 'router');
+}
+
 /** Serves verification as a web page, for people without the app. */
 export function createCheckPageRouter(context: Context): Router {
   const documentHeaders = createDocumentHeaders({
@@ -63,5 +69,9 @@ export function createCheckPageRouter(context: Context): Router {
     createErrorHandler(context.logger, sendFailurePage),
   );
   router.use('/check/fonts', serveImmutableFiles(FONT_DIRECTORY));
+  // People copy this page's address from a card by hand, so a mistyped path also shows the form.
+  router.use(requireNavigation, compression(), documentHeaders, (_request, response) => {
+    response.status(404).send(renderHomePage());
+  });
   return router;
 }
