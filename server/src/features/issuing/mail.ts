@@ -10,13 +10,6 @@ function listAppLinks({ iosAppUrl, androidAppUrl }: Config): MailContent['links'
   return links;
 }
 
-/** Names the zone, because the recipient's own is unknown. */
-function formatExpiry(expiresAt: Date | null): string {
-  if (!expiresAt) return 'No end date';
-  const options = { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' } as const;
-  return `${expiresAt.toLocaleString('en-GB', options)} UTC`;
-}
-
 export const issueMail: MailKind = {
   taskName: 'send_issue_mail',
   priority: 'normal',
@@ -35,11 +28,10 @@ export const issueMail: MailKind = {
         { label: 'Website', value: describeWebsite(fields.verifiedDomain) },
         { label: 'Role', value: fields.role },
         { label: 'Authorization ID', value: fields.publicId },
-        { label: 'Expires', value: formatExpiry(fields.expiresAt) },
       ],
       steps: [
         'Get the Sentby app from the App Store or Google Play.',
-        `On the Account tab, sign up or sign in with ${recipient}.`,
+        `On the Account tab, create an account with ${recipient}, or sign in if you have one.`,
         'Open Authorizations and tap Accept.',
       ],
       links: listAppLinks(config),
