@@ -20,6 +20,7 @@ export function createPool(databaseUrl: string, connectionCount: number): pg.Poo
     connectionTimeoutMillis: REQUEST_TIMEOUT_MS,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   // A lost connection rejects its query and leaves the pool. Unhandled, it would end the process.
   pool.on('error', () => {});

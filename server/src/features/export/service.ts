@@ -12,13 +12,17 @@ const PAGE_SIZE = 500;
 // Excel reads a file without a byte order mark in the system's legacy encoding.
 const HEADER_LINE = `${Papa.BYTE_ORDER_MARK}Name,Email,Role,Status,ID,Issued,Expires\r\n`;
 
-function formatLine(authorization: CompanyAuthorization, zone: string): string {
+function formatCells(authorization: CompanyAuthorization, zone: string): (string | null)[] {
   const { rep_name, rep_email, role, effective_status, public_id } = authorization;
   const times = [authorization.issued_at, authorization.expires_at].map(
     (time) => time && DateTime.fromJSDate(time, { zone }).toISO(),
   );
-  const cells = [rep_name, rep_email, role, effective_status, public_id, ...times];
-  return `${Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+  return [rep_name, rep_email, role, effective_status, public_id, ...times];
+}
+
+function formatLines(authorizations: CompanyAuthorization[], zone: string): string {
+  const rows = authorizations.map((authorization) => formatCells(authorization, zone));
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
 /**
@@ -36,7 +40,7 @@ export async function exportAuthorizations(
   async function* generateChunks(): AsyncIterable<string> {
     yield HEADER_LINE;
     while (true) {
-      yield page.items.map((item) => formatLine(item, time_zone)).join('');
+      if (page.items.length > 0) yield formatLines(page.items, time_zone);
       if (!page.next_cursor) return;
       const cursor = pageQuerySchema.shape.cursor.parse(page.next_cursor);
       page = await listAuthorizations(context, companyId, { ...query, cursor });
