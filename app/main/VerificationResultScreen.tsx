@@ -16,7 +16,8 @@ export function VerificationResultScreen({
   const { attemptNumber, startNextAttempt } = useVerificationAttempt();
 
   function returnToVerify(draftId: string): void {
-    navigation.popTo('Tabs', { screen: 'Verify', params: { draftId } });
+    const draft = { key: route.key, publicId: draftId };
+    navigation.popTo('Tabs', { screen: 'Verify', params: { draft } });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -8,11 +8,6 @@ import { CameraPanel } from '@/components/verification/CameraPanel';
 import { PublicIdForm } from '@/components/verification/PublicIdForm';
 
 export function VerifyScreen({ navigation, route }: TabScreenProps<'Verify'>): ReactElement {
-  const clearDraftId = useCallback(
-    () => navigation.setParams({ draftId: undefined }),
-    [navigation],
-  );
-
   function openResult(publicId: string): void {
     Keyboard.dismiss();
     navigation.navigate('VerificationResult', { publicId });
@@ -22,11 +17,7 @@ export function VerifyScreen({ navigation, route }: TabScreenProps<'Verify'>): R
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <CameraPanel onPublicId={openResult} />
-        <PublicIdForm
-          draftId={route.params?.draftId}
-          onDraftApplied={clearDraftId}
-          onSubmit={openResult}
-        />
+        <PublicIdForm draft={route.params?.draft} onSubmit={openResult} />
       </KeyboardAvoidingView>
     </Screen>
   );

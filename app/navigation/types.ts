@@ -2,8 +2,10 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { IdDraft } from '@/components/verification/PublicIdForm';
+
 export type TabParamList = {
-  Verify: { draftId?: string } | undefined;
+  Verify: { draft: IdDraft } | undefined;
   MyCard: { authorizationId: string } | undefined;
   Authorizations: undefined;
   Account: undefined;

@@ -26,7 +26,7 @@ export function PasswordField<Values extends FieldValues>({
       autoComplete={isNewPassword ? 'new-password' : 'current-password'}
       autoCapitalize="none"
       autoCorrect={false}
-      returnKeyType="go"
+      enterKeyHint="go"
       accessory={
         <IconButton
           icon={isVisible ? 'eye-off-outline' : 'eye-outline'}

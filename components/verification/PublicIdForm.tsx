@@ -11,8 +11,6 @@ import { formatTypedId, parseTypedId, type TypedIdError } from '@/lib/publicId';
 
 import { VerifyButton } from './VerifyButton';
 
-// An input cannot take focus until the result screen has finished closing.
-const SCREEN_TRANSITION_MS = 400;
 const MAX_INPUT_LENGTH = 64;
 
 const ERROR_MESSAGES: Record<TypedIdError, string> = {
@@ -23,41 +21,34 @@ const ERROR_MESSAGES: Record<TypedIdError, string> = {
   too_long: 'Too long. An ID has 8 characters after AU.',
 };
 
-type PublicIdFormProps = {
-  /** An ID to put in the field for editing. An empty string clears the field. */
-  draftId: string | undefined;
-  onDraftApplied: () => void;
-  onSubmit: (publicId: string) => void;
+export type IdDraft = {
+  /** Differs between two drafts, even when their `publicId` is the same. */
+  key: string;
+  /** The ID to edit. An empty string clears the field. */
+  publicId: string;
 };
 
+type PublicIdFormProps = { draft: IdDraft | undefined; onSubmit: (publicId: string) => void };
+
 /** An unfinished ID is an error only after submitting. Other errors show while typing. */
-function getErrorMessage(text: string, isSubmitted: boolean): string | undefined {
+function describeTypedIdError(text: string, isSubmitted: boolean): string | undefined {
   const { error } = parseTypedId(text);
   const isUnfinished = error === 'empty' || error === 'too_short';
   return error && (isSubmitted || !isUnfinished) ? ERROR_MESSAGES[error] : undefined;
 }
 
-export function PublicIdForm({
-  draftId,
-  onDraftApplied,
-  onSubmit,
-}: PublicIdFormProps): ReactElement {
+export function PublicIdForm({ draft, onSubmit }: PublicIdFormProps): ReactElement {
   const { colors } = useTheme();
   const isSmallScreen = useIsSmallScreen();
-  const { control, getValues, reset, setError, clearErrors, setFocus } = useForm({
+  const { control, getValues, reset, setError, clearErrors } = useForm({
     defaultValues: { typedId: '' },
   });
 
   useEffect(() => {
-    if (draftId === undefined) return;
-    if (parseTypedId(getValues('typedId')).publicId !== draftId) reset({ typedId: draftId });
-
-    const timer = setTimeout(() => {
-      if (draftId) setFocus('typedId');
-      onDraftApplied();
-    }, SCREEN_TRANSITION_MS);
-    return () => clearTimeout(timer);
-  }, [draftId, getValues, onDraftApplied, reset, setFocus]);
+    if (draft && draft.publicId !== parseTypedId(getValues('typedId')).publicId) {
+      reset({ typedId: draft.publicId });
+    }
+  }, [draft, getValues, reset]);
 
   function submitTypedId(): void {
     const { publicId, error } = parseTypedId(getValues('typedId'));
@@ -72,11 +63,14 @@ export function PublicIdForm({
         name="typedId"
         render={({ field, fieldState }) => (
           <TextField
+            // Unlike `focus()`, a new input's `autoFocus` waits until its screen is attached again.
+            key={draft?.key}
+            autoFocus={Boolean(draft?.publicId)}
             ref={field.ref}
             label="Enter ID"
             placeholder="AU-XXXX-XXXX"
             hint={isSmallScreen ? undefined : "It's printed under the QR code on their card."}
-            error={getErrorMessage(field.value, fieldState.invalid)}
+            error={describeTypedIdError(field.value, fieldState.invalid)}
             value={field.value}
             onChangeText={(text) => {
               clearErrors();
@@ -89,7 +83,7 @@ export function PublicIdForm({
             autoCorrect={false}
             // Both are Latin keyboards. Android's also stops composing, which repeats edited text.
             keyboardType={Platform.select({ ios: 'ascii-capable', android: 'visible-password' })}
-            returnKeyType="go"
+            enterKeyHint="go"
             submitBehavior="submit"
             maxLength={MAX_INPUT_LENGTH}
             maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}

@@ -81,6 +81,26 @@ it('puts an unknown ID in the field on Edit ID', async () => {
   expect(getIdField()).toHaveDisplayValue('AU-ZZZZ-ZZZZ');
 });
 
+it.each([
+  ['Edit ID', true],
+  ['Verify another', false],
+])('returns from %s with autoFocus set to %s', async (buttonName, expected) => {
+  await renderAppAndScan(server, 'AU-ZZZZ-ZZZZ');
+
+  await pressButton(buttonName);
+
+  expect(getIdField()).toHaveProp('autoFocus', expected);
+});
+
+it('keeps an incomplete ID as it was typed on Edit ID', async () => {
+  await renderApp(server);
+  await submitId('AU-7K4M-Q9');
+
+  await pressButton('Edit ID');
+
+  expect(getIdField()).toHaveDisplayValue('AU-7K4M-Q9');
+});
+
 it('says that characters may be missing when AU and six more match nothing', async () => {
   await renderApp(server);
 
