@@ -23,7 +23,8 @@ export function TabBar({
 
   return (
     <View
-      role="tablist"
+      // iOS has no trait for `tablist` or `tab`. It announces the children of a `tabbar` as tabs.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,

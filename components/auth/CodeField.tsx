@@ -59,7 +59,8 @@ export function CodeField<Values extends FieldValues>({
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
+          // `caretHidden` would also disable the Paste menu on Android.
+          selectionHandleColor={colors.transparent}
           style={[StyleSheet.absoluteFill, styles.input, { color: colors.surface }]}
         />
       </View>

@@ -24,5 +24,6 @@ export function PublicIdText({ publicId, style, ...textProps }: PublicIdTextProp
 }
 
 const styles = StyleSheet.create({
-  text: { letterSpacing: 1.2 },
+  // iOS shrinks only the font, so a fixed line height that does not fit ends at the minimum size.
+  text: { letterSpacing: 1.2, lineHeight: undefined, includeFontPadding: false },
 });

@@ -1,31 +1,37 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { inlineTouchTarget, PRESSED_OPACITY, spacing } from '@/constants/spacing';
 import { useDependencies } from '@/hooks/useDependencies';
-import { showErrorToast } from '@/lib/toast';
 
 import { AppText } from './AppText';
+import { FieldMessage } from './FieldMessage';
 import { Icon } from './Icon';
 
 export function WebsiteLink({ website }: { website: string }): ReactElement {
   const { device } = useDependencies();
+  // A toast would be drawn behind the sheet that can contain this link.
+  const [error, setError] = useState<string>();
 
   function openWebsite(): void {
-    device.openUrl(website).catch(() => showErrorToast("This phone couldn't open the website."));
+    setError(undefined);
+    device.openUrl(website).catch(() => setError("This phone couldn't open the website."));
   }
 
   return (
-    <Pressable
-      role="link"
-      onPress={openWebsite}
-      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
-    >
-      <AppText size="small" weight="medium" color="primary">
-        Open website
-      </AppText>
-      <Icon name="open-outline" size={16} color="primary" />
-    </Pressable>
+    <>
+      <Pressable
+        role="link"
+        onPress={openWebsite}
+        style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+      >
+        <AppText size="small" weight="medium" color="primary">
+          Open website
+        </AppText>
+        <Icon name="open-outline" size={16} color="primary" />
+      </Pressable>
+      <FieldMessage error={error} />
+    </>
   );
 }
 

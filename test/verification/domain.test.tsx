@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { pressButton } from '@/test/support/renderApp';
@@ -92,4 +92,15 @@ it('opens an unconfirmed website from the explanation', async () => {
   await userEvent.press(screen.getByRole('link', { name: 'Open website' }));
 
   expect(device.openUrl).toHaveBeenCalledWith('https://northgate.example');
+});
+
+it('reports a website that cannot be opened inside the explanation', async () => {
+  const { device } = await scanAuthorization(server, { company_verified_domain: null });
+  device.openUrl.mockRejectedValue(new Error('No browser is installed'));
+  await pressButton(/northgate.example · not confirmed/);
+  const sheet = within(screen.getByLabelText('Website not confirmed'));
+
+  await userEvent.press(sheet.getByRole('link', { name: 'Open website' }));
+
+  expect(await sheet.findByRole('alert')).toHaveTextContent(/couldn't open the website/);
 });
