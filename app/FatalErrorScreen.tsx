@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/common/EmptyState';
 import { Gradient } from '@/components/common/Gradient';
+import { ScrollableEmptyState } from '@/components/common/ScrollableEmptyState';
 import { spacing } from '@/constants/spacing';
 
 type FatalErrorScreenProps = PropsWithChildren<{ title: string; message: string }>;
@@ -10,14 +10,18 @@ type FatalErrorScreenProps = PropsWithChildren<{ title: string; message: string 
 export function FatalErrorScreen(props: FatalErrorScreenProps): ReactElement {
   return (
     <Gradient style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState icon="construct-outline" titleSize="title" isOnGradient {...props} />
-      </ScrollView>
+      <ScrollableEmptyState
+        icon="construct-outline"
+        titleSize="title"
+        isOnGradient
+        contentContainerStyle={styles.content}
+        {...props}
+      />
     </Gradient>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, paddingVertical: spacing.xxxl },
+  content: { paddingVertical: spacing.xxxl },
 });

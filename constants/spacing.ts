@@ -4,7 +4,6 @@ export const radii = { tile: 12, card: 16, sheet: 24, pill: 999 };
 
 export const CONTROL_HEIGHT = 52;
 export const TOUCH_TARGET_SIZE = 44;
-export const PRESSED_OPACITY = 0.7;
 
 /** Grows one line of text to a full touch target without changing the layout. */
 export const inlineTouchTarget = { paddingVertical: spacing.md, marginVertical: -spacing.md };

@@ -1,4 +1,5 @@
 import type { RepresentativeAuthorization } from '@/lib/api/types';
+import { groupAuthorizations } from '@/lib/authorizationGroups';
 
 /** `authorizations` is undefined while the list has not loaded. */
 export function describeAccountDeletion(authorizations?: RepresentativeAuthorization[]): string {
@@ -11,15 +12,13 @@ export function describeAccountDeletion(authorizations?: RepresentativeAuthoriza
 }
 
 function describeRevocation(authorizations: RepresentativeAuthorization[]): string | null {
-  const statuses = authorizations.map((authorization) => authorization.effective_status);
-  const activeCount = statuses.filter((status) => status === 'active').length;
-  const pendingCount = statuses.filter((status) => status === 'pending').length;
-  const totalCount = activeCount + pendingCount;
+  const { active, pending } = groupAuthorizations(authorizations);
+  const totalCount = active.length + pending.length;
   if (totalCount === 0) return null;
 
   const counts = [
-    activeCount && `${activeCount} active`,
-    pendingCount && `${pendingCount} pending`,
+    active.length && `${active.length} active`,
+    pending.length && `${pending.length} pending`,
   ];
   const subject = totalCount === 1 ? 'authorization is' : 'authorizations are';
   return `Your ${counts.filter(Boolean).join(' and ')} ${subject} revoked.`;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { RootScreenProps } from '@/app/navigation/types';
 import { AuthorizationDetail } from '@/components/authorization/AuthorizationDetail';
-import { ScrollableEmptyState } from '@/components/authorization/ScrollableEmptyState';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ScrollableEmptyState } from '@/components/common/ScrollableEmptyState';
 import { useAuthorizationList } from '@/hooks/useAuthorizationList';
 
 export function AuthorizationDetailScreen({

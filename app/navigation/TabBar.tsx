@@ -3,10 +3,11 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
-import { CONTROL_HEIGHT, PRESSED_OPACITY, spacing } from '@/constants/spacing';
+import { CONTROL_HEIGHT, spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
 export function TabBar({
@@ -46,7 +47,7 @@ export function TabBar({
         }
 
         return (
-          <Pressable
+          <AppPressable
             key={route.key}
             role="tab"
             aria-label={title}
@@ -54,7 +55,7 @@ export function TabBar({
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}
             onPress={selectTab}
-            style={({ pressed }) => [styles.tab, tabBarItemStyle, pressed && styles.pressed]}
+            style={[styles.tab, tabBarItemStyle]}
           >
             {focused && <View style={[styles.indicator, { backgroundColor: colors.accent }]} />}
             {tabBarIcon?.({ focused, color: colors[color], size: 24 })}
@@ -66,7 +67,7 @@ export function TabBar({
             >
               {title}
             </AppText>
-          </Pressable>
+          </AppPressable>
         );
       })}
     </View>
@@ -83,7 +84,6 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: 6,
   },
-  pressed: { opacity: PRESSED_OPACITY },
   indicator: {
     position: 'absolute',
     top: -1,

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
-import { PRESSED_OPACITY, spacing } from '@/constants/spacing';
+import { spacing } from '@/constants/spacing';
 
 import { IconTile } from './IconTile';
 
@@ -16,23 +17,17 @@ export function MenuRow({
   onPress,
 }: MenuRowProps): ReactElement {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
+    <AppPressable aria-label={label} onPress={onPress} style={[styles.row]}>
       <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
       <AppText weight="medium" color={isDestructive ? 'danger' : 'text'} style={styles.label}>
         {label}
       </AppText>
       <Icon name="chevron-forward" color="textSecondary" />
-    </Pressable>
+    </AppPressable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   label: { flex: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
 });

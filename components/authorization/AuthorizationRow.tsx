@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { AppPressable } from '@/components/common/AppPressable';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { StatusBadge } from '@/components/common/StatusBadge';
-import { PRESSED_OPACITY, spacing } from '@/constants/spacing';
+import { spacing } from '@/constants/spacing';
 import { statusAppearances } from '@/constants/statuses';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
 
@@ -19,18 +20,17 @@ export function AuthorizationRow({ authorization, onPress }: AuthorizationRowPro
 
   return (
     <Card style={[styles.card, status !== 'pending' && styles.compact]}>
-      <Pressable
-        role="button"
+      <AppPressable
         aria-label={`${companyName}, ${role}, ${statusAppearances[status].label}`}
         accessibilityHint="Opens the details"
         onPress={onPress}
-        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+        style={[styles.summary]}
       >
         <AuthorizationSummary
           authorization={authorization}
           badge={<StatusBadge status={status} />}
         />
-      </Pressable>
+      </AppPressable>
       {status === 'pending' && (
         <>
           <Divider />
@@ -46,5 +46,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, marginTop: spacing.sm },
   compact: { paddingVertical: spacing.md },
   summary: { margin: -spacing.md, padding: spacing.md },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { ScrollableEmptyState } from '@/components/common/ScrollableEmptyState';
 import type { SyncFailure } from '@/hooks/useSyncFailure';
 
 import { RefreshButton } from './RefreshButton';
-import { ScrollableEmptyState } from './ScrollableEmptyState';
 import { syncFailureContent } from './syncFailureContent';
 
 type LoadFailureProps = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ScrollableEmptyState } from '@/components/authorization/ScrollableEmptyState';
 import { Button } from '@/components/common/Button';
+import { ScrollableEmptyState } from '@/components/common/ScrollableEmptyState';
 import { describePendingCount } from '@/lib/authorizationMessages';
 
 type NoCardsProps = { pendingCount: number; onOpenAuthorizations: () => void };

@@ -1,22 +1,10 @@
 import type { ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  Pressable,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import {
-  CONTROL_HEIGHT,
-  PRESSED_OPACITY,
-  radii,
-  spacing,
-  TOUCH_TARGET_SIZE,
-} from '@/constants/spacing';
+import { CONTROL_HEIGHT, radii, spacing, TOUCH_TARGET_SIZE } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -58,17 +46,15 @@ export function Button({
   const { background, border, content } = VARIANT_COLORS[variant];
 
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
+      onPress={onPress}
+      style={[
         styles.button,
         isCompact && styles.compact,
         { backgroundColor: colors[background], borderColor: colors[border] },
-        pressed && styles.pressed,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -89,7 +75,7 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[content]} style={StyleSheet.absoluteFill} />
       )}
-    </Pressable>
+    </AppPressable>
   );
 }
 
@@ -114,7 +100,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   label: { flexShrink: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.45 },
   invisible: { opacity: 0 },
 });

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { inlineTouchTarget, PRESSED_OPACITY, spacing } from '@/constants/spacing';
+import { inlineTouchTarget, spacing } from '@/constants/spacing';
 import { getWebsiteDomain, type DomainStatus } from '@/lib/companyDomain';
 
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { domainAppearances } from './domainAppearances';
 import { DomainSheet } from './DomainSheet';
@@ -31,11 +32,10 @@ export function DomainBadge({ website, status }: DomainBadgeProps): ReactElement
 
   return (
     <>
-      <Pressable
-        role="button"
+      <AppPressable
         accessibilityHint="Explains what confirmed means"
         onPress={() => setIsSheetVisible(true)}
-        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        style={[styles.row]}
       >
         <View style={styles.icon}>
           <Icon name={icon} size={16} color={color} />
@@ -46,7 +46,7 @@ export function DomainBadge({ website, status }: DomainBadgeProps): ReactElement
           </AppText>
           {` · ${nonBreakingLabel}`}
         </AppText>
-      </Pressable>
+      </AppPressable>
       <DomainSheet
         website={website}
         status={status}
@@ -66,5 +66,4 @@ const styles = StyleSheet.create({
   },
   icon: { paddingTop: 2 },
   text: { flexShrink: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
 });

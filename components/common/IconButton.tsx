@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { PRESSED_OPACITY, radii, TOUCH_TARGET_SIZE } from '@/constants/spacing';
+import { radii, TOUCH_TARGET_SIZE } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
+import { AppPressable } from './AppPressable';
 import { Icon, type IconName } from './Icon';
 
 type IconButtonProps = {
@@ -25,18 +26,13 @@ export function IconButton({
   const { colors } = useTheme();
 
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={label}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.button,
-        { backgroundColor: colors[background] },
-        pressed && styles.pressed,
-      ]}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={22} color={color} />
-    </Pressable>
+    </AppPressable>
   );
 }
 
@@ -48,5 +44,4 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET_SIZE,
     borderRadius: radii.pill,
   },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -30,7 +30,6 @@ function ToastCard({ icon, tone, text1, isVisible }: ToastCardProps): ReactEleme
 
 const toastConfig: ToastConfig = {
   success: (toast) => <ToastCard icon="checkmark" tone="primary" {...toast} />,
-  info: (toast) => <ToastCard icon="information" tone="primary" {...toast} />,
   error: (toast) => <ToastCard icon="alert" tone="danger" {...toast} />,
 };
 

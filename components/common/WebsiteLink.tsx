@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { inlineTouchTarget, PRESSED_OPACITY, spacing } from '@/constants/spacing';
+import { inlineTouchTarget, spacing } from '@/constants/spacing';
 import { useDependencies } from '@/hooks/useDependencies';
 
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';
 import { Icon } from './Icon';
@@ -20,16 +21,12 @@ export function WebsiteLink({ website }: { website: string }): ReactElement {
 
   return (
     <>
-      <Pressable
-        role="link"
-        onPress={openWebsite}
-        style={({ pressed }) => [styles.link, pressed && styles.pressed]}
-      >
+      <AppPressable role="link" onPress={openWebsite} style={[styles.link]}>
         <AppText size="small" weight="medium" color="primary">
           Open website
         </AppText>
         <Icon name="open-outline" size={16} color="primary" />
-      </Pressable>
+      </AppPressable>
       <FieldMessage error={error} />
     </>
   );
@@ -43,5 +40,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     ...inlineTouchTarget,
   },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
+import { ScrollableEmptyState } from '@/components/common/ScrollableEmptyState';
 import { radii } from '@/constants/spacing';
 
 import { LogoBar } from './LogoBar';
@@ -36,20 +36,19 @@ export function CameraNotice({ reason, onAction }: CameraNoticeProps): ReactElem
   return (
     <>
       <LogoBar />
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
+      <ScrollableEmptyState
+        {...notice}
+        titleSize="title"
+        isOnGradient
         contentContainerStyle={styles.content}
       >
-        <EmptyState {...notice} titleSize="title" isOnGradient>
-          <Button label={actionLabel} variant="white" onPress={onAction} style={styles.button} />
-        </EmptyState>
-      </ScrollView>
+        <Button label={actionLabel} variant="white" onPress={onAction} style={styles.button} />
+      </ScrollableEmptyState>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: radii.sheet },
+  content: { paddingBottom: radii.sheet },
   button: { minWidth: 172 },
 });

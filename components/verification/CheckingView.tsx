@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Skeleton } from '@/components/common/Skeleton';
 import { spacing } from '@/constants/spacing';
+import { useResultPhotoSize } from '@/hooks/useResultPhotoSize';
 
-import { usePhotoSize } from './RepresentativePhoto';
 import { ResultLayout } from './ResultLayout';
 import { StatusEmblem } from './StatusEmblem';
 
@@ -27,7 +27,7 @@ function SkeletonCard({ imageSize }: { imageSize: number }): ReactElement {
 }
 
 export function CheckingView({ publicId, onClose }: CheckingViewProps): ReactElement {
-  const photoSize = usePhotoSize();
+  const photoSize = useResultPhotoSize();
 
   return (
     <ResultLayout

@@ -13,7 +13,7 @@ import { spacing } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { VerificationFailure } from '@/hooks/useVerification';
 
-import { getFailureContent } from './getFailureContent';
+import { getFailureContent } from './failureContent';
 
 export type FailureViewProps = {
   failure: VerificationFailure;

@@ -1,19 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppPressable } from '@/components/common/AppPressable';
 import { Avatar } from '@/components/common/Avatar';
 import { Icon } from '@/components/common/Icon';
-import { PRESSED_OPACITY, radii, spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { radii, spacing } from '@/constants/spacing';
+import { useResultPhotoSize } from '@/hooks/useResultPhotoSize';
 import { useTheme } from '@/hooks/useTheme';
 
 import { PhotoViewer } from './PhotoViewer';
 
 type RepresentativePhotoProps = { name: string; photoUrl: string | null; onError: () => void };
-
-export function usePhotoSize(): number {
-  return useIsSmallScreen() ? 88 : 116;
-}
 
 export function RepresentativePhoto({
   name,
@@ -21,24 +18,19 @@ export function RepresentativePhoto({
   onError,
 }: RepresentativePhotoProps): ReactElement {
   const { colors } = useTheme();
-  const size = usePhotoSize();
+  const size = useResultPhotoSize();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const avatar = <Avatar name={name} photoUrl={photoUrl} size={size} onError={onError} />;
 
   if (!photoUrl) return avatar;
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={`Enlarge photo of ${name}`}
-        onPress={() => setIsEnlarged(true)}
-        style={({ pressed }) => pressed && styles.pressed}
-      >
+      <AppPressable aria-label={`Enlarge photo of ${name}`} onPress={() => setIsEnlarged(true)}>
         {avatar}
         <View style={[styles.enlargeIcon, { backgroundColor: colors.backdrop }]}>
           <Icon name="expand" size={14} color="white" />
         </View>
-      </Pressable>
+      </AppPressable>
       <PhotoViewer
         name={name}
         photoUrl={photoUrl}
@@ -57,5 +49,4 @@ const styles = StyleSheet.create({
     padding: 5,
     borderRadius: radii.pill,
   },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -1,0 +1,5 @@
+import { useIsSmallScreen } from './useIsSmallScreen';
+
+export function useResultPhotoSize(): number {
+  return useIsSmallScreen() ? 88 : 116;
+}
