@@ -30,7 +30,7 @@ export const textSizes = {
 
 export const MAX_FONT_SCALE = 2;
 
-/** For text outside a scroll view, which at a larger scale would crowd out the content. */
+/** For text outside a scroll view, which at a larger scale would leave the content no height. */
 export const MAX_FIXED_FONT_SCALE = 1.3;
 
 /** Headings stop growing here, so that one word still fits a 320 pt screen. */

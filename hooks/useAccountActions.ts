@@ -8,7 +8,7 @@ import { useDependencies } from './useDependencies';
 
 type AccountMutation = UseMutationResult<void, Error, void>;
 
-/** Signs out at once, even offline. A token that the server was not told about expires unused. */
+/** Signs out immediately, even offline. If the revocation fails, the refresh token expires unused. */
 export function useSignOut(): () => void {
   const { publicApi, session } = useDependencies();
   const { mutate } = useMutation({

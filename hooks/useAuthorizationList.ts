@@ -9,13 +9,13 @@ import { useCurrentUser } from './useCurrentUser';
 import { useLocalExpiry } from './useLocalExpiry';
 import { useSyncFailure, type SyncFailure } from './useSyncFailure';
 
-export interface AuthorizationList {
+export type AuthorizationList = {
   /** Undefined until the server or the saved copy has supplied a list. */
   authorizations: RepresentativeAuthorization[] | undefined;
   /** Why `authorizations` is missing or may be out of date. */
   failure: SyncFailure | null;
   refetch: () => Promise<unknown>;
-}
+};
 
 /** The list that a screen shows. It reloads on focus and falls back to the saved copy. */
 export function useAuthorizationList(refetchInterval?: number): AuthorizationList {

@@ -6,7 +6,7 @@ import type { PhotoSource, PickedPhoto } from '@/lib/device/types';
 import { useDependencies } from './useDependencies';
 
 export type PhotoPicker = {
-  /** A cancelled or failed pick leaves the previous photo in place. */
+  /** A cancelled or failed pick leaves `photo` unchanged. */
   photo: PickedPhoto | null;
   pendingSource: PhotoSource | null;
   isPermissionDenied: boolean;

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { parseQrPayload } from '@/lib/publicId';
 
-// The camera reports no event when a code leaves its view, so a pause in the scans stands for one.
+// The camera reports no event when a code leaves its view, so a timeout detects it.
 const OUT_OF_VIEW_TIMEOUT_MS = 3000;
 
 export type ScanFeedback = 'invalid_code' | 'same_card';
@@ -17,37 +17,37 @@ export type ScanHandler = {
 /** Reduces the camera's repeated callbacks to one `onPublicId` call for each card shown to it. */
 export function useScanHandler(onPublicId: (publicId: string) => void): ScanHandler {
   const [feedback, setFeedback] = useState<ScanFeedback | null>(null);
-  const isAcceptingScans = useRef(false);
-  const lastPublicId = useRef<string | null>(null);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isAcceptingScansRef = useRef(false);
+  const lastPublicIdRef = useRef<string | null>(null);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const restartOutOfViewTimer = useCallback(() => {
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => {
-      lastPublicId.current = null;
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(() => {
+      lastPublicIdRef.current = null;
       setFeedback(null);
     }, OUT_OF_VIEW_TIMEOUT_MS);
   }, []);
 
   useFocusEffect(
     useCallback(() => {
-      isAcceptingScans.current = true;
-      if (lastPublicId.current) restartOutOfViewTimer();
+      isAcceptingScansRef.current = true;
+      if (lastPublicIdRef.current) restartOutOfViewTimer();
       return () => {
-        isAcceptingScans.current = false;
-        clearTimeout(timer.current);
+        isAcceptingScansRef.current = false;
+        clearTimeout(timerRef.current);
         setFeedback(null);
       };
     }, [restartOutOfViewTimer]),
   );
 
   function handleScan(payload: string): void {
-    if (!isAcceptingScans.current) return;
+    if (!isAcceptingScansRef.current) return;
 
     const publicId = parseQrPayload(payload);
-    if (publicId && publicId !== lastPublicId.current) {
-      isAcceptingScans.current = false;
-      lastPublicId.current = publicId;
+    if (publicId && publicId !== lastPublicIdRef.current) {
+      isAcceptingScansRef.current = false;
+      lastPublicIdRef.current = publicId;
       onPublicId(publicId);
     } else {
       setFeedback(publicId ? 'same_card' : 'invalid_code');
@@ -56,7 +56,7 @@ export function useScanHandler(onPublicId: (publicId: string) => void): ScanHand
   }
 
   function repeatLastScan(): void {
-    if (lastPublicId.current) onPublicId(lastPublicId.current);
+    if (lastPublicIdRef.current) onPublicId(lastPublicIdRef.current);
   }
 
   return { feedback, handleScan, repeatLastScan };

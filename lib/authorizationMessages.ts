@@ -4,7 +4,7 @@ export function describePendingCount(pendingCount: number): string {
   return `${pendingCount} ${pendingCount === 1 ? 'is' : 'are'} waiting for your answer`;
 }
 
-/** Says what happened to `authorization`, according to the newer list `currentAuthorizations`. */
+/** Describes the change to `authorization`, according to the newer list `currentAuthorizations`. */
 export function describeStatusChange(
   authorization: RepresentativeAuthorization,
   currentAuthorizations: RepresentativeAuthorization[] = [],

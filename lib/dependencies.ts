@@ -8,7 +8,7 @@ import { createAuthenticatedApi } from '@/lib/session/authenticatedApi';
 import { Session } from '@/lib/session/session';
 import { showErrorToast } from '@/lib/toast';
 
-export interface Dependencies {
+export type Dependencies = {
   apiUrl: string;
   device: Device;
   /** Never sends or waits for a token. */
@@ -16,7 +16,7 @@ export interface Dependencies {
   authenticatedApi: ApiClient;
   queryClient: QueryClient;
   session: Session;
-}
+};
 
 export function createDependencies(apiUrl: string, device: Device): Dependencies {
   const publicApi = createApiClient(apiUrl);

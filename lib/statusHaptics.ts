@@ -7,7 +7,7 @@ import {
 
 import type { EffectiveStatus } from '@/lib/api/types';
 
-const statusHaptics: Record<EffectiveStatus, () => Promise<void>> = {
+const STATUS_HAPTICS: Record<EffectiveStatus, () => Promise<void>> = {
   active: () => notificationAsync(NotificationFeedbackType.Success),
   pending: () => notificationAsync(NotificationFeedbackType.Warning),
   revoked: () => notificationAsync(NotificationFeedbackType.Error),
@@ -16,5 +16,5 @@ const statusHaptics: Record<EffectiveStatus, () => Promise<void>> = {
 };
 
 export function playStatusHaptic(status: EffectiveStatus): Promise<void> {
-  return statusHaptics[status]();
+  return STATUS_HAPTICS[status]();
 }

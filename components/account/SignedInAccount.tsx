@@ -16,8 +16,11 @@ type SignedInAccountProps = { user: User; onEditProfile: () => void };
 
 export function SignedInAccount({ user, onEditProfile }: SignedInAccountProps): ReactElement {
   const [sheet, setSheet] = useState<'removePhoto' | 'signOut' | 'deleteAccount' | null>(null);
-  const closeSheet = (): void => setSheet(null);
   const signOut = useSignOut();
+
+  function closeSheet(): void {
+    setSheet(null);
+  }
 
   return (
     <>

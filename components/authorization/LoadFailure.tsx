@@ -4,7 +4,7 @@ import { ScrollableEmptyState } from '@/components/common/ScrollableEmptyState';
 import type { SyncFailure } from '@/hooks/useSyncFailure';
 
 import { RefreshButton } from './RefreshButton';
-import { syncFailureContent } from './syncFailureContent';
+import { SYNC_FAILURE_CONTENTS } from './syncFailureContent';
 
 type LoadFailureProps = {
   failure: SyncFailure;
@@ -13,7 +13,7 @@ type LoadFailureProps = {
 };
 
 export function LoadFailure({ failure, refetch, isOnGradient }: LoadFailureProps): ReactElement {
-  const { icon, title, advice } = syncFailureContent[failure];
+  const { icon, title, advice } = SYNC_FAILURE_CONTENTS[failure];
 
   return (
     <ScrollableEmptyState icon={icon} title={title} message={advice} isOnGradient={isOnGradient}>

@@ -1,4 +1,4 @@
-export const syncFailureContent = {
+export const SYNC_FAILURE_CONTENTS = {
   offline: {
     icon: 'cloud-offline-outline',
     label: 'Offline',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { syncFailureContent } from '@/components/authorization/syncFailureContent';
+import { SYNC_FAILURE_CONTENTS } from '@/components/authorization/syncFailureContent';
 import { Notice } from '@/components/common/Notice';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { radii, spacing } from '@/constants/spacing';
@@ -24,7 +24,7 @@ export function MyCardHeader({ hasCards, failure, onAddPhoto }: MyCardHeaderProp
   function getContent(): HeaderContent {
     if (!hasCards) return {};
     if (failure) {
-      const { icon, label } = syncFailureContent[failure];
+      const { icon, label } = SYNC_FAILURE_CONTENTS[failure];
       return {
         subtitle: 'Saved card, ready to scan',
         trailing: (

@@ -5,7 +5,7 @@ import { gradients } from '@/constants/colors';
 
 import { Gradient } from './Gradient';
 
-/** A navy screen for a header that scrolls with the content, which brings its own background. */
+/** A navy screen for a header that scrolls with the content, which sets its own background. */
 export function BackdropScreen({ style, children }: ViewProps): ReactElement {
   return (
     <View style={[styles.screen, style]}>

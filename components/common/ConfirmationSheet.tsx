@@ -26,7 +26,7 @@ export function ConfirmationSheet({
   children,
   ...sheetProps
 }: ConfirmationSheetProps): ReactElement {
-  // The sheet stays open during the request, so that its error has somewhere to appear.
+  // The sheet stays open during the request, so that it can display `error`.
   function closeUnlessLoading(): void {
     if (!isLoading) onClose();
   }

@@ -6,7 +6,7 @@ import { getWebsiteDomain, type DomainStatus } from '@/lib/companyDomain';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
-import { domainAppearances } from './domainAppearances';
+import { DOMAIN_APPEARANCES } from './domainAppearances';
 import { DomainSheet } from './DomainSheet';
 import { Icon } from './Icon';
 
@@ -24,7 +24,7 @@ export function DomainBadge({ website, status }: DomainBadgeProps): ReactElement
     );
   }
 
-  const { icon, label } = domainAppearances[status];
+  const { icon, label } = DOMAIN_APPEARANCES[status];
   // A line break after "not" would leave "confirmed" on a line of its own.
   const nonBreakingLabel = label.replaceAll(' ', '\u00A0');
   const isConfirmed = status === 'confirmed';

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Card } from './Card';
-import { domainAppearances } from './domainAppearances';
+import { DOMAIN_APPEARANCES } from './domainAppearances';
 import { Notice } from './Notice';
 import { WebsiteLink } from './WebsiteLink';
 
@@ -20,7 +20,7 @@ type DomainSheetProps = {
 };
 
 export function DomainSheet({ website, status, ...sheetProps }: DomainSheetProps): ReactElement {
-  const { icon, tone, title, explanation } = domainAppearances[status];
+  const { icon, tone, title, explanation } = DOMAIN_APPEARANCES[status];
 
   return (
     <BottomSheet icon={icon} tone={tone} title={title} message={explanation} {...sheetProps}>

@@ -13,7 +13,7 @@ type InitialsImageProps = Pick<ImageProps, 'contentFit' | 'cachePolicy'> & {
   label: string;
   size: number;
   borderRadius: number;
-  /** Applied to the frame only while it holds the image. */
+  /** Applied to the frame only while it contains the image. */
   imageFrameStyle?: StyleProp<ViewStyle>;
   onError?: () => void;
 };

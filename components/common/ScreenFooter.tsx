@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/spacing';
 
-/** Holds the actions of a screen without a tab bar, clear of the home indicator. */
+/** The actions of a screen without a tab bar, above the bottom safe-area inset. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, spacing.lg);

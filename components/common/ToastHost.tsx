@@ -28,7 +28,7 @@ function ToastCard({ icon, tone, text1, isVisible }: ToastCardProps): ReactEleme
   );
 }
 
-const toastConfig: ToastConfig = {
+const TOAST_CONFIG: ToastConfig = {
   success: (toast) => <ToastCard icon="checkmark" tone="primary" {...toast} />,
   error: (toast) => <ToastCard icon="alert" tone="danger" {...toast} />,
 };
@@ -36,7 +36,7 @@ const toastConfig: ToastConfig = {
 /** Renders the `text1` of each `Toast.show` call. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ type DomainAppearance = {
 
 const DEFINITION = 'Confirmed means that a company has proved to Sentby that it runs its website.';
 
-export const domainAppearances: Record<DomainStatus, DomainAppearance> = {
+export const DOMAIN_APPEARANCES: Record<DomainStatus, DomainAppearance> = {
   confirmed: {
     label: 'confirmed',
     icon: 'shield-checkmark',

@@ -3,10 +3,10 @@ import type { ErrorBody } from './types';
 /** `unexpected_response` is a response that the API did not write, such as a proxy's error page. */
 export type ApiErrorCode = ErrorBody['code'] | 'network_error' | 'timeout' | 'unexpected_response';
 
-interface ApiErrorDetails {
+type ApiErrorDetails = {
   fieldErrors?: ErrorBody['field_errors'];
   retryAfterSeconds?: number;
-}
+};
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

@@ -11,24 +11,24 @@ type CallInit = {
   headers: Record<string, string>;
 };
 
-interface CallResult<Data> {
+type CallResult<Data> = {
   data?: Data;
   error?: unknown;
   response: Response;
-}
+};
 
 /** Calls one route. `init` carries the timeout and the access token, so it must be passed on. */
 export type ApiCall<Data> = (client: Client<paths>, init: CallInit) => Promise<CallResult<Data>>;
 
-export interface RequestOptions {
+export type RequestOptions = {
   accessToken?: string;
   timeoutMs?: number;
-}
+};
 
-export interface ApiClient {
+export type ApiClient = {
   /** Resolves to the response body, and rejects only with an `ApiError`. */
   request<Data>(call: ApiCall<Data>, options?: RequestOptions): Promise<Data>;
-}
+};
 
 export function createApiClient(baseUrl: string): ApiClient {
   const client = createClient<paths>({ baseUrl, credentials: 'omit' });

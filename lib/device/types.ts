@@ -2,57 +2,57 @@ import type { ComponentType } from 'react';
 
 export type CameraPermission = 'granted' | 'undetermined' | 'denied';
 
-export interface ScannerViewProps {
+export type ScannerViewProps = {
   isTorchOn: boolean;
   /** Fires repeatedly while a QR code is in view. */
   onScan: (payload: string) => void;
   onMountError: () => void;
-}
+};
 
-export interface Scanner {
+export type Scanner = {
   /** Fills its parent. The camera runs for as long as the view is mounted. */
   View: ComponentType<ScannerViewProps>;
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
-}
+};
 
-export interface SecureStorage {
+export type SecureStorage = {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
-}
+};
 
 /** Calls take effect in order and never reject, so callers need not await them. */
-export interface Brightness {
+export type Brightness = {
   /** Sets full brightness and keeps the screen awake. */
   raise(): Promise<void>;
   restore(): Promise<void>;
-}
+};
 
-export interface Network {
+export type Network = {
   /** Reports the current state and then each change. Returns the unsubscribe function. */
   subscribe(listener: (isConnected: boolean) => void): () => void;
-}
+};
 
 export type PhotoSource = 'camera' | 'library';
 
-export interface PickedPhoto {
+export type PickedPhoto = {
   uri: string;
   /** The value of the upload's multipart field. */
   file: Blob;
-}
+};
 
 export type PhotoPickResult = PickedPhoto | 'cancelled' | 'permission_denied';
 
-/** Holds one photo: the signed-in user's own. */
-export interface PhotoStorage {
+/** Stores one photo: the signed-in user's own. */
+export type PhotoStorage = {
   /** Downloads `url` unless it is already saved, and resolves to the URI of the local copy. */
   save(url: string, signal: AbortSignal): Promise<string>;
   /** Deletes the saved photo and every other image that the app has cached. */
   clear(): Promise<void>;
-}
+};
 
-export interface Device {
+export type Device = {
   scanner: Scanner;
   secureStorage: SecureStorage;
   brightness: Brightness;
@@ -64,4 +64,4 @@ export interface Device {
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<unknown>;
   reportCrash(error: unknown): void;
-}
+};

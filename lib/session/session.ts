@@ -5,13 +5,13 @@ import type { SecureStorage } from '@/lib/device/types';
 
 import { createSessionStore, SIGNED_OUT_STATE, type SessionStore } from './sessionStore';
 
-interface SessionOptions {
+type SessionOptions = {
   publicApi: ApiClient;
   secureStorage: SecureStorage;
   clearUserData: () => Promise<void>;
   /** Called when the server, not the user, ended the session. */
   onExpired: () => void;
-}
+};
 
 export class Session {
   readonly store: SessionStore;

@@ -4,14 +4,14 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { User } from '@/lib/api/types';
 import type { SecureStorage } from '@/lib/device/types';
 
-interface PersistedState {
+type PersistedState = {
   user: User | null;
   refreshToken: string | null;
-}
+};
 
-interface SessionState extends PersistedState {
+type SessionState = PersistedState & {
   accessToken: string | null;
-}
+};
 
 export type SessionStore = Mutate<StoreApi<SessionState>, [['zustand/persist', PersistedState]]>;
 

@@ -19,7 +19,7 @@ async function openDeleteSheet() {
   await pressButton('Delete account');
 }
 
-it.each(['', 'DELET', 'delete'])('disables deletion while the field holds %j', async (text) => {
+it.each(['', 'DELET', 'delete'])('disables deletion while the field contains %j', async (text) => {
   await openDeleteSheet();
 
   await fillField(FIELD_LABEL, text);

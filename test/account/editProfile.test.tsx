@@ -31,7 +31,7 @@ it('shows the saved name on the Account tab', async () => {
   expect(screen.getByText('Maya Lindqvist')).toBeOnTheScreen();
 });
 
-it('goes back without a question when nothing changed', async () => {
+it('goes back without confirmation when nothing changed', async () => {
   await pressButton('Back');
 
   expect(await findSelectedTab('Account')).toBeOnTheScreen();

@@ -58,7 +58,7 @@ it("shows the next user none of the previous user's authorizations", async () =>
   await openTab('Authorizations');
   await screen.findByText('Field Technician');
   await signOut();
-  server.holdResponses('GET /authorizations');
+  server.deferResponses('GET /authorizations');
 
   await pressButton('Sign in');
   await fillCredentials(server.addUser({ email: 'next@example.test' }).email);

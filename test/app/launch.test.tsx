@@ -34,7 +34,7 @@ it('tells the user when the server has ended the session', async () => {
 });
 
 it('verifies without a token while the refresh is still pending', async () => {
-  server.holdResponses('POST /auth/refresh');
+  server.deferResponses('POST /auth/refresh');
   const authorization = server.addAuthorization({ role: 'Field Technician' });
   const { device } = await renderApp(server, { user: server.addUser() });
 
@@ -46,8 +46,8 @@ it('verifies without a token while the refresh is still pending', async () => {
 
 it('completes a verification during which the session ends', async () => {
   server.injectError('POST /auth/refresh', 401, 'invalid_refresh_token');
-  const releaseRefresh = server.holdResponses('POST /auth/refresh');
-  const releaseVerification = server.holdResponses('GET /verify/{publicId}');
+  const releaseRefresh = server.deferResponses('POST /auth/refresh');
+  const releaseVerification = server.deferResponses('GET /verify/{publicId}');
   const { device } = await renderApp(server, { user: server.addUser() });
   await device.scanner.scan(server.addAuthorization({ role: 'Field Technician' }).public_id);
 

@@ -90,7 +90,7 @@ it('reveals the password on request', async () => {
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
 
-it('carries the email over to sign-up', async () => {
+it('prefills the email on the sign-up screen', async () => {
   await fillField('Work email', 'new@example.test');
 
   await pressButton('New here? Create an account');

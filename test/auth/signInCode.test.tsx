@@ -32,7 +32,7 @@ it('requires an email before requesting a code', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter your work email.');
 });
 
-it('does not spend an attempt on an incomplete code', async () => {
+it('sends no request for an incomplete code', async () => {
   await requestCode(server.addUser().email);
   await fillField('6-digit code', '123');
 

@@ -28,7 +28,7 @@ it('moves an accepted row to Active', async () => {
 
 it('ignores a second press of Accept', async () => {
   await openPendingRow();
-  const release = server.holdResponses(ACCEPT_ROUTE);
+  const release = server.deferResponses(ACCEPT_ROUTE);
   await pressButton(/^Accept/);
 
   await userEvent.press(await screen.findByRole('button', { name: /^Accept/, busy: true }));
@@ -86,7 +86,7 @@ describe('an answer that reaches the server after another change', () => {
     ['rejected', 'Rejected', "You've already rejected this authorization."],
   ] as const)('reports the status %s and updates the row', async (status, statusLabel, message) => {
     const authorization = await openPendingRow();
-    const release = server.holdResponses(ACCEPT_ROUTE);
+    const release = server.deferResponses(ACCEPT_ROUTE);
 
     await pressButton(/^Accept/);
     authorization.effective_status = status;
@@ -109,7 +109,7 @@ describe('an answer that reaches the server after another change', () => {
 
   it('removes the row of a company that no longer exists', async () => {
     await openPendingRow();
-    const release = server.holdResponses(ACCEPT_ROUTE);
+    const release = server.deferResponses(ACCEPT_ROUTE);
 
     await pressButton(/^Accept/);
     server.state.authorizations = [];

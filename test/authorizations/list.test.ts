@@ -67,7 +67,7 @@ it('explains an empty list and names the signed-in email', async () => {
 });
 
 it('shows a skeleton while the list loads', async () => {
-  server.holdResponses('GET /authorizations');
+  server.deferResponses('GET /authorizations');
 
   await openAuthorizations(server);
 

@@ -90,7 +90,7 @@ it('leads from the empty state to Authorizations', async () => {
 });
 
 it('shows a skeleton while the card loads', async () => {
-  server.holdResponses('GET /authorizations');
+  server.deferResponses('GET /authorizations');
 
   await openMyCard(server);
 

@@ -66,7 +66,7 @@ it('shows the saved photo on a saved card', async () => {
 it('shows a saved card without waiting for a slow server', async () => {
   server.addAuthorization();
   const device = await launchOnline();
-  server.holdResponses('GET /authorizations');
+  server.deferResponses('GET /authorizations');
 
   await restartOnMyCard(device);
 

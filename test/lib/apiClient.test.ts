@@ -39,7 +39,7 @@ it.each([
 
 it('times out after 8 seconds', async () => {
   enableFakeTimers();
-  server.holdResponses(ROUTE);
+  server.deferResponses(ROUTE);
   const request = sendRequest();
 
   jest.advanceTimersByTime(8000);

@@ -73,7 +73,7 @@ it.each([
   ["a proxy's 401", { status: 401, body: '<h1>Unauthorized</h1>' }],
   ["a captive portal's page", { status: 200, body: '<h1>Guest Wi-Fi</h1>' }],
   ["a captive portal's JSON", { status: 200, body: { captive: true } }],
-])('keeps the session when a refresh meets %s', async (_label, fault) => {
+])('keeps the session when a refresh fails with %s', async (_label, fault) => {
   server.injectFault('POST /auth/refresh', fault);
   const { session, tokens, readSecureStorage } = startSession();
 
@@ -93,7 +93,7 @@ it('ignores a refresh that completes after sign-out', async () => {
 });
 
 it("does not retry a previous user's request with the next user's token", async () => {
-  const releaseResponses = server.holdResponses('GET /authorizations');
+  const releaseResponses = server.deferResponses('GET /authorizations');
   const { session, sendRequest } = startSession();
   const request = sendRequest();
   await waitFor(() => expect(server.getRequests('GET /authorizations')).toHaveLength(1));

@@ -24,7 +24,7 @@ export class ApiServer {
   isReachable = true;
   private requests: ReceivedRequest[] = [];
   private readonly faults = new Map<Route, Fault>();
-  private readonly holds = new Map<Route, Promise<void>>();
+  private readonly deferrals = new Map<Route, Promise<void>>();
   private readonly httpServer = createServer((request, response) => {
     this.handleRequest(request, response).catch((error) => {
       if (error instanceof HttpError) sendResponse(response, error);
@@ -76,15 +76,15 @@ export class ApiServer {
   }
 
   /** Leaves requests to `route` unanswered until the returned function is called. */
-  holdResponses(route: Route) {
+  deferResponses(route: Route) {
     let release = () => {};
-    this.holds.set(route, new Promise((resolve) => (release = resolve)));
+    this.deferrals.set(route, new Promise((resolve) => (release = resolve)));
     return release;
   }
 
   clearFaults() {
     this.faults.clear();
-    this.holds.clear();
+    this.deferrals.clear();
   }
 
   private async handleRequest(message: IncomingMessage, response: ServerResponse) {
@@ -100,7 +100,7 @@ export class ApiServer {
       accessToken: message.headers.authorization?.replace('Bearer ', ''),
     };
     this.requests.push(request);
-    await this.holds.get(request.route);
+    await this.deferrals.get(request.route);
 
     const fault = this.isReachable ? this.faults.get(request.route) : 'disconnect';
     if (fault === 'disconnect') return response.destroy();

@@ -48,8 +48,8 @@ it.each([
   expect(screen.getByText(WARNING)).toBeOnTheScreen();
 });
 
-it('shows the status while the confirmation is under way', async () => {
-  server.holdResponses(COMPANY_ROUTE);
+it('shows the status while the confirmation request is pending', async () => {
+  server.deferResponses(COMPANY_ROUTE);
 
   await scanAuthorization(server);
 

@@ -18,7 +18,7 @@ const UNEXPECTED_TITLE = "The check didn't work";
 const server = setUpApiServer();
 
 it('shows that it is checking until the server answers', async () => {
-  server.holdResponses(VERIFY_ROUTE);
+  server.deferResponses(VERIFY_ROUTE);
 
   await scanAuthorization(server);
 
@@ -33,7 +33,7 @@ it('reports an unknown ID', async () => {
 });
 
 it('asks for a connection without waiting when the phone is offline', async () => {
-  server.holdResponses(VERIFY_ROUTE);
+  server.deferResponses(VERIFY_ROUTE);
   const device = createFakeDevice({ isConnected: false });
 
   await renderAppAndScan(server, server.addAuthorization().public_id, device);
@@ -41,7 +41,7 @@ it('asks for a connection without waiting when the phone is offline', async () =
   expect(screen.getByRole('heading', { name: CONNECTION_TITLE })).toBeOnTheScreen();
 });
 
-it('verifies by itself when the connection returns', async () => {
+it('retries automatically when the connection returns', async () => {
   server.isReachable = false;
   const { device } = await scanAuthorization(server);
   await findHeading(CONNECTION_TITLE);
@@ -55,7 +55,7 @@ it('verifies by itself when the connection returns', async () => {
 
 it('times out after 8 seconds', async () => {
   enableFakeTimers();
-  server.holdResponses(VERIFY_ROUTE);
+  server.deferResponses(VERIFY_ROUTE);
   await scanAuthorization(server);
 
   await advanceTime(8000);

@@ -51,7 +51,7 @@ describe('any other QR code', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Not a valid authorization code');
   });
 
-  it('loses its message once it is out of view', async () => {
+  it('clears the message once it is out of view', async () => {
     const { device } = await renderApp(server);
     await device.scanner.scan('https://menu.example');
 

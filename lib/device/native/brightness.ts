@@ -29,7 +29,7 @@ export function createBrightness(): Brightness {
     originalLevel = null;
   }
 
-  // Without the queue, a restore could overtake a raise and leave the screen at full brightness.
+  // Without the queue, a restore could complete before its raise and leave full brightness set.
   function enqueueChange(change: () => Promise<void>): Promise<void> {
     queue = queue.then(change).catch((error) => console.warn('Brightness change failed', error));
     return queue;

@@ -14,7 +14,7 @@ function deleteDirectory(directory: Directory): void {
 
 async function savePhoto(url: string, signal: AbortSignal): Promise<string> {
   const directory = getPhotoDirectory();
-  // Each upload has a new random key, so a file with this name holds this very photo.
+  // Each upload has a new random key, so the file name identifies the content.
   const file = new File(directory, Paths.basename(url));
   if (file.exists) return file.uri;
 

@@ -2,11 +2,11 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
 /** A string `body` is sent as HTML and any other value as JSON. */
-export interface HttpResponse {
+export type HttpResponse = {
   status: number;
   body?: unknown;
   headers?: Record<string, string>;
-}
+};
 
 export async function readBody(request: IncomingMessage): Promise<unknown> {
   const contentType = request.headers['content-type'];
