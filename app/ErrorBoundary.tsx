@@ -23,7 +23,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     return (
       <FatalErrorScreen
         title="Something went wrong"
-        message="Sentby couldn't show that screen. If you were checking someone, check them again."
+        message="Sentby couldn’t show that screen. If you were checking someone, check them again."
       >
         <Button
           label="Back to Verify"

@@ -8,7 +8,7 @@ export function InvalidApiUrlScreen(): ReactElement {
     <SplashGate isReady>
       <FatalErrorScreen
         title="This build has no secure server address"
-        message="Set EXPO_PUBLIC_API_URL to the server's https address, then build the app again."
+        message="Set EXPO_PUBLIC_API_URL to the server’s https address, then build the app again."
       />
     </SplashGate>
   );

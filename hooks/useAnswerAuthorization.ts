@@ -13,7 +13,7 @@ import { useDependencies } from './useDependencies';
 
 const SUCCESS_MESSAGES: Record<Answer, string> = {
   accept: 'Accepted. Your card is ready.',
-  reject: 'Authorization rejected.',
+  reject: 'Authorization rejected',
 };
 
 export function useAnswerAuthorization(

@@ -17,9 +17,9 @@ export function describeStatusChange(
     case 'expired':
       return 'This authorization has expired.';
     case 'active':
-      return "You've already accepted this authorization.";
+      return 'You’ve already accepted this authorization.';
     case 'rejected':
-      return "You've already rejected this authorization.";
+      return 'You’ve already rejected this authorization.';
     default:
       return 'This authorization is no longer available.';
   }

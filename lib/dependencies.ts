@@ -33,7 +33,7 @@ export function createDependencies(apiUrl: string, device: Device): Dependencies
     publicApi,
     secureStorage: device.secureStorage,
     clearUserData,
-    onExpired: () => showErrorToast("You've been signed out. Sign in again from the Account tab."),
+    onExpired: () => showErrorToast('You’ve been signed out. Sign in again from the Account tab.'),
   });
   const authenticatedApi = createAuthenticatedApi(publicApi, session);
 

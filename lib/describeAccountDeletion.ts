@@ -6,7 +6,7 @@ export function describeAccountDeletion(authorizations?: RepresentativeAuthoriza
   const revocation = authorizations
     ? describeRevocation(authorizations)
     : 'Any active or pending authorizations are revoked.';
-  return ['Your profile and photo are erased.', revocation, "This can't be undone."]
+  return ['Your profile and photo are erased.', revocation, 'This can’t be undone.']
     .filter(Boolean)
     .join(' ');
 }

@@ -1,6 +1,6 @@
 import { ApiError, hasErrorCode, type ApiErrorCode } from '@/lib/api/apiError';
 
-const CONNECTION_MESSAGE = "Can't reach Sentby. Check your connection and try again.";
+const CONNECTION_MESSAGE = 'Can’t reach Sentby. Check your connection and try again.';
 const FALLBACK_MESSAGE = 'Something went wrong. Try again in a moment.';
 
 const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
@@ -9,9 +9,9 @@ const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   invalid_credentials: 'Wrong email or password. Try again, or sign in with a code.',
   invalid_code: 'That code is wrong or has expired. Check the latest email, or send a new code.',
   payload_too_large: 'That photo is too large. Choose another one.',
-  unsupported_image: "That photo couldn't be read. Choose another one.",
+  unsupported_image: 'That photo couldn’t be read. Choose another one.',
   last_company_admin:
-    "You're the last admin of a company. Remove the company in the Sentby dashboard first, or add another admin.",
+    'You’re the last admin of a company. Remove the company in the Sentby dashboard first, or add another admin.',
 };
 
 /** Describes a failed request in the user's words, with the next step. */

@@ -26,7 +26,7 @@ export function ForgotPasswordScreen({
   return (
     <FormScreen
       title="Reset password"
-      subtitle="We'll email you a code, and then you can choose a new password."
+      subtitle="We’ll email you a code, and then you can choose a new password."
       onBack={navigation.goBack}
     >
       <EmailField

@@ -13,7 +13,7 @@ export function ProfileSetupScreen(): ReactElement {
   return (
     <FormScreen
       title="Set up your profile"
-      subtitle="A photo helps people see that it's really you at the door."
+      subtitle="A photo helps people see that it’s really you at the door."
       footer={<TextLink prompt="Wrong account?" label="Sign out" onPress={signOut} />}
     >
       <ProfileForm form={profileForm} submitLabel="Save and continue" />

@@ -83,7 +83,7 @@ export function PhotoField({ name, picker, isDisabled }: PhotoFieldProps): React
         </Notice>
       )}
       {picker.hasFailed && (
-        <Notice tone="danger" message="That photo couldn't be opened. Try another one." isAlert />
+        <Notice tone="danger" message="That photo couldn’t be opened. Try another one." isAlert />
       )}
     </View>
   );

@@ -58,7 +58,7 @@ export function SignedInAccount({ user, onEditProfile }: SignedInAccountProps): 
         tone="primary"
         icon="log-out-outline"
         title="Sign out?"
-        message="Your cards are removed from this phone until you sign in again. Your authorizations don't change."
+        message="Your cards are removed from this phone until you sign in again. Your authorizations don’t change."
         confirmLabel="Sign out"
         cancelLabel="Stay signed in"
         onConfirm={signOut}

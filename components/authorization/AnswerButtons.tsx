@@ -59,7 +59,7 @@ export function AnswerButtons({ authorization, isCompact }: AnswerButtonsProps):
         isVisible={isSheetVisible}
         icon="close-circle-outline"
         title="Reject this authorization?"
-        message="You can't undo this. The company would have to issue a new one."
+        message="You can’t undo this. The company would have to issue a new one."
         confirmLabel="Reject authorization"
         isLoading={isPending}
         error={errorMessage}

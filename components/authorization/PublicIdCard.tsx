@@ -16,7 +16,7 @@ export function PublicIdCard({ publicId }: { publicId: string }): ReactElement {
 
   function copyPublicId(): void {
     device.copyToClipboard(publicId);
-    showToast('ID copied.');
+    showToast('ID copied');
   }
 
   return (

@@ -5,7 +5,7 @@ import type { RepresentativeAuthorization } from '@/lib/api/types';
 import { getDomainStatus } from '@/lib/companyDomain';
 
 const UNCONFIRMED_WARNING =
-  "Sentby hasn't confirmed who runs this company. Accept only if you expected this, as they'll see your photo.";
+  'Sentby hasn’t confirmed who runs this company. Accept only if you expected this, as they’ll see your photo.';
 
 const ADVICE = {
   pending: 'Accept to get your card. The company and anyone who checks it will see your photo.',

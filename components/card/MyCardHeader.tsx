@@ -40,7 +40,7 @@ export function MyCardHeader({ hasCards, failure, onAddPhoto }: MyCardHeaderProp
     }
     if (!user?.photo_url) {
       return {
-        subtitle: "A photo shows it's you",
+        subtitle: 'A photo shows it’s you',
         trailing: <AddPhotoButton onPress={onAddPhoto} />,
       };
     }

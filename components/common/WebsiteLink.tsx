@@ -16,7 +16,7 @@ export function WebsiteLink({ website }: { website: string }): ReactElement {
 
   function openWebsite(): void {
     setError(undefined);
-    device.openUrl(website).catch(() => setError("This phone couldn't open the website."));
+    device.openUrl(website).catch(() => setError('This phone couldn’t open the website.'));
   }
 
   return (

@@ -26,20 +26,20 @@ export const DOMAIN_APPEARANCES: Record<DomainStatus, DomainAppearance> = {
     icon: 'help-circle-outline',
     tone: 'warning',
     title: 'Website not confirmed',
-    explanation: `${DEFINITION} This one hasn't, so anyone could have entered its name, logo and address.`,
+    explanation: `${DEFINITION} This one hasn’t, so anyone could have entered its name, logo and address.`,
   },
   checking: {
     label: 'checking…',
     icon: 'ellipsis-horizontal-circle-outline',
     tone: 'primary',
     title: 'Checking this website',
-    explanation: `${DEFINITION} We're finding out whether this one has.`,
+    explanation: `${DEFINITION} We’re finding out whether this one has.`,
   },
   unavailable: {
     label: 'could not be checked',
     icon: 'alert-circle-outline',
     tone: 'warning',
     title: 'Website could not be checked',
-    explanation: `${DEFINITION} We couldn't find out just now whether this one has.`,
+    explanation: `${DEFINITION} We couldn’t find out just now whether this one has.`,
   },
 };

@@ -10,7 +10,7 @@ import { LogoBar } from './LogoBar';
 const NOTICES = {
   undetermined: {
     icon: 'qr-code-outline',
-    title: "Check who's there",
+    title: 'Check who’s there',
     message: 'Sentby uses the camera to read the QR code on their card. Nothing is recorded.',
     actionLabel: 'Scan a card',
   },
@@ -22,7 +22,7 @@ const NOTICES = {
   },
   failed: {
     icon: 'camera-outline',
-    title: "The camera didn't start",
+    title: 'The camera didn’t start',
     message: 'Another app may be using it. Try again, or type the ID below.',
     actionLabel: 'Try again',
   },

@@ -69,7 +69,7 @@ export function PublicIdForm({ draft, onSubmit }: PublicIdFormProps): ReactEleme
             ref={field.ref}
             label="Enter ID"
             placeholder="AU-XXXX-XXXX"
-            hint={isSmallScreen ? undefined : "It's printed under the QR code on their card."}
+            hint={isSmallScreen ? undefined : 'It’s printed under the QR code on their card.'}
             error={describeTypedIdError(field.value, fieldState.invalid)}
             value={field.value}
             onChangeText={(text) => {

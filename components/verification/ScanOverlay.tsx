@@ -31,7 +31,7 @@ export function ScanOverlay({ notice, children }: ScanOverlayProps): ReactElemen
             align="center"
             maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
-            Check who&apos;s there
+            Check who’s there
           </AppText>
           <AppText
             size="small"

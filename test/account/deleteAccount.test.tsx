@@ -41,7 +41,7 @@ it.each(['DELETE', 'DELETE '])('deletes the account and signs out after %j', asy
 it.each([
   [['active', 'active', 'pending'], /Your 2 active and 1 pending authorizations are revoked/],
   [['pending', 'expired'], /Your 1 pending authorization is revoked/],
-  [['rejected'], "Your profile and photo are erased. This can't be undone."],
+  [['rejected'], 'Your profile and photo are erased. This can’t be undone.'],
 ])('states what happens to authorizations %j', async (statuses, message) => {
   statuses.forEach((status) => server.addAuthorization({ effective_status: status }));
 

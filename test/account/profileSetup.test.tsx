@@ -90,7 +90,7 @@ it('keeps the previous photo when a pick fails', async () => {
 
   await pressButton('Choose photo');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/couldn't be opened/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t be opened/);
   expect(screen.getByLabelText('Photo of Maya Okafor')).toBeOnTheScreen();
 });
 

@@ -29,7 +29,7 @@ it('tells the user when the server has ended the session', async () => {
 
   await renderApp(server, { user: server.addUser() });
 
-  expect(await screen.findByText(/You've been signed out/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
   expect(screen.getAllByRole('tab')).toHaveLength(2);
 });
 
@@ -52,7 +52,7 @@ it('completes a verification during which the session ends', async () => {
   await device.scanner.scan(server.addAuthorization({ role: 'Field Technician' }).public_id);
 
   releaseRefresh();
-  await screen.findByText(/You've been signed out/);
+  await screen.findByText(/You’ve been signed out/);
   releaseVerification();
 
   expect(await screen.findByText('Field Technician')).toBeOnTheScreen();

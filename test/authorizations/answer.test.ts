@@ -82,8 +82,8 @@ describe('an answer that reaches the server after another change', () => {
   it.each([
     ['revoked', 'Revoked', 'Northgate Energy has revoked this authorization.'],
     ['expired', 'Expired', 'This authorization has expired.'],
-    ['active', 'Active', "You've already accepted this authorization."],
-    ['rejected', 'Rejected', "You've already rejected this authorization."],
+    ['active', 'Active', 'You’ve already accepted this authorization.'],
+    ['rejected', 'Rejected', 'You’ve already rejected this authorization.'],
   ] as const)('reports the status %s and updates the row', async (status, statusLabel, message) => {
     const authorization = await openPendingRow();
     const release = server.deferResponses(ACCEPT_ROUTE);

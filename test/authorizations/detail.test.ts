@@ -40,7 +40,7 @@ it('copies the ID and says so', async () => {
   await pressButton('Copy ID');
 
   expect(device.copyToClipboard).toHaveBeenCalledWith(publicId);
-  expect(await screen.findByText('ID copied.')).toBeOnTheScreen();
+  expect(await screen.findByText('ID copied')).toBeOnTheScreen();
 });
 
 it('offers the card after Accept', async () => {

@@ -5,7 +5,7 @@ import { pressButton } from '@/test/support/renderApp';
 
 import { openAuthorizations, openDetail } from './steps';
 
-const WARNING = /Sentby hasn't confirmed who runs this company/;
+const WARNING = /Sentby hasn’t confirmed who runs this company/;
 
 const server = setUpApiServer();
 

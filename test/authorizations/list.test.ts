@@ -80,7 +80,7 @@ it('loads the list on retry after a server error', async () => {
   server.addAuthorization();
   server.injectError('GET /authorizations', 500, 'internal_error');
   await openAuthorizations(server);
-  await screen.findByText("Couldn't load your authorizations");
+  await screen.findByText('Couldn’t load your authorizations');
   server.clearFaults();
 
   await pressButton('Try again');
@@ -96,7 +96,7 @@ it('keeps the rows when a refresh fails', async () => {
 
   pullToRefresh();
 
-  expect(await screen.findByText(/couldn't be updated/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t be updated/)).toBeOnTheScreen();
   expect(await findRow('Active')).toBeOnTheScreen();
 });
 

@@ -148,7 +148,7 @@ it('shows the saved list with an offline notice', async () => {
   await openTab('Authorizations');
 
   expect(await findRow('Active')).toBeOnTheScreen();
-  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
 });
 
 it('asks for a connection when nothing is saved', async () => {
@@ -156,7 +156,7 @@ it('asks for a connection when nothing is saved', async () => {
 
   await openMyCard(server);
 
-  expect(await screen.findByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
 });
 
 it('treats an unreadable saved list as missing', async () => {
@@ -165,7 +165,7 @@ it('treats an unreadable saved list as missing', async () => {
 
   await openMyCard(server);
 
-  expect(await screen.findByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
 });
 
 it('deletes the saved cards on sign-out', async () => {

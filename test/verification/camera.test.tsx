@@ -64,7 +64,7 @@ describe('camera', () => {
 
     await device.scanner.failToMount();
 
-    expect(await findHeading("The camera didn't start")).toBeOnTheScreen();
+    expect(await findHeading('The camera didn’t start')).toBeOnTheScreen();
   });
 
   it('restarts on Try again', async () => {

@@ -102,5 +102,5 @@ it('reports a website that cannot be opened inside the explanation', async () =>
 
   await userEvent.press(sheet.getByRole('link', { name: 'Open website' }));
 
-  expect(await sheet.findByRole('alert')).toHaveTextContent(/couldn't open the website/);
+  expect(await sheet.findByRole('alert')).toHaveTextContent(/couldn’t open the website/);
 });

@@ -13,7 +13,7 @@ import {
 } from '@/test/support/verification';
 
 const CONNECTION_TITLE = 'Verification needs a connection';
-const UNEXPECTED_TITLE = "The check didn't work";
+const UNEXPECTED_TITLE = 'The check didn’t work';
 
 const server = setUpApiServer();
 

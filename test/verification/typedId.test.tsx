@@ -42,7 +42,7 @@ it('closes the keyboard when the viewfinder is tapped', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   await renderApp(server);
 
-  fireEvent(await findHeading("Check who's there"), 'touchEnd');
+  fireEvent(await findHeading('Check who’s there'), 'touchEnd');
 
   expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -19,7 +19,7 @@ async function captureFailure(page: Page, label: string, buttonName: string) {
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
   await openApp(page);
-  await getHeading(page, "Check who's there").waitFor();
+  await getHeading(page, 'Check who’s there').waitFor();
 });
 
 for (const [label, handleRoute] of Object.entries(FAULTS)) {
