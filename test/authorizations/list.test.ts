@@ -58,11 +58,17 @@ it('counts the pending authorizations in the header', async () => {
   expect(await screen.findByText('2 are waiting for your answer')).toBeOnTheScreen();
 });
 
-it('explains an empty list and names the signed-in email', async () => {
+it('explains an empty list', async () => {
   await openAuthorizations(server);
 
   expect(await screen.findByText('No authorizations yet.')).toBeOnTheScreen();
   expect(screen.getByText('Companies issue them to your work email.')).toBeOnTheScreen();
+});
+
+it('shows the signed-in email when nothing is pending', async () => {
+  await openAuthorizations(server);
+  await screen.findByText('No authorizations yet.');
+
   expect(screen.getByText('maya@northgate.example')).toBeOnTheScreen();
 });
 

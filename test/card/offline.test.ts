@@ -5,7 +5,7 @@ import { findRow, openAuthorizations } from '@/test/authorizations/steps';
 import { setUpApiServer } from '@/test/support/apiServer';
 import { SAVED_PHOTO_URI, type FakeDevice } from '@/test/support/fakeDevice';
 import { confirmInSheet, openTab, pressButton, renderApp } from '@/test/support/renderApp';
-import { advanceTime, enableFakeTimers } from '@/test/support/verification';
+import { advanceTime, enableFakeTimers } from '@/test/support/timers';
 
 import { findQrCode, openMyCard } from './steps';
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { findRow } from '@/test/authorizations/steps';
 import { setUpApiServer } from '@/test/support/apiServer';
 import { openTab, pressButton } from '@/test/support/renderApp';
-import { advanceTime, enableFakeTimers } from '@/test/support/verification';
+import { advanceTime, enableFakeTimers } from '@/test/support/timers';
 
 import { findQrCode, openMyCard } from './steps';
 

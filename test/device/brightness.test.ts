@@ -32,11 +32,17 @@ it('sets full brightness', async () => {
   expect(level).toBe(1);
 });
 
-it('keeps the screen awake until the restore', async () => {
+it('keeps the screen awake after a raise', async () => {
+  await createBrightness().raise();
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+});
+
+it('releases the same keep-awake tag on a restore', async () => {
   const brightness = createBrightness();
   await brightness.raise();
   const [tag] = jest.mocked(activateKeepAwakeAsync).mock.lastCall;
-  expect(deactivateKeepAwake).not.toHaveBeenCalled();
 
   await brightness.restore();
 

@@ -1,7 +1,7 @@
 import { createApiClient } from '@/lib/api/client';
 import { requestCode } from '@/services/authApi';
 import { setUpApiServer } from '@/test/support/apiServer';
-import { enableFakeTimers } from '@/test/support/verification';
+import { enableFakeTimers } from '@/test/support/timers';
 
 const server = setUpApiServer();
 const ROUTE = 'POST /auth/otp/request';

@@ -22,12 +22,17 @@ function startSession() {
   };
 }
 
-it('persists only the refresh token, and only in secure storage', async () => {
+it('persists the refresh token in secure storage only', async () => {
   const { tokens, readSecureStorage } = startSession();
 
   expect(readSecureStorage()).toContain(tokens.refresh_token);
-  expect(readSecureStorage()).not.toContain(tokens.access_token);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it('does not persist the access token', () => {
+  const { tokens, readSecureStorage } = startSession();
+
+  expect(readSecureStorage()).not.toContain(tokens.access_token);
 });
 
 it('refreshes once for five simultaneous 401 responses', async () => {

@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 import { setUpApiServer } from '@/test/support/apiServer';
 import { createFakeDevice } from '@/test/support/fakeDevice';
 import { pressButton, renderApp } from '@/test/support/renderApp';
-import { findHeading, getIdField, renderAppAndScan } from '@/test/support/verification';
+
+import { findHeading, getIdField, renderAppAndScan } from './steps';
 
 const server = setUpApiServer();
 
@@ -63,13 +64,19 @@ it.each(['0', 'o', '1', 'I'])('says at once that IDs never contain %s', async (c
   expect(screen.getByRole('alert')).toHaveTextContent(/IDs never contain 0, O, 1 or I/);
 });
 
-it('reports an unfinished ID only on submit', async () => {
+it('shows no error for an unfinished ID while typing', async () => {
   await renderApp(server);
 
   await userEvent.type(getIdField(), 'AU7K');
-  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 
-  await pressButton('Verify');
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+it('reports an unfinished ID on submit', async () => {
+  await renderApp(server);
+
+  await submitId('AU7K');
+
   expect(screen.getByRole('alert')).toHaveTextContent(/Too short/);
 });
 

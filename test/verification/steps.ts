@@ -1,11 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-
-import type { ApiServer } from './apiServer';
-import type { FakeDevice } from './fakeDevice';
-import { renderApp } from './renderApp';
+import type { ApiServer } from '@/test/support/apiServer';
+import type { FakeDevice } from '@/test/support/fakeDevice';
+import { renderApp } from '@/test/support/renderApp';
 
 export const VERIFY_ROUTE = 'GET /verify/{publicId}';
 export const COMPANY_ROUTE = 'GET /verify/{publicId}/company';
@@ -37,16 +36,4 @@ export function getResultAnnouncements() {
       ? AccessibilityInfo.announceForAccessibilityWithOptions
       : AccessibilityInfo.announceForAccessibility;
   return jest.mocked(announce).mock.calls.map(([message]) => message);
-}
-
-/** Task queues stay real, because a task left in a fake one stalls the next test. */
-export function enableFakeTimers() {
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
-}
-
-export async function advanceTime(durationMs: number) {
-  await act(async () => jest.advanceTimersByTime(durationMs));
 }

@@ -2,13 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { openTab, pressButton, renderApp } from '@/test/support/renderApp';
-import {
-  advanceTime,
-  enableFakeTimers,
-  findHeading,
-  renderAppAndScan,
-  VERIFY_ROUTE,
-} from '@/test/support/verification';
+import { advanceTime, enableFakeTimers } from '@/test/support/timers';
+
+import { findHeading, renderAppAndScan, VERIFY_ROUTE } from './steps';
 
 const server = setUpApiServer();
 

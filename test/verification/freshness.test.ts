@@ -1,16 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { setAppState } from '@/test/support/appState';
 import { pressButton } from '@/test/support/renderApp';
-import {
-  advanceTime,
-  enableFakeTimers,
-  findHeading,
-  getResultAnnouncements,
-  renderAppAndScan,
-  VERIFY_ROUTE,
-} from '@/test/support/verification';
+import { advanceTime, enableFakeTimers } from '@/test/support/timers';
+
+import { findHeading, getResultAnnouncements, renderAppAndScan, VERIFY_ROUTE } from './steps';
 
 const TWO_MINUTES_MS = 120_000;
 
@@ -40,6 +36,12 @@ it('never renders the earlier answer when an ID is checked again', async () => {
     expect.stringMatching(/^Active/),
     expect.stringMatching(/^Revoked/),
   ]);
+});
+
+it('writes no result to storage', async () => {
+  await showActiveResultThenRevoke();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 it('hides the result in the background', async () => {

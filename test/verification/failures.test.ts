@@ -3,14 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { setUpApiServer } from '@/test/support/apiServer';
 import { createFakeDevice } from '@/test/support/fakeDevice';
 import { pressButton } from '@/test/support/renderApp';
-import {
-  advanceTime,
-  enableFakeTimers,
-  findHeading,
-  renderAppAndScan,
-  scanAuthorization,
-  VERIFY_ROUTE,
-} from '@/test/support/verification';
+import { advanceTime, enableFakeTimers } from '@/test/support/timers';
+
+import { findHeading, renderAppAndScan, scanAuthorization, VERIFY_ROUTE } from './steps';
 
 const CONNECTION_TITLE = 'Verification needs a connection';
 const UNEXPECTED_TITLE = 'The check didn’t work';

@@ -82,9 +82,11 @@ it('sends one request for a double tap', async () => {
   expect(server.getRequests('POST /auth/login')).toHaveLength(1);
 });
 
-it('reveals the password on request', async () => {
+it('masks the password by default', () => {
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+});
 
+it('reveals the password on request', async () => {
   await pressButton('Show password');
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);

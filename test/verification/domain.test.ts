@@ -2,12 +2,8 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { pressButton } from '@/test/support/renderApp';
-import {
-  COMPANY_ROUTE,
-  findHeading,
-  getResultAnnouncements,
-  scanAuthorization,
-} from '@/test/support/verification';
+
+import { COMPANY_ROUTE, findHeading, getResultAnnouncements, scanAuthorization } from './steps';
 
 const WARNING =
   "Sentby hasn't confirmed who runs this company. Call them on a number you already have.";

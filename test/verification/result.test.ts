@@ -4,13 +4,14 @@ import { impactAsync, notificationAsync } from 'expo-haptics';
 import { formatDate, formatDateTime } from '@/lib/formatDate';
 import { setUpApiServer } from '@/test/support/apiServer';
 import { pressButton, renderApp } from '@/test/support/renderApp';
+
 import {
   findHeading,
   getResultAnnouncements,
   renderAppAndScan,
   scanAuthorization,
   VERIFY_ROUTE,
-} from '@/test/support/verification';
+} from './steps';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

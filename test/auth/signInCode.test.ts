@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { fillField, findSelectedTab, pressButton } from '@/test/support/renderApp';
-import { enableFakeTimers } from '@/test/support/verification';
+import { enableFakeTimers } from '@/test/support/timers';
 
 import { enterEmailedCode, openSignIn } from './steps';
 
