@@ -17,7 +17,7 @@ export function MenuRow({
   onPress,
 }: MenuRowProps): ReactElement {
   return (
-    <AppPressable aria-label={label} onPress={onPress} style={[styles.row]}>
+    <AppPressable aria-label={label} onPress={onPress} style={styles.row}>
       <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
       <AppText weight="medium" color={isDestructive ? 'danger' : 'text'} style={styles.label}>
         {label}

@@ -24,7 +24,7 @@ export function AuthorizationRow({ authorization, onPress }: AuthorizationRowPro
         aria-label={`${companyName}, ${role}, ${statusAppearances[status].label}`}
         accessibilityHint="Opens the details"
         onPress={onPress}
-        style={[styles.summary]}
+        style={styles.summary}
       >
         <AuthorizationSummary
           authorization={authorization}

@@ -35,7 +35,7 @@ export function DomainBadge({ website, status }: DomainBadgeProps): ReactElement
       <AppPressable
         accessibilityHint="Explains what confirmed means"
         onPress={() => setIsSheetVisible(true)}
-        style={[styles.row]}
+        style={styles.row}
       >
         <View style={styles.icon}>
           <Icon name={icon} size={16} color={color} />

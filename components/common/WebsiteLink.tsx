@@ -21,7 +21,7 @@ export function WebsiteLink({ website }: { website: string }): ReactElement {
 
   return (
     <>
-      <AppPressable role="link" onPress={openWebsite} style={[styles.link]}>
+      <AppPressable role="link" onPress={openWebsite} style={styles.link}>
         <AppText size="small" weight="medium" color="primary">
           Open website
         </AppText>
