@@ -9,7 +9,10 @@ function createProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@testing-library/react-native/dont-cleanup-after-each',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     clearMocks: true,
   };

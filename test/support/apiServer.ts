@@ -1,4 +1,3 @@
-import { cleanupAsync } from '@testing-library/react-native';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
@@ -114,10 +113,6 @@ export class ApiServer {
 export function setUpApiServer() {
   const server = new ApiServer();
   beforeEach(() => server.start());
-  afterEach(async () => {
-    // Unmounting first keeps dropped connections from updating the app after the test.
-    await cleanupAsync();
-    await server.stop();
-  });
+  afterEach(() => server.stop());
   return server;
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { focusManager, timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests as setUpReanimated } from 'react-native-reanimated';
 
 import { installFakeAppState } from './appState';
@@ -14,7 +14,6 @@ jest.mock('react-native-keyboard-controller', () =>
 
 setUpReanimated();
 configure({ asyncUtilTimeout: 15_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 // Cache eviction timers would otherwise keep Jest running for minutes after the last test.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
@@ -30,6 +29,9 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => {
+// Replaces Testing Library's cleanup, which yields to the event loop before it unmounts. Pending
+// timers would then update components outside act().
+afterEach(async () => {
+  await cleanupAsync();
   jest.useRealTimers();
 });
