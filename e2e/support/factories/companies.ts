@@ -17,7 +17,7 @@ export type CompanyOptions = {
 };
 
 /** Publishes the TXT record that the server expects for the company of `admin`. */
-export async function publishDomainRecord(admin: Account): Promise<void> {
+async function publishDomainRecord(admin: Account): Promise<void> {
   const { record_name, record_value } = await requireSuccess(admin.client.GET('/company/domain'));
   if (!record_name || !record_value) {
     throw new Error(`The company of ${admin.email} has no website, so it has no TXT record.`);

@@ -24,12 +24,12 @@ type SuccessBody<Operation> = Operation extends { responses: infer Responses }
 /** A method and a path from the OpenAPI file, such as `GET /verify/{publicId}`. */
 export type Route = Endpoint['route'];
 
-export interface ReceivedRequest<Body = unknown> {
+export type ReceivedRequest<Body = unknown> = {
   route: Route;
   params: Record<string, string>;
   body: Body;
   accessToken: string | undefined;
-}
+};
 
 export type Handlers = {
   [E in Endpoint as E['route']]?: (
