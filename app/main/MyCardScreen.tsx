@@ -35,7 +35,7 @@ export function MyCardScreen({ navigation, route }: TabScreenProps<'MyCard'>): R
     if (authorizations) {
       return (
         <NoCards
-          pendingCount={pending.length}
+          hasPending={pending.length > 0}
           onOpenAuthorizations={() => navigation.navigate('Authorizations')}
         />
       );

@@ -22,7 +22,7 @@ export function ProfileForm({ form, submitLabel }: ProfileFormProps): ReactEleme
         name="display_name"
         label="Your name"
         icon="person-outline"
-        hint="Cards show the name your company issued."
+        hint="For your account. Your card shows the name your company entered."
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}

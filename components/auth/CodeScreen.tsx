@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { FormScreen } from '@/components/form/FormScreen';
+import { spacing } from '@/constants/spacing';
 
 // The server does not reveal whether an account exists, so the app names the likely cause.
 const MISSING_CODE_HELP = {
@@ -55,5 +56,5 @@ export function CodeScreen({
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start' },
+  button: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

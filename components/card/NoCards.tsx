@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ScrollableEmptyState } from '@/components/common/ScrollableEmptyState';
-import { describePendingCount } from '@/lib/authorizationMessages';
 
-type NoCardsProps = { pendingCount: number; onOpenAuthorizations: () => void };
+type NoCardsProps = { hasPending: boolean; onOpenAuthorizations: () => void };
 
-export function NoCards({ pendingCount, onOpenAuthorizations }: NoCardsProps): ReactElement {
-  const message =
-    pendingCount > 0
-      ? `${describePendingCount(pendingCount)}. Your card appears here once you accept.`
-      : 'Your card appears here once you accept an authorization from a company.';
+export function NoCards({ hasPending, onOpenAuthorizations }: NoCardsProps): ReactElement {
+  const message = hasPending
+    ? 'An authorization is waiting for your answer. Your card appears here once you accept.'
+    : 'Your card appears here once you accept an authorization from a company.';
 
   return (
     <ScrollableEmptyState

@@ -11,7 +11,7 @@ const NOTICES = {
   undetermined: {
     icon: 'qr-code-outline',
     title: 'Check who’s there',
-    message: 'Sentby uses the camera to read the QR code on their card. Nothing is recorded.',
+    message: 'Sentby uses the camera to read the QR code on their card. No picture is saved.',
     actionLabel: 'Scan a card',
   },
   denied: {

@@ -78,7 +78,7 @@ it('mentions a pending authorization in the empty state', async () => {
 
   await openMyCard(server);
 
-  expect(await screen.findByText(/1 is waiting for your answer/)).toBeOnTheScreen();
+  expect(await screen.findByText(/An authorization is waiting for your answer/)).toBeOnTheScreen();
 });
 
 it('leads from the empty state to Authorizations', async () => {
