@@ -120,7 +120,8 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_user_id_company_admins_user_id_fk" FOREIGN KEY ("invited_by_user_id") REFERENCES "public"."company_admins"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_email_counts" ADD CONSTRAINT "daily_email_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "authorization_events_history" ON "authorization_events" USING btree ("authorization_id","kind","at");--> statement-breakpoint
+CREATE INDEX "authorization_events_history" ON "authorization_events" USING btree ("authorization_id","kind","at","id");--> statement-breakpoint
+CREATE INDEX "authorization_events_changes" ON "authorization_events" USING btree ("authorization_id","at","id") WHERE "authorization_events"."kind" <> 'viewed_by_verifier';--> statement-breakpoint
 CREATE INDEX "authorization_events_actor" ON "authorization_events" USING btree ("actor_user_id") WHERE "authorization_events"."actor_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "authorizations_company_order" ON "authorizations" USING btree ("company_id","issued_at","id","status","expires_at","search_text");--> statement-breakpoint
 CREATE INDEX "authorizations_company_status" ON "authorizations" USING btree ("company_id","status","expires_at");--> statement-breakpoint

@@ -35,6 +35,12 @@ describe('search', () => {
     expect(await searchIds(authorization, search)).toEqual([authorization.id]);
   });
 
+  it('omits an address that shares only the start of a long term', async () => {
+    const authorization = await createAuthorization({ repEmail: 'm.okafor+work@cedar.example' });
+
+    expect(await searchIds(authorization, 'm.okafor+work@harbor.example')).toEqual([]);
+  });
+
   it.each([
     ['AU-7K4M-Q9T2', 'AU-7K4M-Q9T2'],
     ['AU-7K4M-Q9T3', 'au 7k4m q9t3'],

@@ -93,7 +93,10 @@ export const authorizationEvents = pgTable(
     expiresAt: timestamptz(),
   },
   (table) => [
-    index('authorization_events_history').on(table.authorizationId, table.kind, table.at),
+    index('authorization_events_history').on(table.authorizationId, table.kind, table.at, table.id),
+    index('authorization_events_changes')
+      .on(table.authorizationId, table.at, table.id)
+      .where(sql`${table.kind} <> 'viewed_by_verifier'`),
     index('authorization_events_actor').on(table.actorUserId).where(isNotNull(table.actorUserId)),
   ],
 );

@@ -7,7 +7,6 @@ interface MailFields {
   repName: string;
   role: string;
   publicId: string;
-  expiresAt: Date | null;
   companyName: string;
   verifiedDomain: string | null;
   isOpen: boolean;
@@ -23,7 +22,6 @@ export async function findMailFields(
       repName: authorizations.repName,
       role: authorizations.role,
       publicId: authorizations.publicId,
-      expiresAt: authorizations.expiresAt,
       companyName: companies.name,
       verifiedDomain: getVerifiedDomain(),
       isOpen: isOpen(now).mapWith(Boolean),

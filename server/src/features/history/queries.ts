@@ -1,17 +1,14 @@
-import { and, between, count, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, lt, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import type { Cursor } from '../../database/paging.ts';
 import { getOnlyRow } from '../../database/rows.ts';
 import {
   authorizationEvents as events,
-  eventKind,
   users,
   type NewEventRow,
 } from '../../database/schema/index.ts';
 import { memoizeByReference } from '../../lib/memoize.ts';
 import type { HistoryItem } from './schemas.ts';
-
-const CHANGE_KINDS = eventKind.enumValues.filter((kind) => kind !== 'viewed_by_verifier');
 
 /** Records the same event for each of `authorizations`. */
 export async function recordEvents(
@@ -47,7 +44,7 @@ export function findChanges(
     .where(
       and(
         eq(events.authorizationId, authorizationId),
-        inArray(events.kind, CHANGE_KINDS),
+        ne(events.kind, 'viewed_by_verifier'),
         cursor && sql`(${events.at}, ${events.id}) < (${cursor.at}, ${cursor.id})`,
       ),
     )
