@@ -48,7 +48,9 @@ export type Config = z.output<typeof configSchema>;
 /** Throws an error that names each invalid variable. An empty variable counts as unset. */
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = configSchema.safeParse(variables);
+  const result = configSchema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'Required, but not set' : undefined),
+  });
   if (!result.success) {
     const problems = result.error.issues.map(({ path, message }) => `${path.join()}: ${message}`);
     throw new Error(`Invalid configuration\n${problems.join('\n')}`);

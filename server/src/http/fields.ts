@@ -45,6 +45,8 @@ export const emailField = z
   // Smart punctuation changes the apostrophe of an address such as o'neil@example.com.
   .overwrite((email) => email.replaceAll('’', "'"))
   .max(254, { abort: true })
+  // Mail clients copy an address as `Name <address>` or as a mailto: link.
+  .overwrite((email) => email.replace(/^[^<>@]*<([^<>]+)>$/, '$1').replace(/^mailto:/, ''))
   .refine((email) => z.regexes.html5Email.test(email) && /@.+\./.test(email))
   .meta({ format: 'email' });
 

@@ -79,15 +79,29 @@ describe('POST /authorizations', () => {
   });
 
   it.each([
+    'sean.o’neil@example.test',
+    "Sean O’Neil <Sean.O'Neil@example.test>",
+    "mailto:sean.o'neil@example.test",
+  ])('reads the address in %s', async (pastedText) => {
+    const { admin } = await createCompany();
+
+    const response = await issueAuthorization(admin, { rep_email: pastedText });
+
+    expect(response.body.rep_email).toBe("sean.o'neil@example.test");
+  });
+
+  it.each([
     ['rep_name', 'required', undefined],
     ['rep_name', 'too_short', ' M '],
     ['rep_name', 'too_short', '𠮷'],
     ['rep_name', 'too_long', 'x'.repeat(81)],
     ['rep_name', 'forbidden_characters', 'Maya\r\nOkafor'],
+    ['rep_name', 'forbidden_characters', 'Jos\uFFFD'],
     ['rep_email', 'required', ''],
     ['rep_email', 'invalid', 'maya'],
     ['rep_email', 'invalid', 'maya@example'],
     ['rep_email', 'invalid', 'maya@example.test, noor@example.test'],
+    ['rep_email', 'invalid', 'Maya <maya@example.test>; Noor <noor@example.test>'],
     ['role', 'required', '  '],
     ['role', 'too_short', 'Q'],
     ['role', 'too_long', 'x'.repeat(61)],
