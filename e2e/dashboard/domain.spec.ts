@@ -1,4 +1,5 @@
 import {
+  createAuthorization,
   createCompany,
   expect,
   generateDomain,
@@ -19,6 +20,16 @@ test('publishing the record shown confirms the website', async ({ page }) => {
   await clickButton(page, 'Check now');
 
   await expect(page.getByRole('figure')).toContainText('· confirmed');
+});
+
+test('the table links to the confirmation of an unconfirmed website', async ({ page }) => {
+  const company = await createCompany();
+  await createAuthorization({ company, status: 'pending' });
+  await signInToDashboard(page, company.admin);
+
+  await page.getByRole('link', { name: 'Confirm your website' }).click();
+
+  await expect(page.getByRole('button', { name: 'Check now' })).toBeVisible();
 });
 
 test('a missing record has its own message', async ({ page }) => {

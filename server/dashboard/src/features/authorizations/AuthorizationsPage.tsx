@@ -9,6 +9,7 @@ import type { Representative } from './authorizationService';
 import classes from './AuthorizationsPage.module.css';
 import { IssueDialog } from './issue/IssueDialog';
 import { AuthorizationsCard } from './table/AuthorizationsCard';
+import { UnconfirmedDomainNotice } from './UnconfirmedDomainNotice';
 
 export type OpenIssueDialog = (representative?: Representative) => void;
 
@@ -44,6 +45,7 @@ export function AuthorizationsPage(): ReactNode {
             </>
           }
         >
+          {!company.verified_domain && <UnconfirmedDomainNotice company={company} />}
           <AuthorizationsCard onIssue={() => openIssueDialog()} />
         </Page>
       </div>

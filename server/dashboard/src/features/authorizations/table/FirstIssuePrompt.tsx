@@ -1,10 +1,8 @@
-import { Anchor, Button, Divider } from '@mantine/core';
+import { Button, Divider } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { IoAdd, IoIdCardOutline, IoShieldCheckmarkOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
+import { IoAdd, IoIdCardOutline } from 'react-icons/io5';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { Notice } from '../../../components/Notice';
 import { StepList } from '../../../components/StepList';
 import { useCompany } from '../../../hooks/useCompany';
 
@@ -26,28 +24,18 @@ const STEPS = [
 export function FirstIssuePrompt({ onIssue }: { onIssue: () => void }): ReactNode {
   const company = useCompany();
   return (
-    <>
-      <Card>
-        <EmptyState
-          icon={IoIdCardOutline}
-          title="No authorizations yet"
-          description={`Start with someone who visits customers for ${company.name}.`}
-        >
-          <Button leftSection={<IoAdd />} onClick={onIssue}>
-            Issue your first authorization
-          </Button>
-        </EmptyState>
-        <Divider mb="lg" />
-        <StepList steps={STEPS} direction="row" />
-      </Card>
-      {!company.verified_domain && (
-        <Notice icon={IoShieldCheckmarkOutline}>
-          Help people recognize you.{' '}
-          <Anchor component={Link} to="/company" underline="always">
-            {company.logo_url ? 'Confirm your website' : 'Add your logo and confirm your website'}
-          </Anchor>
-        </Notice>
-      )}
-    </>
+    <Card>
+      <EmptyState
+        icon={IoIdCardOutline}
+        title="No authorizations yet"
+        description={`Start with someone who visits customers for ${company.name}.`}
+      >
+        <Button leftSection={<IoAdd />} onClick={onIssue}>
+          Issue your first authorization
+        </Button>
+      </EmptyState>
+      <Divider mb="lg" />
+      <StepList steps={STEPS} direction="row" />
+    </Card>
   );
 }
