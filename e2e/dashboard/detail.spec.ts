@@ -78,7 +78,7 @@ test('the revoke reason is shown to admins and left out of the email', async ({ 
 test('a renewal that loses to a revocation says so', async ({ page }) => {
   const { id, admin } = await openDetail(page);
   await clickButton(page, 'Change expiry');
-  await clickButton(page, '1 year');
+  await clickButton(page, 'In 1 year');
   await page.route(`/company/authorizations/${id}`, async (route) => {
     if (route.request().method() === 'PATCH') {
       await admin.client.POST('/authorizations/{id}/revoke', {

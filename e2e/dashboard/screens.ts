@@ -68,7 +68,7 @@ export const SCREENS: Record<string, (page: Page) => Promise<void>> = {
   issue: async (page) => {
     await signInToDashboard(page, SAMPLE_ADMIN);
     await fillIssueForm(page, { name: 'Noor Rahman', email: 'noor@northgate.example' });
-    await clickButton(page, '1 year');
+    await clickButton(page, 'In 1 year');
   },
   revoke: async (page) => {
     await openSampleDetail(page);

@@ -68,10 +68,14 @@ describe('describeExpiry', () => {
     expect(describeExpiry({ date, time: '' })).toContain('A date alone means the end of that day');
   });
 
+  it('says that a past date has passed', () => {
+    expect(describeExpiry({ date: '2020-03-04', time: '' })).toContain('already passed');
+  });
+
   it('names the end of the day and the time zone for a date alone', () => {
     vi.stubEnv('TZ', 'America/New_York');
 
-    expect(describeExpiry({ date: '2027-03-04', time: '' })).toMatch(
+    expect(describeExpiry({ date: '2099-03-04', time: '' })).toMatch(
       /^Expires at the end of .+ \(America\/New York\)\.$/,
     );
   });

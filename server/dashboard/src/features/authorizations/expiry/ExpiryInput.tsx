@@ -3,9 +3,9 @@ import { useId, type ReactNode } from 'react';
 import { describeExpiry, getExpiryInMonths, NO_EXPIRY, type ExpiryValue } from './expiry';
 
 const PRESETS = [
-  { label: '1 month', monthCount: 1 },
-  { label: '6 months', monthCount: 6 },
-  { label: '1 year', monthCount: 12 },
+  { label: 'In 1 month', monthCount: 1 },
+  { label: 'In 6 months', monthCount: 6 },
+  { label: 'In 1 year', monthCount: 12 },
 ];
 
 /** Without a maximum, browsers accept six digits for the year. */
@@ -55,6 +55,7 @@ export function ExpiryInput({
           <Button
             key={preset.label}
             size="xs"
+            px="xs"
             variant="light"
             onClick={() => onChange(getExpiryInMonths(preset.monthCount))}
           >

@@ -49,6 +49,7 @@ export function describeExpiry(value: ExpiryValue): string {
   // While a year is being typed, it may have more digits than Date can parse.
   const timestamp = Number.isNaN(getEndOfDay(value.date).getTime()) ? null : toTimestamp(value);
   if (!timestamp) return `A date alone means the end of that day in ${timeZone}.`;
+  if (new Date(timestamp) < new Date()) return `That has already passed in ${timeZone}.`;
   return value.time
     ? `Expires on ${formatDateTime(timestamp)} in ${timeZone}.`
     : `Expires at the end of ${formatDate(timestamp)} in ${timeZone}.`;
