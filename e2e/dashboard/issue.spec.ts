@@ -17,6 +17,12 @@ test.describe('with a filled-in form', () => {
     await fillIssueForm(page, { email: generateEmail() });
   });
 
+  test('the submit button stays visible in a short window', async ({ page }) => {
+    await page.setViewportSize({ width: 1280, height: 520 });
+
+    await expect(page.getByRole('button', { name: 'Issue and email' })).toBeInViewport();
+  });
+
   test("a date alone expires at the end of that day in the admin's time zone", async ({ page }) => {
     await page.getByLabel('Expiry date').fill('2099-03-04');
     await clickButton(page, 'Issue and email');

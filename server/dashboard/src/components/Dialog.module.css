@@ -1,5 +1,8 @@
 .content {
-  padding: 1.5rem;
+  --dialog-padding: 1.5rem;
+  /* DialogActions has the bottom padding, and must not cover a focused field. */
+  padding: var(--dialog-padding) var(--dialog-padding) 0;
+  scroll-padding-bottom: 7rem;
   border: var(--border);
   border-radius: 1.5rem;
 }
@@ -25,9 +28,9 @@
   }
 
   .content {
+    --dialog-padding: 1.25rem;
     flex-basis: 100%;
     max-height: 96dvh;
-    padding: 1.25rem;
     border-radius: 1.5rem 1.5rem 0 0;
   }
 }

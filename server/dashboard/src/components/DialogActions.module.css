@@ -1,9 +1,14 @@
 .actions {
+  position: sticky;
+  bottom: 0;
+  z-index: 1;
   display: flex;
   flex-wrap: wrap-reverse;
   justify-content: flex-end;
   gap: 0.5rem;
-  margin-top: 0.5rem;
+  margin: -0.25rem calc(-1 * var(--dialog-padding)) 0;
+  padding: 0.75rem var(--dialog-padding) var(--dialog-padding);
+  background: var(--mantine-color-body);
 
   @media (width < 34em) {
     > * {

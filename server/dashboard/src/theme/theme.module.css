@@ -25,6 +25,11 @@
     box-shadow: 0 0 0 1px var(--input-bd);
   }
 
+  /* Mantine turns an invalid field's placeholder red, like a refused value. */
+  &::placeholder {
+    color: var(--mantine-color-placeholder);
+  }
+
   &:is([type='date'], [type='time'])[value='']:valid:not(:focus-within) {
     color: var(--color-text-secondary);
   }

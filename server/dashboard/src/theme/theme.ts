@@ -37,7 +37,6 @@ export const theme = createTheme({
       classNames: { root: classes.button },
     },
     Checkbox: { classNames: { input: classes.checkbox, icon: classes.checkboxIcon } },
-    Drawer: { defaultProps: { lockScroll: false }, classNames: { overlay: classes.overlay } },
     Dropzone: { classNames: { root: classes.dropzone } },
     Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
     InputWrapper: {
@@ -55,7 +54,6 @@ export const theme = createTheme({
         closeButton: classes.notificationText,
       },
     },
-    Radio: { classNames: { radio: classes.checkbox, icon: classes.checkboxIcon } },
     Text: { defaultProps: { size: 'sm' } },
     ThemeIcon: { defaultProps: { variant: 'light', radius: '50%' } },
   },

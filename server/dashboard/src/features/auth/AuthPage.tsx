@@ -41,7 +41,7 @@ export function AuthPage({ title, description, footer, children }: AuthPageProps
         <Stack gap="lg" w="100%" maw={400}>
           <div>
             <Title className={classes.title}>{title}</Title>
-            <Text size="md" c="dimmed">
+            <Text size="md" c="dimmed" textWrap="pretty">
               {description}
             </Text>
           </div>

@@ -62,19 +62,24 @@
   }
 }
 
+/* The ID goes before the role, so that rows keep their height when the detail panel opens. */
 @container page (width < 44rem) {
+  .idColumn {
+    display: none;
+  }
+
+  .roleColumn {
+    width: 24%;
+  }
+}
+
+@container page (width < 35rem) {
   .roleColumn {
     display: none;
   }
 
   .inlineRole {
     display: block;
-  }
-}
-
-@container page (width < 39rem) {
-  .idColumn {
-    display: none;
   }
 }
 

@@ -23,7 +23,7 @@ export function FileDropzone({ onChoose }: { onChoose: (file: File) => void }): 
       <EmptyState
         icon={IoCloudUploadOutline}
         title="Drop your staff list here"
-        description={`A CSV file of up to ${formatCount(MAX_ROW_COUNT, 'row')} and ${MAX_FILE_MEGABYTES} MB. You review each row before issuing.`}
+        description={`A CSV file of up to ${formatCount(MAX_ROW_COUNT, 'row')} and ${MAX_FILE_MEGABYTES}\u00A0MB. You review each row before issuing.`}
       >
         <Button>Choose a file</Button>
       </EmptyState>
