@@ -52,8 +52,8 @@ export function CardCarousel({ cards, selectedId, onSelect }: CardCarouselProps)
   return (
     <View style={[styles.fill, !hasSeveralCards && styles.withoutPager]}>
       <Carousel
-        // A different set of cards starts again from `defaultIndex`.
-        key={cardIds.join()}
+        // Remounts at `defaultIndex` when the cards change, or when a resize cancels an animation.
+        key={[width, ...cardIds].join()}
         ref={carouselRef}
         data={cards}
         defaultIndex={selectedIndex}
