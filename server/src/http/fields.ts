@@ -52,12 +52,10 @@ export const emailField = z
 
 export const timeZoneField = z
   .string()
-  // An offset such as +05:30 is refused, because PostgreSQL reads its sign in reverse.
-  .regex(/^[A-Za-z]/)
   .refine((name) => IANAZone.isValidZone(name))
   .meta({ description: 'An IANA time zone.', example: 'Europe/Berlin' });
 
-export const fileField = z.instanceof(Buffer).meta({ type: 'string', format: 'binary' });
+const fileField = z.instanceof(Buffer).meta({ type: 'string', format: 'binary' });
 
 export const effectiveStatusField = z.enum(EFFECTIVE_STATUSES).meta({ id: 'EffectiveStatus' });
 
