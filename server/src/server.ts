@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp, type AppOptions } from './app.ts';
 import { closeContext, type Context } from './context.ts';
+import { createHttpServer } from './http/httpServer.ts';
 import { startWorker } from './worker.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -14,7 +14,7 @@ export interface RunningServer {
 }
 
 export async function startServer(context: Context, options?: AppOptions): Promise<RunningServer> {
-  const server = createServer(createApp(context, options));
+  const server = createHttpServer(createApp(context, options));
   await once(server.listen(context.config.port, context.config.host), 'listening');
   const worker = startWorker(context);
 

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { Context } from '../context.ts';
 import type { Executor } from '../database/client.ts';
@@ -10,6 +10,7 @@ import {
   type CompanyRow,
   type UserRow,
 } from '../database/schema/index.ts';
+import { memoizeByReference } from '../lib/memoize.ts';
 import { verifyAccessToken } from './accessToken.ts';
 import { ApiError } from './errors.ts';
 
@@ -30,14 +31,19 @@ export interface CallerByAccess {
 
 export type Access = keyof CallerByAccess;
 
-async function findCaller(executor: Executor, sessionId: string): Promise<Caller | undefined> {
-  const [caller] = await executor
+const getCallerStatement = memoizeByReference((database: Executor) =>
+  database
     .select({ user: users, company: companies })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(companyAdmins, eq(companyAdmins.userId, users.id))
     .leftJoin(companies, eq(companies.id, companyAdmins.companyId))
-    .where(eq(sessions.id, sessionId));
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('find_caller'),
+);
+
+async function findCaller(database: Executor, sessionId: string): Promise<Caller | undefined> {
+  const [caller] = await getCallerStatement(database).execute({ sessionId });
   return caller;
 }
 
