@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, lt, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import type { Cursor } from '../../database/paging.ts';
 import { getOnlyRow } from '../../database/rows.ts';
@@ -52,50 +52,59 @@ export function findChanges(
     .limit(limit);
 }
 
-const isVerification = and(
-  eq(events.authorizationId, sql.placeholder('authorizationId')),
-  sql`${events.kind} = 'viewed_by_verifier'`,
-);
+function isVerificationOf(authorizationId: string | Placeholder): SQL {
+  return sql`${events.authorizationId} = ${authorizationId} and ${events.kind} = 'viewed_by_verifier'`;
+}
 
-const getVerificationStatements = memoizeByReference((database: Executor) => ({
-  findLast: database
+const getLastVerificationStatement = memoizeByReference((database: Executor) =>
+  database
     .select({ id: events.id, at: events.at })
-    .from(events)
-    .where(and(isVerification, lt(events.at, sql.placeholder('endTime'))))
-    .orderBy(desc(events.at), desc(events.id))
-    .limit(1)
-    .prepare('find_last_verification'),
-  count: database
-    .select({ count: count() })
     .from(events)
     .where(
       and(
-        isVerification,
-        between(events.at, sql.placeholder('startTime'), sql.placeholder('endTime')),
+        isVerificationOf(sql.placeholder('authorizationId')),
+        lt(events.at, sql.placeholder('endTime')),
       ),
     )
-    .prepare('count_verifications'),
-}));
+    .orderBy(desc(events.at), desc(events.id))
+    .limit(1)
+    .prepare('find_last_verification'),
+);
 
 export async function findLastVerificationBefore(
   database: Executor,
   authorizationId: string,
   endTime: Date,
 ): Promise<{ id: number; at: Date } | undefined> {
-  const [row] = await getVerificationStatements(database).findLast.execute({
-    authorizationId,
-    endTime,
-  });
+  const [row] = await getLastVerificationStatement(database).execute({ authorizationId, endTime });
   return row;
 }
 
-/** Includes both `startTime` and `endTime`. */
-export async function countVerifications(
-  database: Executor,
+/** `id` and `at` are those of the day's last verification. */
+export interface VerificationDay {
+  id: number;
+  at: Date;
+  startTime: Date;
+}
+
+/** Returns one item for each of `days`. */
+export function countVerifications(
+  executor: Executor,
   authorizationId: string,
-  startTime: Date,
-  endTime: Date,
-): Promise<number> {
-  const statement = getVerificationStatements(database).count;
-  return getOnlyRow(await statement.execute({ authorizationId, startTime, endTime })).count;
+  days: VerificationDay[],
+): Promise<HistoryItem[]> {
+  const isOnDay = sql`${events.at} between day."startTime" and day.at`;
+  return executor
+    .select({
+      id: sql`day.id`.mapWith(events.id),
+      kind: sql<'viewed_by_verifier'>`'viewed_by_verifier'`,
+      at: sql`day.at`.mapWith(events.at),
+      count: executor.$count(events, and(isVerificationOf(authorizationId), isOnDay)),
+      actor_email: sql<null>`null`,
+      expires_at: sql<null>`null`,
+    })
+    .from(
+      sql`json_to_recordset(${JSON.stringify(days)})
+        as day (id bigint, at timestamptz, "startTime" timestamptz)`,
+    );
 }

@@ -2,12 +2,17 @@ import { DateTime } from 'luxon';
 import type { Context } from '../../context.ts';
 import { createPage, type Cursor, type Page } from '../../database/paging.ts';
 import { getAuthorization } from '../authorizations/service.ts';
-import { countVerifications, findChanges, findLastVerificationBefore } from './queries.ts';
+import {
+  countVerifications,
+  findChanges,
+  findLastVerificationBefore,
+  type VerificationDay,
+} from './queries.ts';
 import type { HistoryItem, HistoryQuery } from './schemas.ts';
 
 export { recordEvents } from './queries.ts';
 
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 15;
 
 function compareNewestFirst(first: Cursor<number>, second: Cursor<number>): number {
   return second.at.getTime() - first.at.getTime() || second.id - first.id;
@@ -29,7 +34,7 @@ async function listVerificationDays(
   { time_zone: zone, cursor }: HistoryQuery,
   limit: number,
 ): Promise<HistoryItem[]> {
-  const days: HistoryItem[] = [];
+  const days: VerificationDay[] = [];
   const firstDay = DateTime.fromJSDate(cursor?.at ?? clock.now(), { zone });
   let endTime = getDayStart(firstDay.plus({ days: 1 }));
 
@@ -38,19 +43,10 @@ async function listVerificationDays(
     if (!last) break;
     const startTime = getDayStart(DateTime.fromJSDate(last.at, { zone }));
     const isOnEarlierPage = cursor && compareNewestFirst(last, cursor) <= 0;
-    if (!isOnEarlierPage) {
-      const count = await countVerifications(database, authorizationId, startTime, last.at);
-      days.push({
-        ...last,
-        kind: 'viewed_by_verifier',
-        count,
-        actor_email: null,
-        expires_at: null,
-      });
-    }
+    if (!isOnEarlierPage) days.push({ ...last, startTime });
     endTime = startTime;
   }
-  return days;
+  return countVerifications(database, authorizationId, days);
 }
 
 export async function getHistory(

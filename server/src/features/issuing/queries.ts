@@ -1,39 +1,44 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { getEffectiveStatus, isOpen, type EffectiveStatus } from '../../database/expressions.ts';
 import { equalsAny } from '../../database/rows.ts';
 import { authorizations, type NewAuthorizationRow } from '../../database/schema/index.ts';
 
-// Building a larger statement would block the event loop noticeably.
-const INSERT_BATCH_SIZE = 250;
+export type Holder = { id: string; rep_email: string; role: string };
 
-export interface Holder {
-  id: string;
-  rep_email: string;
-  role: string;
-}
+type IssuedRow = Pick<
+  NewAuthorizationRow,
+  | 'publicId'
+  | 'companyId'
+  | 'repName'
+  | 'repEmail'
+  | 'role'
+  | 'roleKey'
+  | 'searchText'
+  | 'issuedAt'
+  | 'expiresAt'
+>;
 
-const HOLDER_COLUMNS = {
-  id: authorizations.id,
-  rep_email: authorizations.repEmail,
-  role: authorizations.role,
-};
-
-/** Returns the inserted rows. A duplicate or a colliding public ID is skipped without an error. */
+/**
+ * Returns the inserted rows. A duplicate or a colliding public ID is skipped without an error. The
+ * rows are one JSON parameter, since building `values()` for an import blocks the event loop.
+ */
 export async function insertAuthorizations(
   transaction: Executor,
-  rows: NewAuthorizationRow[],
+  rows: IssuedRow[],
 ): Promise<Holder[]> {
-  const insertedRows: Holder[] = [];
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    const batch = await transaction
-      .insert(authorizations)
-      .values(rows.slice(start, start + INSERT_BATCH_SIZE))
-      .onConflictDoNothing()
-      .returning(HOLDER_COLUMNS);
-    insertedRows.push(...batch);
-  }
-  return insertedRows;
+  const result = await transaction.execute<Holder>(sql`
+    insert into ${authorizations} (
+      public_id, company_id, rep_name, rep_email, role,
+      role_key, search_text, issued_at, expires_at
+    )
+    select * from json_to_recordset(${JSON.stringify(rows)}) as (
+      "publicId" text, "companyId" uuid, "repName" text, "repEmail" text, role text,
+      "roleKey" text, "searchText" text, "issuedAt" timestamptz, "expiresAt" timestamptz
+    )
+    on conflict do nothing
+    returning id, rep_email, role`);
+  return result.rows;
 }
 
 export async function findOpenAuthorizations(
@@ -44,7 +49,11 @@ export async function findOpenAuthorizations(
 ): Promise<Holder[]> {
   if (emails.length === 0) return [];
   return executor
-    .select(HOLDER_COLUMNS)
+    .select({
+      id: authorizations.id,
+      rep_email: authorizations.repEmail,
+      role: authorizations.role,
+    })
     .from(authorizations)
     .where(
       and(
