@@ -1,7 +1,6 @@
 import { and, desc, eq, lt, ne, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import type { Cursor } from '../../database/paging.ts';
-import { getOnlyRow } from '../../database/rows.ts';
 import {
   authorizationEvents as events,
   users,
