@@ -37,7 +37,8 @@ export function CardCarousel({ cards, selectedId, onSelect }: CardCarouselProps)
   const hasSeveralCards = cards.length > 1;
 
   useEffect(() => {
-    carouselRef.current?.scrollTo({ index: selectedIndex });
+    // The carousel can cancel an animated scroll, which would leave the wrong card in view.
+    carouselRef.current?.scrollTo({ index: selectedIndex, animated: false });
   }, [selectedIndex]);
 
   function selectCard(index: number): void {

@@ -75,6 +75,14 @@ test('dragging a card past halfway shows the next one', async ({ page }) => {
   await expect(page.getByText(SAMPLE_IDS.activeWithUnverifiedDomain)).toBeInViewport({ ratio: 1 });
 });
 
+test('Next card brings the next card into view', async ({ page }) => {
+  await signInToTab(page, SAMPLE_REPRESENTATIVE, 'My Card');
+
+  await page.getByRole('button', { name: 'Next card' }).click();
+
+  await expect(page.getByText(SAMPLE_IDS.activeWithUnverifiedDomain)).toBeInViewport({ ratio: 1 });
+});
+
 test('Show card brings that card into view', async ({ page }) => {
   await signInToTab(page, SAMPLE_REPRESENTATIVE, 'My Card');
   await expect(page.getByText(SAMPLE_IDS.active)).toBeInViewport();
