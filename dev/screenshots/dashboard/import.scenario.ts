@@ -82,7 +82,7 @@ test('import without a connection', async ({ page }) => {
   await expect(page.getByText('Can’t reach Sentby')).toBeVisible();
   await captureScreen(page, 'import-check-failed');
 
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: 'Send the same file' }).click();
   const issueButton = page.getByRole('button', { name: 'Issue 6 authorizations' });
   await expect(issueButton).toBeVisible();
   await page.route(IMPORTS_URL, (route) => route.abort());
