@@ -1,6 +1,6 @@
 // The rules that several features read, each written once as an SQL expression.
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
-import { authorizations, companies, users } from './schema/index.ts';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { authorizationEvents, authorizations, companies, users } from './schema/index.ts';
 
 export const EFFECTIVE_STATUSES = ['active', 'pending', 'revoked', 'rejected', 'expired'] as const;
 export type EffectiveStatus = (typeof EFFECTIVE_STATUSES)[number];
@@ -43,6 +43,11 @@ export function getVisiblePhotoKey(now: Instant): SQL<string | null> {
 
 export function getVerifiedDomain(): SQL<string | null> {
   return sql`case when ${companies.domainVerifiedAt} is not null then ${companies.domain} end`;
+}
+
+export function isVerificationOf(authorizationId: string | SQLWrapper): SQL {
+  return sql`${authorizationEvents.authorizationId} = ${authorizationId}
+    and ${authorizationEvents.kind} = 'viewed_by_verifier'`;
 }
 
 /** The stored fields that the company and the representative both see, under their API names. */

@@ -1,4 +1,4 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 
 /** For statements that always return one row, such as an upsert or an aggregate. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
@@ -8,6 +8,6 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
 }
 
 /** Like `inArray`, but with one array parameter instead of one parameter for each value. */
-export function equalsAny(column: Column, values: string[]): SQL {
+export function equalsAny(column: Column, values: string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }

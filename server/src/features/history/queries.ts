@@ -1,5 +1,6 @@
-import { and, desc, eq, lt, ne, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
+import { isVerificationOf } from '../../database/expressions.ts';
 import type { Cursor } from '../../database/paging.ts';
 import {
   authorizationEvents as events,
@@ -49,10 +50,6 @@ export function findChanges(
     )
     .orderBy(desc(events.at), desc(events.id))
     .limit(limit);
-}
-
-function isVerificationOf(authorizationId: string | Placeholder): SQL {
-  return sql`${events.authorizationId} = ${authorizationId} and ${events.kind} = 'viewed_by_verifier'`;
 }
 
 const getLastVerificationStatement = memoizeByReference((database: Executor) =>

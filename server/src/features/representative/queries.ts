@@ -5,6 +5,7 @@ import {
   getEffectiveStatus,
   getVerifiedDomain,
   hasEffectiveStatus,
+  isVerificationOf,
 } from '../../database/expressions.ts';
 import {
   authorizationEvents,
@@ -30,7 +31,7 @@ export function findClaimedAuthorizations(
       effective_status: getEffectiveStatus(now),
       last_checked_at: sql`(
         select max(at) from ${authorizationEvents}
-        where authorization_id = ${authorizations.id} and kind = 'viewed_by_verifier'
+        where ${isVerificationOf(authorizations.id)}
       )`.mapWith(authorizationEvents.at),
       company_name: companies.name,
       company_website: companies.website,

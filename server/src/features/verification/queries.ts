@@ -5,6 +5,7 @@ import {
   getVerifiedDomain,
   getVisiblePhotoKey,
 } from '../../database/expressions.ts';
+import { equalsAny } from '../../database/rows.ts';
 import {
   authorizationEvents,
   authorizations,
@@ -52,7 +53,7 @@ const getVerificationStatement = memoizeByReference((database: Executor) => {
     .from(authorizations)
     .innerJoin(companies, eq(companies.id, authorizations.companyId))
     .leftJoin(users, eq(users.id, authorizations.repUserId))
-    .where(sql`${authorizations.publicId} = any(${publicIds})`)
+    .where(equalsAny(authorizations.publicId, publicIds))
     .prepare('record_verifications');
 });
 
