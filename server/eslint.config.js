@@ -16,9 +16,17 @@ function restrictImports(files, ...patterns) {
   };
 }
 
-const OTHER_FEATURE_INTERNALS = {
-  regex: '^\\.\\./[\\w-]+/(?!(service|schemas)\\.ts$)',
-  message: 'Use another feature through its service.ts or schemas.ts.',
+const FEATURE_IMPORTS = {
+  regex: '/features/',
+  message: 'Code that every feature uses must not depend on one.',
+};
+const HTTP_IMPORTS = {
+  regex: '/http/',
+  message: 'Only route files and the check pages import http/.',
+};
+const ROUTE_IMPORTS = {
+  regex: '/routes\\.ts$',
+  message: 'Import a function from the file that defines it. Only the app imports routes.',
 };
 
 export default defineConfig(
@@ -51,6 +59,13 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/no-floating-promises': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExportSpecifier, ExportAllDeclaration',
+          message: 'Export a name only where it is defined.',
+        },
+      ],
       'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }],
     },
   },
@@ -58,21 +73,12 @@ export default defineConfig(
   // TypeScript checks the browser's globals in these files; see public/tsconfig.json.
   { files: ['public/**/*.js'], rules: { 'no-undef': 'off' } },
   restrictImports(['src/**']),
-  restrictImports(['src/{adapters,database,http,lib}/**'], {
-    regex: '/features/',
-    message: 'Shared code must not depend on a feature.',
-  }),
-  restrictImports(['src/features/**'], OTHER_FEATURE_INTERNALS),
-  restrictImports(['src/features/*/routes.ts'], OTHER_FEATURE_INTERNALS, {
-    regex: 'queries\\.ts$',
-    message: 'A route calls a service, not a query.',
-  }),
-  restrictImports(['src/features/*/*{q,Q}ueries.ts'], OTHER_FEATURE_INTERNALS, {
-    regex: '(service|routes)\\.ts$',
-    message: 'A query must not depend on a service or a route.',
-  }),
-  restrictImports(['dashboard/src/**'], {
+  restrictImports(['src/http/**'], FEATURE_IMPORTS),
+  restrictImports(['src/{adapters,database,lib}/**'], FEATURE_IMPORTS, HTTP_IMPORTS),
+  restrictImports(['src/features/**'], ROUTE_IMPORTS, HTTP_IMPORTS),
+  restrictImports(['src/features/**/routes.ts', 'src/features/*/check-page/**'], ROUTE_IMPORTS),
+  restrictImports(['dashboard/src/**', 'shared/**'], {
     regex: '^(\\.\\./)+src/',
-    message: 'The dashboard uses the server through its generated API types only.',
+    message: 'Browser code uses the server through shared/ and the generated API types only.',
   }),
 );

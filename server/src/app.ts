@@ -1,13 +1,13 @@
 import cookieParser from 'cookie-parser';
 import express, { type Express, type RequestHandler } from 'express';
 import type { Context } from './context.ts';
-import { createCheckPageRouter } from './features/check-page/routes.ts';
+import { createCheckPageRouter } from './features/verification/check-page/routes.ts';
 import { createDashboardRouter } from './http/dashboard.ts';
 import { createErrorHandler } from './http/errorHandler.ts';
-import { ApiError } from './http/errors.ts';
 import { createRequestLog } from './http/requestLog.ts';
 import { mountRoute } from './http/route.ts';
 import { setDefaultHeaders } from './http/securityHeaders.ts';
+import { ApiError } from './lib/errors.ts';
 import { routes } from './routes.ts';
 
 export interface AppOptions {

@@ -5,8 +5,8 @@ import { createSmtpTransport, type MailTransport } from './adapters/mailTranspor
 import { createDiskStorage, type MediaStorage } from './adapters/mediaStorage.ts';
 import type { Config } from './config.ts';
 import { connectBulkDatabase, connectDatabase, type Database } from './database/client.ts';
-import { createRateLimiter, type RateLimiter } from './http/rateLimit.ts';
 import { generatePublicId } from './lib/publicId.ts';
+import { createRateLimiter, type RateLimiter } from './lib/rateLimiter.ts';
 
 export interface Adapters {
   clock: Clock;

@@ -1,18 +1,17 @@
 import { accountRoutes } from './features/account/routes.ts';
-import { adminRoutes } from './features/admins/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
-import { authorizationRoutes } from './features/authorizations/routes.ts';
-import { companyRoutes } from './features/companies/routes.ts';
-import { domainRoutes } from './features/domains/routes.ts';
-import { exportRoutes } from './features/export/routes.ts';
-import { healthRoutes } from './features/health/routes.ts';
-import { historyRoutes } from './features/history/routes.ts';
-import { importRoutes } from './features/imports/routes.ts';
-import { invitationRoutes } from './features/invitations/routes.ts';
-import { issuingRoutes } from './features/issuing/routes.ts';
-import { lifecycleRoutes } from './features/lifecycle/routes.ts';
-import { profileRoutes } from './features/profile/routes.ts';
-import { representativeRoutes } from './features/representative/routes.ts';
+import { lifecycleRoutes } from './features/authorizations/change/routes.ts';
+import { historyRoutes } from './features/authorizations/history/routes.ts';
+import { issuingRoutes } from './features/authorizations/issue/routes.ts';
+import { representativeRoutes } from './features/authorizations/representative/routes.ts';
+import { authorizationRoutes } from './features/authorizations/table/routes.ts';
+import { adminRoutes } from './features/companies/admins/routes.ts';
+import { domainRoutes } from './features/companies/domain/routes.ts';
+import { invitationRoutes } from './features/companies/invitations/routes.ts';
+import { companyRoutes } from './features/companies/profile/routes.ts';
+import { exportRoutes } from './features/import-export/export/routes.ts';
+import { importRoutes } from './features/import-export/import/routes.ts';
+import { healthRoutes } from './features/operations/routes.ts';
 import { verificationRoutes } from './features/verification/routes.ts';
 import type { Route } from './http/route.ts';
 
@@ -21,7 +20,6 @@ export const routes: Route[] = [
   ...verificationRoutes,
   ...healthRoutes,
   ...authRoutes,
-  ...profileRoutes,
   ...accountRoutes,
   ...representativeRoutes,
   ...companyRoutes,

@@ -4,12 +4,12 @@ import { Logger, run, type Job, type Task, type TaskList } from 'graphile-worker
 import type { Context } from './context.ts';
 import { createPool } from './database/client.ts';
 import { signInMail, signUpMail } from './features/auth/mail.ts';
-import { recheckDomains } from './features/domains/service.ts';
-import { invitationMail } from './features/invitations/mail.ts';
-import { issueMail } from './features/issuing/mail.ts';
-import { revokeMail } from './features/lifecycle/mail.ts';
-import { deliverMail } from './features/mail/service.ts';
-import { pruneExpiredRows, unlockAbandonedJobs } from './features/maintenance/service.ts';
+import { revokeMail } from './features/authorizations/change/mail.ts';
+import { issueMail } from './features/authorizations/issue/mail.ts';
+import { recheckDomains } from './features/companies/domain/confirmation.ts';
+import { invitationMail } from './features/companies/invitations/mail.ts';
+import { deliverMail } from './features/mail/queue.ts';
+import { pruneExpiredRows, unlockAbandonedJobs } from './features/operations/maintenance.ts';
 import { describeErrorForLog } from './lib/errorDetails.ts';
 
 const MAIL_KINDS = [signUpMail, signInMail, issueMail, revokeMail, invitationMail];

@@ -5,7 +5,7 @@ import {
   authorizationEvents,
   authorizations,
   type NewEventRow,
-} from '../../src/database/schema/index.ts';
+} from '../../src/database/schema/authorizations.ts';
 import type { SampleAuthorization } from './files.ts';
 import { buildTimeline, type Timeline } from './timeline.ts';
 

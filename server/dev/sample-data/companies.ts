@@ -1,8 +1,9 @@
 import assert from 'node:assert';
 import type { Context } from '../../src/context.ts';
 import type { Executor } from '../../src/database/client.ts';
-import { companies, companyAdmins, type CompanyRow } from '../../src/database/schema/index.ts';
-import { LOGO, saveImage } from '../../src/features/media/service.ts';
+import { companies, companyAdmins, type CompanyRow } from '../../src/database/schema/companies.ts';
+import { LOGO } from '../../src/features/media/images.ts';
+import { saveImage } from '../../src/features/media/storage.ts';
 import { addDuration } from '../../src/lib/time.ts';
 import { readDevFile, type SampleCompany } from './files.ts';
 import type { UserIdsByEmail } from './users.ts';

@@ -1,7 +1,7 @@
 import type { Context } from '../../src/context.ts';
 import { runInTransaction } from '../../src/database/client.ts';
-import { users } from '../../src/database/schema/index.ts';
-import { formatDomain } from '../../src/features/domains/service.ts';
+import { users } from '../../src/database/schema/accounts.ts';
+import { formatDomain } from '../../src/features/companies/domain/confirmation.ts';
 import type { DnsFile } from '../dnsFile.ts';
 import { insertSampleAuthorization } from './authorizations.ts';
 import { insertSampleCompany } from './companies.ts';

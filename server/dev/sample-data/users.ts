@@ -1,8 +1,9 @@
 import type { Context } from '../../src/context.ts';
 import type { Executor } from '../../src/database/client.ts';
-import { users } from '../../src/database/schema/index.ts';
+import { users } from '../../src/database/schema/accounts.ts';
 import { hashPassword } from '../../src/features/auth/passwords.ts';
-import { PHOTO, saveImage } from '../../src/features/media/service.ts';
+import { PHOTO } from '../../src/features/media/images.ts';
+import { saveImage } from '../../src/features/media/storage.ts';
 import {
   readDevFile,
   sampleAccounts,

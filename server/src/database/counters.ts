@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { memoizeByReference } from '../lib/memoize.ts';
 import type { Executor } from './client.ts';
-import { rateLimits } from './schema/index.ts';
+import { rateLimits } from './schema/limits.ts';
 
 export type Counter = typeof rateLimits.$inferSelect;
 

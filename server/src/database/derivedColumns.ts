@@ -1,4 +1,4 @@
-import type { NewAuthorizationRow } from './schema/index.ts';
+import type { NewAuthorizationRow } from './schema/authorizations.ts';
 
 /** Roles that differ only in case are the same role for the duplicate rule. */
 export function getRoleKey(role: string): string {

@@ -1,6 +1,8 @@
 // The rules that several features read, each written once as an SQL expression.
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { authorizationEvents, authorizations, companies, users } from './schema/index.ts';
+import { users } from './schema/accounts.ts';
+import { authorizationEvents, authorizations } from './schema/authorizations.ts';
+import { companies } from './schema/companies.ts';
 
 export const EFFECTIVE_STATUSES = ['active', 'pending', 'revoked', 'rejected', 'expired'] as const;
 export type EffectiveStatus = (typeof EFFECTIVE_STATUSES)[number];

@@ -1,27 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { Context } from '../context.ts';
-import type { Executor } from '../database/client.ts';
-import {
-  companies,
-  companyAdmins,
-  sessions,
-  users,
-  type CompanyRow,
-  type UserRow,
-} from '../database/schema/index.ts';
-import { memoizeByReference } from '../lib/memoize.ts';
-import { verifyAccessToken } from './accessToken.ts';
-import { ApiError } from './errors.ts';
-
-export interface Caller {
-  user: UserRow;
-  company: CompanyRow | null;
-}
-
-export interface AdminCaller extends Caller {
-  company: CompanyRow;
-}
+import { findCaller } from '../database/callers.ts';
+import { verifyAccessToken } from '../lib/accessToken.ts';
+import type { AdminCaller, Caller } from '../lib/caller.ts';
+import { ApiError } from '../lib/errors.ts';
 
 export interface CallerByAccess {
   public: undefined;
@@ -30,22 +12,6 @@ export interface CallerByAccess {
 }
 
 export type Access = keyof CallerByAccess;
-
-const getCallerStatement = memoizeByReference((database: Executor) =>
-  database
-    .select({ user: users, company: companies })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(companyAdmins, eq(companyAdmins.userId, users.id))
-    .leftJoin(companies, eq(companies.id, companyAdmins.companyId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('find_caller'),
-);
-
-async function findCaller(database: Executor, sessionId: string): Promise<Caller | undefined> {
-  const [caller] = await getCallerStatement(database).execute({ sessionId });
-  return caller;
-}
 
 /** Reads the session on every request, so a sign-out or an admin's removal applies at once. */
 export async function authenticateRequest(

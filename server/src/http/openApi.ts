@@ -4,7 +4,7 @@ import {
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
-import { errorBodySchema, STATUS_BY_ERROR_CODE, type ErrorCode } from './errors.ts';
+import { errorBodySchema, STATUS_BY_ERROR_CODE, type ErrorCode } from '../lib/errors.ts';
 import type { Route } from './route.ts';
 
 type Responses = RouteConfig['responses'];

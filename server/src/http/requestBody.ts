@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { getErrorCode } from '../lib/errorDetails.ts';
-import { ApiError } from './errors.ts';
+import { ApiError } from '../lib/errors.ts';
 
 // The largest JSON body is a bulk action's list of IDs.
 const parseJson = promisify(express.json({ limit: '512kb' }));

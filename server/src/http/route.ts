@@ -1,11 +1,12 @@
 import type { IRouter, Request, Response } from 'express';
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
+import type { ErrorCode } from '../lib/errors.ts';
+import type { RateLimit } from '../lib/rateLimiter.ts';
+import { parseInput } from '../lib/validation.ts';
 import { authenticateRequest, type Access, type CallerByAccess } from './authentication.ts';
-import type { ErrorCode } from './errors.ts';
-import { getClientNetwork, type RateLimit } from './rateLimit.ts';
+import { getClientNetwork } from './clientNetwork.ts';
 import { readJsonBody, readMultipartBody } from './requestBody.ts';
-import { parseInput } from './validation.ts';
 
 /** One declaration yields a route's validation, its handler's types and its OpenAPI operation. */
 export interface Route<

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { users } from '../../src/database/schema/index.ts';
+import { users } from '../../src/database/schema/accounts.ts';
 import {
   countStatuses,
   createUser,

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { oneTimeCodes } from '../../src/database/schema/index.ts';
+import { oneTimeCodes } from '../../src/database/schema/accounts.ts';
 import {
   clock,
   countStatuses,

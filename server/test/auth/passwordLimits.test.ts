@@ -1,6 +1,6 @@
 import { like } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { rateLimits } from '../../src/database/schema/index.ts';
+import { rateLimits } from '../../src/database/schema/limits.ts';
 import { AUTH_REQUEST_LIMIT } from '../../src/features/auth/limits.ts';
 import {
   clock,

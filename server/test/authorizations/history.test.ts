@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { authorizationEvents } from '../../src/database/schema/index.ts';
+import { authorizationEvents } from '../../src/database/schema/authorizations.ts';
 import { addDuration } from '../../src/lib/time.ts';
 import {
   createAuthorization,

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { authorizationEvents } from '../../src/database/schema/index.ts';
+import { authorizationEvents } from '../../src/database/schema/authorizations.ts';
 import { createAuthorization, createUser, database, request, TOMORROW } from '../support/index.ts';
 
 it("redirects the site's root to the page", async () => {

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { companies } from '../../src/database/schema/index.ts';
+import { companies } from '../../src/database/schema/companies.ts';
 import {
   createAuthorization,
   createCompany,

@@ -1,7 +1,7 @@
 import { text as readText } from 'node:stream/consumers';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { exportAuthorizations } from '../../src/features/export/service.ts';
+import { exportAuthorizations } from '../../src/features/import-export/export/export.ts';
 import { previewFile } from '../imports/importRequests.ts';
 import {
   context,

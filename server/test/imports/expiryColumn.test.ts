@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { readExpiryColumn } from '../../src/features/imports/expiryColumn.ts';
+import { readExpiryColumn } from '../../src/features/import-export/import/expiryColumn.ts';
 
 const MARCH_4 = '2035-03-04T23:59:59.999Z';
 const MARCH_25 = '2035-03-25T23:59:59.999Z';

@@ -3,9 +3,9 @@ import iconv from 'iconv-lite';
 import { DateTime } from 'luxon';
 import Papa from 'papaparse';
 import { expect, it } from 'vitest';
-import { readExpiryColumn } from '../../src/features/imports/expiryColumn.ts';
-import { readStaffList } from '../../src/features/imports/staffList.ts';
-import { ApiError } from '../../src/http/errors.ts';
+import { readExpiryColumn } from '../../src/features/import-export/import/expiryColumn.ts';
+import { readStaffList } from '../../src/features/import-export/import/staffList.ts';
+import { ApiError } from '../../src/lib/errors.ts';
 
 const RUN_OPTIONS = { seed: 20350325, numRuns: 300 };
 const FIELDS = ['name', 'email', 'role', 'notes'];

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { dailyEmailCounts } from '../../src/database/schema/index.ts';
+import { dailyEmailCounts } from '../../src/database/schema/limits.ts';
 import { getUtcDay } from '../../src/lib/time.ts';
 import {
   clock,

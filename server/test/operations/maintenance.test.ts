@@ -1,6 +1,7 @@
 import { eq, like, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { oneTimeCodes, rateLimits, sessions } from '../../src/database/schema/index.ts';
+import { oneTimeCodes, sessions } from '../../src/database/schema/accounts.ts';
+import { rateLimits } from '../../src/database/schema/limits.ts';
 import {
   clock,
   createAuthorization,

@@ -1,6 +1,6 @@
 import type { Response } from 'supertest';
 import { expect } from 'vitest';
-import type { ErrorCode, FieldErrors } from '../../src/http/errors.ts';
+import type { ErrorCode, FieldErrors } from '../../src/lib/errors.ts';
 import { logLines } from './logger.ts';
 
 export function expectError(response: Response, status: number, code: ErrorCode): void {

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Test } from 'supertest';
-import { authorizationEvents } from '../../src/database/schema/index.ts';
+import { authorizationEvents } from '../../src/database/schema/authorizations.ts';
 import { generateEmail, type TestAuthorization, type TestUser } from './factories.ts';
 import { database } from './instance.ts';
 import { generateClientIp, request, requestAs, type RequestOptions } from './requests.ts';

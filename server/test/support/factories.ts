@@ -3,14 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { addDerivedColumns } from '../../src/database/derivedColumns.ts';
 import type { EffectiveStatus } from '../../src/database/expressions.ts';
 import { getOnlyRow } from '../../src/database/rows.ts';
-import {
-  authorizations,
-  companies,
-  companyAdmins,
-  users,
-  type CompanyRow,
-  type UserRow,
-} from '../../src/database/schema/index.ts';
+import { users, type UserRow } from '../../src/database/schema/accounts.ts';
+import { authorizations } from '../../src/database/schema/authorizations.ts';
+import { companies, companyAdmins, type CompanyRow } from '../../src/database/schema/companies.ts';
 import { hashPassword } from '../../src/features/auth/passwords.ts';
 import { startSession } from '../../src/features/auth/sessions.ts';
 import { generatePublicId } from '../../src/lib/publicId.ts';

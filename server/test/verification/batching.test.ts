@@ -2,8 +2,8 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../src/database/client.ts';
 import { incrementCounters } from '../../src/database/counters.ts';
-import { authorizations } from '../../src/database/schema/index.ts';
-import { verifyAuthorization } from '../../src/features/verification/service.ts';
+import { authorizations } from '../../src/database/schema/authorizations.ts';
+import { verifyAuthorization } from '../../src/features/verification/verify.ts';
 import { context, createAuthorization, database, NOW, TOMORROW } from '../support/index.ts';
 
 /** Calls the service, because requests over HTTP need not arrive in the same batch. */

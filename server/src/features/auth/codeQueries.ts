@@ -1,6 +1,6 @@
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import { oneTimeCodes } from '../../database/schema/index.ts';
+import { oneTimeCodes } from '../../database/schema/accounts.ts';
 
 export async function replaceCode(
   executor: Executor,

@@ -1,7 +1,7 @@
 import { customAlphabet } from 'nanoid';
 import type { Context } from '../../context.ts';
-import type { UserRow } from '../../database/schema/index.ts';
-import { ApiError } from '../../http/errors.ts';
+import type { UserRow } from '../../database/schema/accounts.ts';
+import { ApiError } from '../../lib/errors.ts';
 import { computeKeyedHash } from '../../lib/keyedHash.ts';
 import { addDuration } from '../../lib/time.ts';
 import { countCodeAttempt, deleteMatchingCode, replaceCode } from './codeQueries.ts';

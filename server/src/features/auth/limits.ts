@@ -1,4 +1,4 @@
-import type { RateLimit } from '../../http/rateLimit.ts';
+import type { RateLimit } from '../../lib/rateLimiter.ts';
 
 const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 60 * MINUTE_SECONDS;

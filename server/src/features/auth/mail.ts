@@ -1,6 +1,7 @@
 // The API answers alike for known and unknown addresses. These mails tell the owner which applies.
 import type { Context } from '../../context.ts';
-import type { MailContent, MailKind } from '../mail/service.ts';
+import type { MailKind } from '../mail/queue.ts';
+import type { MailContent } from '../mail/render.ts';
 import { CODE_LIFETIME, createCode } from './codes.ts';
 import { findUserByEmail } from './userQueries.ts';
 

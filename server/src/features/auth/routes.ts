@@ -1,4 +1,4 @@
-import { getClientNetwork } from '../../http/rateLimit.ts';
+import { getClientNetwork } from '../../http/clientNetwork.ts';
 import { defineRoute } from '../../http/route.ts';
 import { AUTH_REQUEST_LIMIT } from './limits.ts';
 import {
@@ -11,15 +11,15 @@ import {
   sessionSchema,
   signUpSchema,
 } from './schemas.ts';
+import { endSession, refreshSession } from './sessions.ts';
+import { clearSessionCookie, deliverSession, readRefreshToken } from './sessionTransport.ts';
 import {
   requestCode,
   resetPassword,
   signInWithCode,
   signInWithPassword,
   signUp,
-} from './service.ts';
-import { endSession, refreshSession } from './sessions.ts';
-import { clearSessionCookie, deliverSession, readRefreshToken } from './sessionTransport.ts';
+} from './signIn.ts';
 
 const SIGN_IN_STEP = { method: 'post', access: 'public', rateLimit: AUTH_REQUEST_LIMIT } as const;
 

@@ -1,7 +1,7 @@
 import { dictionary } from '@zxcvbn-ts/language-common';
 import { z } from 'zod';
-import { emailField } from '../../http/fields.ts';
-import { userSchema } from '../profile/schemas.ts';
+import { emailField } from '../../lib/fields.ts';
+import { userSchema } from '../account/schemas.ts';
 
 const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
 

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { getOnlyRow } from '../../database/rows.ts';
-import { sessions, users, type UserRow } from '../../database/schema/index.ts';
+import { sessions, users, type UserRow } from '../../database/schema/accounts.ts';
 
 type SessionRow = typeof sessions.$inferSelect;
 

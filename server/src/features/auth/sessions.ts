@@ -1,11 +1,11 @@
 import type { Context } from '../../context.ts';
 import type { Executor } from '../../database/client.ts';
-import type { UserRow } from '../../database/schema/index.ts';
-import { signAccessToken } from '../../http/accessToken.ts';
-import { ApiError } from '../../http/errors.ts';
+import type { UserRow } from '../../database/schema/accounts.ts';
+import { signAccessToken } from '../../lib/accessToken.ts';
+import { ApiError } from '../../lib/errors.ts';
 import { addDuration } from '../../lib/time.ts';
-import { formatUser } from '../profile/service.ts';
-import { claimAuthorizations } from '../representative/service.ts';
+import { formatUser } from '../account/profile.ts';
+import { claimAuthorizations } from '../authorizations/representative/ownAuthorizations.ts';
 import { signRefreshToken, verifyRefreshToken, type RefreshTokenClaims } from './refreshToken.ts';
 import type { Session } from './schemas.ts';
 import { advanceSession, deleteSession, insertSession } from './sessionQueries.ts';

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import { users, type UserRow } from '../../database/schema/index.ts';
+import { users, type UserRow } from '../../database/schema/accounts.ts';
 
 export async function findUserByEmail(
   executor: Executor,

@@ -1,6 +1,6 @@
 import type { EffectiveStatus } from '../../database/expressions.ts';
-import { ApiError, type FieldErrors } from '../../http/errors.ts';
-import { createValidationError } from '../../http/validation.ts';
+import { ApiError, type FieldErrors } from '../../lib/errors.ts';
+import { createValidationError } from '../../lib/validation.ts';
 
 export function createNotFoundError(id: string): ApiError {
   return new ApiError('not_found', `The caller has no authorization with id ${id}`);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createCursorSchema } from '../../database/paging.ts';
-import { emailStatus } from '../../database/schema/index.ts';
-import { createNoteField, effectiveStatusField } from '../../http/fields.ts';
+import { emailStatus } from '../../database/schema/authorizations.ts';
+import { createNoteField, effectiveStatusField } from '../../lib/fields.ts';
 
 export const MAX_SELECTION_COUNT = 10_000;
 

@@ -1,4 +1,4 @@
-import { ApiError } from '../../http/errors.ts';
+import { ApiError } from '../../lib/errors.ts';
 import { addDuration } from '../../lib/time.ts';
 
 const RESEND_COOLDOWN = { minutes: 5 };

@@ -1,8 +1,8 @@
 // Anyone can register a company, so without this limit Sentby would relay spam.
 import type { Context } from '../../context.ts';
 import type { Executor } from '../../database/client.ts';
-import type { AdminCaller } from '../../http/authentication.ts';
-import { ApiError } from '../../http/errors.ts';
+import type { AdminCaller } from '../../lib/caller.ts';
+import { ApiError } from '../../lib/errors.ts';
 import { addDuration, getUtcDay } from '../../lib/time.ts';
 import { findEmailCount, increaseEmailCount } from './queries.ts';
 

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { getOnlyRow } from '../../database/rows.ts';
-import { dailyEmailCounts } from '../../database/schema/index.ts';
+import { dailyEmailCounts } from '../../database/schema/limits.ts';
 
 /** The fields of graphile-worker's `job_spec` type that mail uses. */
 interface JobSpec {

@@ -1,7 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
-import { ApiError } from '../../http/errors.ts';
 import { runCpuIntensiveTask } from '../../lib/cpuLimit.ts';
+import { ApiError } from '../../lib/errors.ts';
 
 const MAX_PIXEL_COUNT = 25_000_000;
 const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/apng'];

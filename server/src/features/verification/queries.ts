@@ -6,12 +6,9 @@ import {
   getVisiblePhotoKey,
 } from '../../database/expressions.ts';
 import { equalsAny } from '../../database/rows.ts';
-import {
-  authorizationEvents,
-  authorizations,
-  companies,
-  users,
-} from '../../database/schema/index.ts';
+import { users } from '../../database/schema/accounts.ts';
+import { authorizationEvents, authorizations } from '../../database/schema/authorizations.ts';
+import { companies } from '../../database/schema/companies.ts';
 import { memoizeByReference } from '../../lib/memoize.ts';
 import type { CompanyConfirmation, VerifyResult } from './schemas.ts';
 

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/route.ts';
 import { companyConfirmationSchema, publicIdParamsSchema, verifyResultSchema } from './schemas.ts';
-import { getCompanyConfirmation, VERIFICATION_LIMIT, verifyAuthorization } from './service.ts';
+import { getCompanyConfirmation, VERIFICATION_LIMIT, verifyAuthorization } from './verify.ts';
 
 export const verificationRoutes = [
   defineRoute({

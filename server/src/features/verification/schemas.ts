@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { effectiveStatusField } from '../../http/fields.ts';
+import { effectiveStatusField } from '../../lib/fields.ts';
 
 // Any string, because a malformed ID answers 404 as an unknown one does.
 export const publicIdParamsSchema = z.object({ publicId: z.string() });

@@ -1,0 +1,27 @@
+import { defineRoute } from '../../../http/route.ts';
+import { idParamsSchema } from '../../../lib/fields.ts';
+import { listAdmins, removeAdmin } from './admins.ts';
+import { adminListSchema } from './schemas.ts';
+
+export const adminRoutes = [
+  defineRoute({
+    operationId: 'listAdmins',
+    summary: "List the company's admins and open invitations",
+    method: 'get',
+    path: '/company/admins',
+    access: 'admin',
+    response: adminListSchema,
+    handle: ({ context, caller }) => listAdmins(context, caller.company.id),
+  }),
+  defineRoute({
+    operationId: 'removeAdmin',
+    summary: "Remove an admin by user ID. With the caller's own ID, leave the company",
+    method: 'delete',
+    path: '/company/admins/:id',
+    access: 'admin',
+    params: idParamsSchema,
+    status: 204,
+    errors: ['not_found', 'last_company_admin'],
+    handle: ({ context, caller, params }) => removeAdmin(context, caller.company.id, params.id),
+  }),
+];

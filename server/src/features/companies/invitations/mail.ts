@@ -1,0 +1,32 @@
+import type { MailKind } from '../../mail/queue.ts';
+import { describeWebsite } from '../../mail/render.ts';
+import { formatCompany } from '../profile/profile.ts';
+import { findReceivedInvitations } from './queries.ts';
+
+export const INVITATION_LIFETIME = { days: 7 };
+
+export const invitationMail: MailKind = {
+  taskName: 'send_invitation_mail',
+  priority: 'normal',
+  async composeMail(context, { recipient, resourceId }) {
+    const { database, clock, config } = context;
+    const invitations = await findReceivedInvitations(database, recipient, clock.now());
+    const invitation = invitations.find(({ id }) => id === resourceId);
+    if (!invitation) return null;
+    const company = formatCompany(context, invitation.company);
+    return {
+      subject: `You’re invited to manage ${company.name} on Sentby`,
+      heading: 'You’re invited to be an admin',
+      paragraphs: [
+        `${invitation.inviterEmail} invited you to issue and revoke authorizations for ${company.name}.`,
+        `To accept, open the dashboard and sign up or sign in with ${recipient}.`,
+      ],
+      details: [
+        { label: 'Company', value: company.name },
+        { label: 'Website', value: describeWebsite(company.verified_domain) },
+      ],
+      links: [{ label: 'Open the dashboard', url: `${config.publicUrl}/dashboard/` }],
+      footnote: `The invitation lasts ${INVITATION_LIFETIME.days} days. If you didn’t expect it, you can ignore this email.`,
+    };
+  },
+};

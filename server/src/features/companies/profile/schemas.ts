@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { createNameField, createNoteField } from '../../../lib/fields.ts';
+import { websiteField } from './website.ts';
+
+export const companyInputSchema = z.object({
+  name: createNameField(2, 100),
+  website: websiteField,
+  description: createNoteField(500),
+});
+
+export const companySchema = z
+  .object({
+    id: z.guid(),
+    name: z.string(),
+    website: z.string().nullable(),
+    description: z.string().nullable(),
+    logo_url: z.string().nullable(),
+    verified_domain: z.string().nullable(),
+    created_at: z.date(),
+  })
+  .meta({ id: 'Company' });
+
+export type CompanyInput = z.output<typeof companyInputSchema>;
+export type Company = z.output<typeof companySchema>;

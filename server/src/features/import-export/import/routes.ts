@@ -1,0 +1,26 @@
+import { defineRoute } from '../../../http/route.ts';
+import { importStaffList } from './import.ts';
+import { importResultSchema, importSchema, MAX_FILE_BYTES } from './schemas.ts';
+
+export const importRoutes = [
+  defineRoute({
+    operationId: 'importStaffList',
+    summary: 'Check each row of a CSV file and, unless dry_run is true, issue the valid ones',
+    method: 'post',
+    path: '/company/imports',
+    access: 'admin',
+    body: importSchema,
+    maxFileBytes: MAX_FILE_BYTES,
+    response: importResultSchema,
+    errors: [
+      'ambiguous_date_order',
+      'daily_email_limit',
+      'empty_file',
+      'malformed_csv',
+      'missing_columns',
+      'too_many_rows',
+      'unsupported_spreadsheet',
+    ],
+    handle: ({ context, caller, body }) => importStaffList(context, caller, body),
+  }),
+];

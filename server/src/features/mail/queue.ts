@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import type { DeliveryStatus } from '../../adapters/mailTransport.ts';
+import type { Context } from '../../context.ts';
+import type { Executor } from '../../database/client.ts';
+import { deleteJobsByKeyPrefix, insertJobs } from './queries.ts';
+import { renderMail, type MailContent } from './render.ts';
+
+// With the queue's exponential backoff, the last attempt is about four days after the first.
+const MAX_ATTEMPT_COUNT = 25;
+// The queue runs lower numbers first.
+const PRIORITY_NUMBERS = { high: 0, normal: 10 };
+
+const mailJobSchema = z.object({ recipient: z.string(), resourceId: z.string().default('') });
+
+/** `resourceId` is the authorization or invitation that the mail is about; codes have none. */
+export type MailJob = z.output<typeof mailJobSchema>;
+
+export interface MailKind {
+  /** Queued jobs store it, so renaming it needs a migration. */
+  taskName: `send_${string}_mail`;
+  priority: keyof typeof PRIORITY_NUMBERS;
+  /** Runs before each delivery attempt. Returns null when the mail no longer applies. */
+  composeMail(context: Context, job: MailJob): Promise<MailContent | null>;
+  recordDelivery?(context: Context, job: MailJob, status: DeliveryStatus): Promise<void>;
+}
+
+function getJobKeyPrefix(recipient: string): string {
+  return `${recipient} `;
+}
+
+/** Pass the transaction of the change that causes the mail, so that both commit or neither. */
+export async function queueMail(
+  transaction: Executor,
+  kind: MailKind,
+  jobs: z.input<typeof mailJobSchema>[],
+): Promise<void> {
+  const jobSpecs = jobs.map((job) => ({
+    identifier: kind.taskName,
+    payload: job,
+    job_key: `${getJobKeyPrefix(job.recipient)}${kind.taskName} ${job.resourceId ?? ''}`,
+    priority: PRIORITY_NUMBERS[kind.priority],
+    max_attempts: MAX_ATTEMPT_COUNT,
+  }));
+  await insertJobs(transaction, jobSpecs);
+}
+
+export async function cancelQueuedMail(transaction: Executor, recipient: string): Promise<void> {
+  await deleteJobsByKeyPrefix(transaction, getJobKeyPrefix(recipient));
+}
+
+/** Runs one queued job. It rejects on a temporary failure, which makes the queue retry. */
+export async function deliverMail(
+  context: Context,
+  kind: MailKind,
+  payload: unknown,
+  attemptNumber: number,
+): Promise<void> {
+  const job = mailJobSchema.parse(payload);
+  const content = await kind.composeMail(context, job);
+  if (!content) return;
+
+  const message = renderMail(job.recipient, content);
+  const status = await context.mailTransport.sendMail(message).catch((error: unknown) => {
+    if (attemptNumber < MAX_ATTEMPT_COUNT) throw error;
+    return 'failed' as const;
+  });
+  if (status === 'failed') context.logger.warn({ task: kind.taskName }, 'Mail delivery failed');
+  await kind.recordDelivery?.(context, job, status);
+}
