@@ -29,13 +29,12 @@ export interface Context extends Adapters {
 /** Builds every dependency. The development entry and the tests pass stand-ins as `overrides`. */
 export function createContext(config: Config, overrides: Partial<Adapters> = {}): Context {
   const database = connectDatabase(config.databaseUrl);
-  const clock = overrides.clock ?? systemClock;
   return {
     config,
     database,
     bulkDatabase: connectBulkDatabase(config.databaseUrl),
-    rateLimiter: createRateLimiter(database, clock, config.authSecret),
-    clock,
+    rateLimiter: createRateLimiter(database.$client, config.authSecret),
+    clock: systemClock,
     mailTransport: createSmtpTransport(config.smtpUrl, config.mailFrom),
     mediaStorage: createDiskStorage(config.mediaDirectory),
     dnsResolver: createDnsResolver(config.dnsServer),

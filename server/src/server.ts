@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { createApp, type AppOptions } from './app.ts';
 import { closeContext, type Context } from './context.ts';
-import { createHttpServer } from './http/httpServer.ts';
 import { startWorker } from './worker.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -14,8 +13,8 @@ export interface RunningServer {
 }
 
 export async function startServer(context: Context, options?: AppOptions): Promise<RunningServer> {
-  const server = createHttpServer(createApp(context, options));
-  await once(server.listen(context.config.port, context.config.host), 'listening');
+  const server = createApp(context, options).listen(context.config.port, context.config.host);
+  await once(server, 'listening');
   const worker = startWorker(context);
 
   async function closeHttpServer(): Promise<void> {

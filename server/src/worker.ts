@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, type Job, type Task, type TaskList } from 'graphile-worker';
 import type { Context } from './context.ts';
-import { createPool } from './database/client.ts';
+import { createPool, isDatabaseUnavailable } from './database/client.ts';
 import { signInMail, signUpMail } from './features/auth/mail.ts';
 import { revokeMail } from './features/authorizations/change/mail.ts';
 import { issueMail } from './features/authorizations/issue/mail.ts';
@@ -55,8 +55,11 @@ export function startWorker(context: Context): Worker {
   const stopController = new AbortController();
   const stopRequested = once(stopController.signal, 'abort');
 
-  function logUnhandledRejection(error: unknown): void {
-    context.logger.error({ error: describeErrorForLog(error) }, 'Unhandled rejection');
+  // The queue does not await the query that records a job's outcome. Its batching options do, but
+  // can hang the queue after an outage. Throwing any other rejection ends the process.
+  function tolerateLostDatabase(error: unknown): void {
+    if (!isDatabaseUnavailable(error)) throw error;
+    context.logger.error({ error: describeErrorForLog(error) }, 'Job outcome not recorded');
   }
 
   async function runQueue(): Promise<void> {
@@ -73,9 +76,7 @@ export function startWorker(context: Context): Worker {
 
   // The queue fails to start while PostgreSQL is unreachable.
   async function runQueueUntilStopped(): Promise<void> {
-    // The queue does not await the query that records a job's outcome, whose failure would end
-    // the process. Its batching options do await it, but can hang the queue after an outage.
-    process.on('unhandledRejection', logUnhandledRejection);
+    process.on('unhandledRejection', tolerateLostDatabase);
     while (!stopController.signal.aborted) {
       await runQueue().catch((error: unknown) => {
         context.logger.error({ error: describeErrorForLog(error) }, 'Job queue stopped');
@@ -83,7 +84,7 @@ export function startWorker(context: Context): Worker {
       await Promise.race([sleep(RESTART_DELAY_MS, null, { ref: false }), stopRequested]);
     }
     await pgPool.end();
-    process.off('unhandledRejection', logUnhandledRejection);
+    process.off('unhandledRejection', tolerateLostDatabase);
   }
 
   const stopped = runQueueUntilStopped();

@@ -27,7 +27,7 @@ it('exposes only the current card to screen readers', async () => {
   expect(screen.queryByText('Surveyor')).not.toBeOnTheScreen();
 });
 
-it('moves the dots when a swipe settles', async () => {
+it('moves the dots when a swipe ends', async () => {
   await openCards();
 
   fireEvent(await findQrCode(), 'snapToItem', 1);

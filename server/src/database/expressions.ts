@@ -2,7 +2,6 @@
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users } from './schema/accounts.ts';
 import { authorizationEvents, authorizations } from './schema/authorizations.ts';
-import { companies } from './schema/companies.ts';
 
 export const EFFECTIVE_STATUSES = ['active', 'pending', 'revoked', 'rejected', 'expired'] as const;
 export type EffectiveStatus = (typeof EFFECTIVE_STATUSES)[number];
@@ -41,10 +40,6 @@ export function hasEffectiveStatus(expectedStatus: EffectiveStatus, now: Instant
 /** Null unless active. Otherwise anyone could obtain a photo by issuing to its owner's address. */
 export function getVisiblePhotoKey(now: Instant): SQL<string | null> {
   return sql`case when ${hasEffectiveStatus('active', now)} then ${users.photoKey} end`;
-}
-
-export function getVerifiedDomain(): SQL<string | null> {
-  return sql`case when ${companies.domainVerifiedAt} is not null then ${companies.domain} end`;
 }
 
 export function isVerificationOf(authorizationId: string | SQLWrapper): SQL {

@@ -27,6 +27,10 @@ export function createCursorSchema<Id>(
     .meta({ type: 'string', description: 'The `next_cursor` of the previous page.' });
 }
 
+export function formatCursor({ at, id }: Cursor<string | number>): string {
+  return `${at.getTime()}_${id}`;
+}
+
 /** `rows` must come from a query limited to `pageSize + 1`; the extra row signals a next page. */
 export function createPage<Item>(
   rows: Item[],
@@ -36,6 +40,5 @@ export function createPage<Item>(
   const items = rows.slice(0, pageSize);
   const lastItem = items.at(-1);
   if (!lastItem || rows.length <= pageSize) return { items, next_cursor: null };
-  const { at, id } = getCursor(lastItem);
-  return { items, next_cursor: `${at.getTime()}_${id}` };
+  return { items, next_cursor: formatCursor(getCursor(lastItem)) };
 }

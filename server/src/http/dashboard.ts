@@ -10,7 +10,7 @@ import { serveImmutableFiles } from './staticFiles.ts';
 // Vite writes this into index.html; see `html.cspNonce` in dashboard/vite.config.ts.
 const NONCE_PLACEHOLDER = '__CSP_NONCE__';
 
-/** Serves the built dashboard. The nonce admits the <style> elements that Mantine renders. */
+/** Serves the built dashboard. The nonce allows the <style> elements that Mantine renders. */
 export function createDashboardRouter(
   buildDirectory: string = resolveServerPath('dashboard/dist'),
 ): Router {

@@ -1,6 +1,6 @@
 import express, { type RequestHandler } from 'express';
 
-/** Serves files whose names change with their content, so clients may cache them for good. */
+/** Serves files whose names change with their content, so clients may cache them indefinitely. */
 export function serveImmutableFiles(directory: string): RequestHandler {
   return express.static(directory, {
     redirect: false,

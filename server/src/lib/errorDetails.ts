@@ -1,3 +1,6 @@
+import pg from 'pg';
+import { ZodError } from 'zod';
+
 /** Drizzle wraps the driver's error, so the useful one is at the end of the `cause` chain. */
 export function getRootCause(error: unknown): unknown {
   return error instanceof Error && error.cause ? getRootCause(error.cause) : error;
@@ -12,16 +15,23 @@ export function getErrorCode(error: unknown): string | undefined {
 interface ErrorDescription {
   type: string;
   code?: string;
+  message?: string;
   frames?: string[];
 }
 
-/** Omits the message, because database and SMTP errors quote parameters and addresses in it. */
+/** True for the errors of the database, of parsers and of SMTP, whose reply is in `response`. */
+function canQuoteUserData(error: Error): boolean {
+  const quotingTypes = [pg.DatabaseError, SyntaxError, URIError, ZodError];
+  return quotingTypes.some((type) => error instanceof type) || 'response' in error;
+}
+
 export function describeErrorForLog(error: unknown): ErrorDescription {
   const cause = getRootCause(error);
   if (!(cause instanceof Error)) return { type: typeof cause };
   return {
     type: cause.constructor.name,
     code: getErrorCode(cause),
+    message: canQuoteUserData(cause) ? undefined : cause.message,
     frames: cause.stack?.replace(cause.message, '').match(/(?<=^ {4}at ).*/gm) ?? [],
   };
 }

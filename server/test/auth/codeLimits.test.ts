@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { oneTimeCodes } from '../../src/database/schema/accounts.ts';
 import {
-  clock,
+  advanceRateLimitTime,
   countStatuses,
   createUser,
   database,
@@ -74,7 +74,7 @@ describe('code requests for one address', () => {
     const email = generateEmail();
     await runConcurrently(5, () => requestCodeFromNewIp('/auth/otp/request', email));
 
-    clock.advanceTime({ minutes });
+    await advanceRateLimitTime({ minutes });
 
     expect((await requestCodeFromNewIp('/auth/otp/request', email)).status).toBe(expectedStatus);
   });
@@ -90,7 +90,7 @@ describe('failed attempts for one address', () => {
     async ({ failureCount, hours, expectedStatus }) => {
       const { email } = await createUser();
       await sendWrongCodes(failureCount, email);
-      clock.advanceTime({ hours });
+      await advanceRateLimitTime({ hours });
 
       const response = await signInWithCode(email, await requestSignInCode(email));
 

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { rateLimits } from '../../src/database/schema/limits.ts';
 import { AUTH_REQUEST_LIMIT } from '../../src/features/auth/limits.ts';
 import {
-  clock,
+  advanceRateLimitTime,
   countStatuses,
   createUser,
   database,
@@ -37,7 +37,7 @@ describe('password failures for one address and IP', () => {
     const { email } = await createUser({ password: PASSWORD });
     await sendWrongPasswords(10, email);
 
-    clock.advanceTime({ minutes });
+    await advanceRateLimitTime({ minutes });
 
     expect((await signInWithPassword(email, PASSWORD)).status).toBe(status);
   });

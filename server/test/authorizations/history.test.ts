@@ -124,6 +124,17 @@ describe('GET /company/authorizations/:id/events', () => {
     expect(items).toHaveLength(120);
   });
 
+  it('reaches every item in order when verifications are months apart', async () => {
+    const authorization = await createAuthorization();
+    const times = listTimes(6, -100 * 24);
+    await insertEvents(authorization, 'viewed_by_verifier', [times[0], times[2], times[4]]);
+    await insertEvents(authorization, 'expiry_changed', [times[1], times[3], times[5]]);
+
+    const items = await fetchAllItems(authorization);
+
+    expect(items.map(({ at }) => new Date(at))).toEqual(times);
+  });
+
   it('pages through events that share one time', async () => {
     const authorization = await createAuthorization();
     await insertEvents(authorization, 'expiry_changed', Array(45).fill(NOW));

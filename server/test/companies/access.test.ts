@@ -110,14 +110,19 @@ describe("another company's admin", () => {
     expect((await callRoute(requestAs(admin), routeName)).text).toBe(previousResponse.text);
   });
 
-  it('changes only their own profile and logo', async () => {
+  it.each([
+    [
+      'saves a profile',
+      (admin, id) => requestAs(admin).put('/company').send({ id, name: 'Renamed' }),
+    ],
+    ['uploads a logo', (admin) => uploadLogo(admin)],
+    ['removes a logo', (admin) => requestAs(admin).delete('/company/logo')],
+  ])('%s without changing the company', async (_description, sendChange) => {
     const { admin } = await createCompany();
     const company = await createCompany();
     const { body: expectedCompany } = await uploadLogo(company.admin);
 
-    await requestAs(admin).put('/company').send({ id: company.id, name: 'Renamed' }).expect(200);
-    await uploadLogo(admin).expect(200);
-    await requestAs(admin).delete('/company/logo').expect(200);
+    await sendChange(admin, company.id).expect(200);
 
     expect((await requestAs(company.admin).get('/company')).body).toEqual(expectedCompany);
   });

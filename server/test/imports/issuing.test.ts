@@ -108,7 +108,7 @@ it('sends a sign-in code ahead of the mail of an earlier import', async () => {
 });
 
 it('issues 10,000 rows, not counting empty ones', { timeout: 120_000 }, async () => {
-  const company = await createCompany({ domainVerifiedAt: NOW });
+  const company = await createCompany({ domain: 'cedar.example', domainVerifiedAt: NOW });
 
   await importFile(generateCsv(10_000).replaceAll('\n', '\n,,,\n'), { company });
 

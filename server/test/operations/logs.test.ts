@@ -67,6 +67,17 @@ describe('the log', () => {
     expectAbsentFromLogs('Okafor', 'maya@example.test');
   });
 
+  it("holds a programming error's message", async () => {
+    const { admin } = await createCompany();
+    vi.spyOn(context, 'generatePublicId').mockImplementation(() => {
+      throw new TypeError('alphabet is not iterable');
+    });
+
+    await issueAuthorization(admin);
+
+    expect(logLines.join('')).toContain('alphabet is not iterable');
+  });
+
   it.each([451, 550])(
     'holds no address from an SMTP %i reply that quotes it',
     async (replyCode) => {

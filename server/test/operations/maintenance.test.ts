@@ -71,8 +71,8 @@ describe('pruning', () => {
 
   it('deletes only the expired rate limit counters', async () => {
     await database.insert(rateLimits).values([
-      { key: 'test:expired', points: 1, expiresAt: ONE_MINUTE_AGO },
-      { key: 'test:current', points: 1, expiresAt: TOMORROW },
+      { key: 'test:expired', points: 1, expire: ONE_MINUTE_AGO.getTime() },
+      { key: 'test:current', points: 1, expire: TOMORROW.getTime() },
     ]);
 
     await runScheduledTask('prune_expired_rows');

@@ -11,6 +11,7 @@ export * from './images.ts';
 export * from './instance.ts';
 export * from './jobs.ts';
 export * from './logger.ts';
+export * from './rateLimits.ts';
 export * from './requests.ts';
 export * from './smtpServer.ts';
 export * from './storedData.ts';

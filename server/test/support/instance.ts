@@ -1,9 +1,9 @@
+import { createServer } from 'node:http';
 import { afterAll, onTestFinished } from 'vitest';
 import { listenOnFreePort, LOOPBACK_ADDRESS } from '../../dev/loopback.ts';
 import { createApp, type AppOptions } from '../../src/app.ts';
 import { loadConfig } from '../../src/config.ts';
 import { closeContext, createContext, type Context } from '../../src/context.ts';
-import { createHttpServer } from '../../src/http/httpServer.ts';
 import { clock } from './clock.ts';
 import { dnsResolver } from './dnsResolver.ts';
 import { environment } from './environment.ts';
@@ -23,7 +23,7 @@ export function createTestContext(variables: NodeJS.ProcessEnv = {}): Context {
 
 // Given an app instead of a URL, Supertest would listen on every interface.
 async function serveApp(context: Context, options?: AppOptions): Promise<Instance> {
-  const server = createHttpServer(createApp(context, options));
+  const server = createServer(createApp(context, options));
   return {
     url: `http://${LOOPBACK_ADDRESS}:${await listenOnFreePort(server)}`,
     context,

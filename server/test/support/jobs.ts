@@ -11,8 +11,13 @@ const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 /** Runs the jobs that are due, one at a time. Their mail arrives in `inbox`. */
 export function runQueuedJobs(workerContext: Context = context): Promise<void> {
-  const taskList = createTaskList(workerContext);
-  return runOnce({ pgPool, taskList, preset, logger: silentLogger, noHandleSignals: true });
+  return runOnce({
+    pgPool: workerContext.bulkDatabase.$client,
+    taskList: createTaskList(workerContext),
+    preset,
+    logger: silentLogger,
+    noHandleSignals: true,
+  });
 }
 
 /** Runs a task that the worker's schedule would start. */

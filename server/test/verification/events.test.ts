@@ -1,5 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../src/database/client.ts';
+import { authorizations } from '../../src/database/schema/authorizations.ts';
 import {
+  context,
   createAuthorization,
   createUser,
   dumpDatabase,
@@ -35,6 +39,17 @@ describe('verification events', () => {
     await runConcurrently(35, () => request().get(`/verify/${authorization.publicId}`));
 
     expect(await listEvents(authorization)).toHaveLength(30);
+  });
+
+  it('does not wait for a deletion in progress', async () => {
+    const { id, publicId } = await createAuthorization();
+
+    const response = await runInTransaction(context.bulkDatabase, async (transaction) => {
+      await transaction.delete(authorizations).where(eq(authorizations.id, id));
+      return request().get(`/verify/${publicId}`);
+    });
+
+    expect(response.status).toBe(200);
   });
 
   it('records nothing for the company confirmation', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
-  clock,
+  advanceRateLimitTime,
   countStatuses,
   createAuthorization,
   expectError,
@@ -46,7 +46,7 @@ describe('verification rate limit', () => {
 
   it('allows verifications again after a minute', async () => {
     await exhaustLimit();
-    clock.advanceTime({ minutes: 1 });
+    await advanceRateLimitTime({ minutes: 1 });
 
     const response = await request().get(UNKNOWN_ID_PATH);
 

@@ -10,7 +10,7 @@ interface DialogProps {
   title: string;
   icon: IconType;
   tone?: Tone;
-  /** Mounted only while the dialog is open, so a form inside starts afresh each time. */
+  /** Mounted only while the dialog is open, so a form inside is reset each time. */
   children: ReactNode;
 }
 

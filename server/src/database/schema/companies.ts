@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts.ts';
 import { checkLength, checkLowerCase, timestamptz } from './columns.ts';
@@ -15,9 +16,14 @@ export const companies = pgTable(
     /** The random part of the TXT record. It changes whenever `domain` does. */
     domainToken: uuid().notNull().defaultRandom(),
     domainVerifiedAt: timestamptz(),
+    /** `domain` while it is confirmed. Only this column is shown as the company's proof. */
+    verifiedDomain: text().generatedAlwaysAs(
+      sql`case when domain_verified_at is not null then domain end`,
+    ),
     createdAt: timestamptz().notNull().defaultNow(),
   },
   (table) => [
+    index('companies_verified_domain').on(table.verifiedDomain),
     checkLength('companies_name_length', table.name, 2, 100),
     checkLength('companies_description_length', table.description, 1, 500),
   ],

@@ -1,12 +1,12 @@
-import { date, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts.ts';
-import { timestamptz } from './columns.ts';
 
-/** One counter for each limit and subject. A migration makes the table unlogged. */
+/** The columns, in order, that rate-limiter-flexible expects. A migration makes the table unlogged. */
 export const rateLimits = pgTable('rate_limits', {
   key: text().primaryKey(),
   points: integer().notNull(),
-  expiresAt: timestamptz().notNull(),
+  /** In milliseconds since the epoch. */
+  expire: bigint({ mode: 'number' }).notNull(),
 });
 
 /** Counts the emails that an admin caused on one UTC day. */

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import { getVerifiedDomain, isOpen } from '../../database/expressions.ts';
+import { isOpen } from '../../database/expressions.ts';
 import { authorizations } from '../../database/schema/authorizations.ts';
 import { companies } from '../../database/schema/companies.ts';
 
@@ -24,7 +24,7 @@ export async function findMailFields(
       role: authorizations.role,
       publicId: authorizations.publicId,
       companyName: companies.name,
-      verifiedDomain: getVerifiedDomain(),
+      verifiedDomain: companies.verifiedDomain,
       isOpen: isOpen(now).mapWith(Boolean),
     })
     .from(authorizations)

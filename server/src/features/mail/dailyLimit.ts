@@ -15,7 +15,7 @@ function assertWithinLimit(
   usedCount: number,
   emailCount: number,
 ): void {
-  const limit = company.domainVerifiedAt ? VERIFIED_DOMAIN_DAILY_LIMIT : DAILY_LIMIT;
+  const limit = company.verifiedDomain ? VERIFIED_DOMAIN_DAILY_LIMIT : DAILY_LIMIT;
   const remaining = Math.max(0, limit - usedCount);
   if (emailCount <= remaining) return;
 

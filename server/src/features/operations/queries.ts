@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, lt, notExists, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { oneTimeCodes, sessions, users } from '../../database/schema/accounts.ts';
 import { invitations } from '../../database/schema/companies.ts';
@@ -10,15 +10,7 @@ export async function deleteExpiredRows(executor: Executor, now: Date): Promise<
   await executor.delete(sessions).where(lt(sessions.expiresAt, now));
   await executor.delete(invitations).where(lt(invitations.expiresAt, now));
   await executor.delete(dailyEmailCounts).where(lt(dailyEmailCounts.day, getUtcDay(now)));
-
-  // In key order, as requests lock them, so that the two cannot deadlock.
-  const expiredKeys = executor
-    .select({ key: rateLimits.key })
-    .from(rateLimits)
-    .where(lt(rateLimits.expiresAt, now))
-    .orderBy(rateLimits.key)
-    .for('update');
-  await executor.delete(rateLimits).where(inArray(rateLimits.key, expiredKeys));
+  await executor.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
 }
 
 /** Keeps a user who holds a code, since they may be about to confirm. */
@@ -42,7 +34,7 @@ export async function deleteExhaustedJobs(executor: Executor): Promise<void> {
     ))`);
 }
 
-/** Judges by mail jobs only, because the other jobs have no bound on their duration. */
+/** Considers only mail jobs, because the other jobs have no bound on their duration. */
 export async function unlockWorkers(executor: Executor, lockedBefore: Date): Promise<void> {
   await executor.execute(sql`
     select graphile_worker.force_unlock_workers(array(

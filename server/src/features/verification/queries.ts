@@ -1,11 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import {
-  getEffectiveStatus,
-  getVerifiedDomain,
-  getVisiblePhotoKey,
-} from '../../database/expressions.ts';
-import { equalsAny } from '../../database/rows.ts';
+import { getEffectiveStatus, getVisiblePhotoKey } from '../../database/expressions.ts';
 import { users } from '../../database/schema/accounts.ts';
 import { authorizationEvents, authorizations } from '../../database/schema/authorizations.ts';
 import { companies } from '../../database/schema/companies.ts';
@@ -22,17 +17,15 @@ interface VerificationRow
 
 const getVerificationStatement = memoizeByReference((database: Executor) => {
   const now = sql.placeholder('now');
-  const publicIds = sql.placeholder('publicIds');
-  // Only a deletion in progress holds a conflicting lock. Waiting for it would fail the batch.
-  const insertedEvents = database.$with('inserted_events', {}).as(sql`
+  const hasPublicId = eq(authorizations.publicId, sql.placeholder('publicId'));
+  // A row that is being deleted gets no event, so that the check never waits for its lock.
+  const insertedEvent = database.$with('inserted_event', {}).as(sql`
     insert into ${authorizationEvents} (authorization_id, kind, at)
-    select id, 'viewed_by_verifier', ${now}
-    from unnest(${publicIds}::text[]) as requested (public_id)
-    join ${authorizations} using (public_id)
-    for key share of ${authorizations} skip locked`);
+    select id, 'viewed_by_verifier', ${now} from ${authorizations} where ${hasPublicId}
+    for key share skip locked`);
 
   return database
-    .with(insertedEvents)
+    .with(insertedEvent)
     .select({
       public_id: authorizations.publicId,
       effective_status: getEffectiveStatus(now),
@@ -43,29 +36,30 @@ const getVerificationStatement = memoizeByReference((database: Executor) => {
       company_name: companies.name,
       company_website: companies.website,
       company_description: companies.description,
-      verified_domain: getVerifiedDomain(),
+      verified_domain: companies.verifiedDomain,
       photoKey: getVisiblePhotoKey(now),
       logoKey: companies.logoKey,
     })
     .from(authorizations)
     .innerJoin(companies, eq(companies.id, authorizations.companyId))
     .leftJoin(users, eq(users.id, authorizations.repUserId))
-    .where(equalsAny(authorizations.publicId, publicIds))
-    .prepare('record_verifications');
+    .where(hasPublicId)
+    .prepare('record_verification');
 });
 
-/** Reads the authorizations, and writes one event for each of `publicIds`, in one statement. */
-export function recordVerifications(
+/** Reads the authorization and records the check, in one statement. */
+export async function recordVerification(
   database: Executor,
-  publicIds: readonly string[],
+  publicId: string,
   now: Date,
-): Promise<VerificationRow[]> {
-  return getVerificationStatement(database).execute({ publicIds, now });
+): Promise<VerificationRow | undefined> {
+  const [row] = await getVerificationStatement(database).execute({ publicId, now });
+  return row;
 }
 
 const getConfirmationStatement = memoizeByReference((database: Executor) =>
   database
-    .select({ verified_domain: getVerifiedDomain() })
+    .select({ verified_domain: companies.verifiedDomain })
     .from(authorizations)
     .innerJoin(companies, eq(companies.id, authorizations.companyId))
     .where(eq(authorizations.publicId, sql.placeholder('publicId')))

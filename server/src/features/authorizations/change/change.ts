@@ -1,4 +1,4 @@
-// Revoking and renewing. Each change takes a list of IDs, so one and many share the same code.
+// Each change takes a list of IDs, so one and many share the same code.
 import type { Context } from '../../../context.ts';
 import { runInTransaction, type Database, type Executor } from '../../../database/client.ts';
 import type { AdminCaller } from '../../../lib/caller.ts';
@@ -17,7 +17,7 @@ import {
 import type { BulkResult } from './schemas.ts';
 
 type Change =
-  { action: 'revoke'; reason: string | null } | { action: 'renew'; expiresAt: Date | null };
+  { action: 'revoke'; reason: string | null } | { action: 'edit'; expiresAt: Date | null };
 
 interface EventSource {
   at: Date;
@@ -36,7 +36,7 @@ async function revokeAuthorizations(
   return rows;
 }
 
-async function renewAuthorizations(
+async function setExpiries(
   transaction: Executor,
   ids: string[],
   expiresAt: Date | null,
@@ -62,8 +62,8 @@ function applyChange(
     if (unknownId) throw createNotFoundError(unknownId);
 
     const source = { at: context.clock.now(), actorUserId: admin.user.id };
-    if (change.action === 'renew') {
-      return renewAuthorizations(transaction, ids, change.expiresAt, source);
+    if (change.action === 'edit') {
+      return setExpiries(transaction, ids, change.expiresAt, source);
     }
     const rows = await revokeAuthorizations(transaction, ids, change.reason, source);
     const mailJobs = rows.map(({ id, repEmail }) => ({ recipient: repEmail, resourceId: id }));

@@ -35,7 +35,7 @@ export const lifecycleRoutes = [
     response: companyAuthorizationSchema,
     errors: ['not_found', 'invalid_transition'],
     handle: ({ context, caller, params, body: { expires_at: expiresAt } }) =>
-      changeAuthorization(context, caller, params.id, { action: 'renew', expiresAt }),
+      changeAuthorization(context, caller, params.id, { action: 'edit', expiresAt }),
   }),
   defineRoute({
     operationId: 'revokeAuthorizations',
@@ -59,6 +59,6 @@ export const lifecycleRoutes = [
     response: bulkResultSchema,
     errors: ['not_found'],
     handle: ({ context, caller, body: { ids, expires_at: expiresAt } }) =>
-      changeAuthorizations(context, caller, ids, { action: 'renew', expiresAt }),
+      changeAuthorizations(context, caller, ids, { action: 'edit', expiresAt }),
   }),
 ];

@@ -1,20 +1,18 @@
 import { DateTime } from 'luxon';
 import type { Context } from '../../../context.ts';
-import { createPage, type Cursor, type Page } from '../../../database/paging.ts';
+import { createPage, formatCursor, type Page } from '../../../database/paging.ts';
 import { getAuthorization } from '../table/list.ts';
 import {
-  countVerifications,
+  countVerificationsByDay,
   findChanges,
-  findLastVerificationBefore,
-  type VerificationDay,
+  findVerificationRange,
+  type Period,
 } from './queries.ts';
 import type { HistoryItem, HistoryQuery } from './schemas.ts';
 
 const PAGE_SIZE = 15;
-
-function compareNewestFirst(first: Cursor<number>, second: Cursor<number>): number {
-  return second.at.getTime() - first.at.getTime() || second.id - first.id;
-}
+// Bounds the number of verifications that one page counts.
+const PERIOD_DAY_COUNT = 45;
 
 /** A day on which the clocks go back to 0:00 has two midnights, and starts at the first. */
 function getDayStart(time: DateTime): Date {
@@ -22,42 +20,38 @@ function getDayStart(time: DateTime): Date {
   return new Date(Math.min(...midnights.map((midnight) => midnight.toMillis())));
 }
 
-/**
- * Returns one item for each day with verifications, newest first. It steps from a day's last
- * verification to the previous day's, so it reads only the days of one page.
- */
-async function listVerificationDays(
-  { database, clock }: Context,
-  authorizationId: string,
-  { time_zone: zone, cursor }: HistoryQuery,
-  limit: number,
-): Promise<HistoryItem[]> {
-  const days: VerificationDay[] = [];
-  const firstDay = DateTime.fromJSDate(cursor?.at ?? clock.now(), { zone });
-  let endTime = getDayStart(firstDay.plus({ days: 1 }));
-
-  while (days.length < limit) {
-    const last = await findLastVerificationBefore(database, authorizationId, endTime);
-    if (!last) break;
-    const startTime = getDayStart(DateTime.fromJSDate(last.at, { zone }));
-    const isOnEarlierPage = cursor && compareNewestFirst(last, cursor) <= 0;
-    if (!isOnEarlierPage) days.push({ ...last, startTime });
-    endTime = startTime;
-  }
-  return countVerifications(database, authorizationId, days);
+function getPeriodEndingOn(lastDay: DateTime): Period {
+  const firstDay = lastDay.minus({ days: PERIOD_DAY_COUNT - 1 });
+  return {
+    startTime: getDayStart(firstDay),
+    endTime: getDayStart(lastDay.plus({ days: 1 })),
+    dayStarts: Array.from({ length: PERIOD_DAY_COUNT }, (_, days) =>
+      getDayStart(firstDay.plus({ days })),
+    ),
+  };
 }
 
 export async function getHistory(
   context: Context,
   companyId: string,
   authorizationId: string,
-  query: HistoryQuery,
+  { time_zone: zone, cursor }: HistoryQuery,
 ): Promise<Page<HistoryItem>> {
+  const { database, clock } = context;
   const { id } = await getAuthorization(context, companyId, authorizationId);
-  const [changes, verificationDays] = await Promise.all([
-    findChanges(context.database, id, query.cursor, PAGE_SIZE + 1),
-    listVerificationDays(context, id, query, PAGE_SIZE + 1),
-  ]);
-  const items = [...changes, ...verificationDays].sort(compareNewestFirst);
+  const pageEnd = cursor?.at ?? clock.now();
+  const { firstAt, lastAt } = await findVerificationRange(database, id, pageEnd);
+  const period = getPeriodEndingOn(DateTime.fromJSDate(lastAt ?? pageEnd, { zone }));
+  const days = await countVerificationsByDay(database, id, period, cursor);
+  const changes = await findChanges(database, id, cursor, PAGE_SIZE + 1);
+
+  // With verifications before the period, the page ends where the period starts.
+  const hasEarlierDays = firstAt !== null && firstAt < period.startTime;
+  const items = [...changes, ...days]
+    .filter((item) => !hasEarlierDays || item.at >= period.startTime)
+    .sort((first, second) => second.at.getTime() - first.at.getTime() || second.id - first.id);
+  if (hasEarlierDays && items.length <= PAGE_SIZE) {
+    return { items, next_cursor: formatCursor({ at: period.startTime, id: 0 }) };
+  }
   return createPage(items, PAGE_SIZE, (item) => item);
 }

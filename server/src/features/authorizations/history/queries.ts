@@ -1,13 +1,13 @@
-import { and, desc, eq, lt, ne, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, lt, lte, max, min, ne, sql } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
 import { isVerificationOf } from '../../../database/expressions.ts';
 import type { Cursor } from '../../../database/paging.ts';
+import { getOnlyRow } from '../../../database/rows.ts';
 import { users } from '../../../database/schema/accounts.ts';
 import {
   authorizationEvents as events,
   type NewEventRow,
 } from '../../../database/schema/authorizations.ts';
-import { memoizeByReference } from '../../../lib/memoize.ts';
 import type { HistoryItem } from './schemas.ts';
 
 /** Records the same event for each of `authorizations`. */
@@ -52,55 +52,47 @@ export function findChanges(
     .limit(limit);
 }
 
-const getLastVerificationStatement = memoizeByReference((database: Executor) =>
-  database
-    .select({ id: events.id, at: events.at })
-    .from(events)
-    .where(
-      and(
-        isVerificationOf(sql.placeholder('authorizationId')),
-        lt(events.at, sql.placeholder('endTime')),
-      ),
-    )
-    .orderBy(desc(events.at), desc(events.id))
-    .limit(1)
-    .prepare('find_last_verification'),
-);
-
-export async function findLastVerificationBefore(
-  database: Executor,
-  authorizationId: string,
-  endTime: Date,
-): Promise<{ id: number; at: Date } | undefined> {
-  const [row] = await getLastVerificationStatement(database).execute({ authorizationId, endTime });
-  return row;
-}
-
-/** `id` and `at` are those of the day's last verification. */
-export interface VerificationDay {
-  id: number;
-  at: Date;
-  startTime: Date;
-}
-
-/** Returns one item for each of `days`. */
-export function countVerifications(
+/** Returns the times of the first and the last verification up to `endTime`. */
+export async function findVerificationRange(
   executor: Executor,
   authorizationId: string,
-  days: VerificationDay[],
+  endTime: Date,
+): Promise<{ firstAt: Date | null; lastAt: Date | null }> {
+  const rows = await executor
+    .select({ firstAt: min(events.at), lastAt: max(events.at) })
+    .from(events)
+    .where(and(isVerificationOf(authorizationId), lte(events.at, endTime)));
+  return getOnlyRow(rows);
+}
+
+export interface Period {
+  startTime: Date;
+  endTime: Date;
+  /** In ascending order. They are a parameter, because PostgreSQL lacks some time zone names. */
+  dayStarts: Date[];
+}
+
+/** Returns one item for each day with verifications, with the ID and time of its last one. */
+export function countVerificationsByDay(
+  executor: Executor,
+  authorizationId: string,
+  { startTime, endTime, dayStarts }: Period,
+  cursor: Cursor<number> | undefined,
 ): Promise<HistoryItem[]> {
-  const isOnDay = sql`${events.at} between day."startTime" and day.at`;
+  const [id, at] = [sql`max(${events.id})`, sql`max(${events.at})`];
   return executor
     .select({
-      id: sql`day.id`.mapWith(events.id),
-      kind: sql<'viewed_by_verifier'>`'viewed_by_verifier'`,
-      at: sql`day.at`.mapWith(events.at),
-      count: executor.$count(events, and(isVerificationOf(authorizationId), isOnDay)),
+      id: id.mapWith(events.id),
+      kind: events.kind,
+      at: at.mapWith(events.at),
+      count: count(),
       actor_email: sql<null>`null`,
       expires_at: sql<null>`null`,
     })
-    .from(
-      sql`json_to_recordset(${JSON.stringify(days)})
-        as day (id bigint, at timestamptz, "startTime" timestamptz)`,
-    );
+    .from(events)
+    .where(
+      and(isVerificationOf(authorizationId), gte(events.at, startTime), lt(events.at, endTime)),
+    )
+    .groupBy(events.kind, sql`width_bucket(${events.at}, ${sql.param(dayStarts)}::timestamptz[])`)
+    .having(cursor && sql`(${at}, ${id}) < (${cursor.at}, ${cursor.id})`);
 }

@@ -3,7 +3,6 @@ import type { Executor } from '../../../database/client.ts';
 import {
   COMMON_AUTHORIZATION_COLUMNS,
   getEffectiveStatus,
-  getVerifiedDomain,
   hasEffectiveStatus,
   isVerificationOf,
 } from '../../../database/expressions.ts';
@@ -33,7 +32,7 @@ export function findClaimedAuthorizations(
       company_name: companies.name,
       company_website: companies.website,
       company_description: companies.description,
-      company_verified_domain: getVerifiedDomain(),
+      company_verified_domain: companies.verifiedDomain,
       logoKey: companies.logoKey,
     })
     .from(authorizations)

@@ -1,6 +1,5 @@
 import type { MailKind } from '../../mail/queue.ts';
 import { describeWebsite } from '../../mail/render.ts';
-import { formatCompany } from '../profile/profile.ts';
 import { findReceivedInvitations } from './queries.ts';
 
 export const INVITATION_LIFETIME = { days: 7 };
@@ -8,12 +7,11 @@ export const INVITATION_LIFETIME = { days: 7 };
 export const invitationMail: MailKind = {
   taskName: 'send_invitation_mail',
   priority: 'normal',
-  async composeMail(context, { recipient, resourceId }) {
-    const { database, clock, config } = context;
+  async composeMail({ database, clock, config }, { recipient, resourceId }) {
     const invitations = await findReceivedInvitations(database, recipient, clock.now());
     const invitation = invitations.find(({ id }) => id === resourceId);
     if (!invitation) return null;
-    const company = formatCompany(context, invitation.company);
+    const { company } = invitation;
     return {
       subject: `You’re invited to manage ${company.name} on Sentby`,
       heading: 'You’re invited to be an admin',
@@ -23,7 +21,7 @@ export const invitationMail: MailKind = {
       ],
       details: [
         { label: 'Company', value: company.name },
-        { label: 'Website', value: describeWebsite(company.verified_domain) },
+        { label: 'Website', value: describeWebsite(company.verifiedDomain) },
       ],
       links: [{ label: 'Open the dashboard', url: `${config.publicUrl}/dashboard/` }],
       footnote: `The invitation lasts ${INVITATION_LIFETIME.days} days. If you didn’t expect it, you can ignore this email.`,

@@ -18,7 +18,7 @@ export function formatCompany(context: Context, company: CompanyRow): Company {
     website: company.website,
     description: company.description,
     logo_url: getMediaUrl(context, company.logoKey),
-    verified_domain: company.domainVerifiedAt ? company.domain : null,
+    verified_domain: company.verifiedDomain,
     created_at: company.createdAt,
   };
 }

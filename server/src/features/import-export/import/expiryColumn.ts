@@ -14,7 +14,7 @@ interface ExpiryCell extends ParsedExpiry {
   text: string;
 }
 
-/** A date such as 25/03/2035 settles the order for the column, unless another contradicts it. */
+/** A date such as 25/03/2035 determines the order for the column, unless another contradicts it. */
 function inferDateOrder(cells: ExpiryCell[]): DateOrder {
   const dependentCells = cells.filter((cell) => cell.day_first !== cell.month_first);
   const isDayFirst = dependentCells.some((cell) => !cell.month_first);

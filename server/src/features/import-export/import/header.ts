@@ -22,7 +22,7 @@ function listCandidates(text: string, delimiter: string): Header[] {
   });
 }
 
-/** The header also settles the delimiter, because title rows mislead Papa Parse's detection. */
+/** The header also determines the delimiter, because title rows mislead Papa Parse's detection. */
 export function findHeader(text: string): Header {
   const [header] = DELIMITERS.flatMap((delimiter) => listCandidates(text, delimiter)).sort(
     (first, second) => first.missingFields.length - second.missingFields.length,

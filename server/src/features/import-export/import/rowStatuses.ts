@@ -19,7 +19,12 @@ export async function markDuplicates(
   rows: ImportRow[],
 ): Promise<ImportRow[]> {
   const emails = listValidEmails(rows);
-  const openAuthorizations = await findOpenAuthorizations(bulkDatabase, companyId, emails, clock.now());
+  const openAuthorizations = await findOpenAuthorizations(
+    bulkDatabase,
+    companyId,
+    emails,
+    clock.now(),
+  );
   const openKeys = new Set(openAuthorizations.map(getDuplicateKey));
   const firstRowNumbers = new Map<string, number>();
 
