@@ -3,10 +3,10 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { createApiClient, type ApiClient } from '@/lib/api/client';
 import { createQueryClient } from '@/lib/api/queryClient';
+import { showErrorToast } from '@/lib/common/toast';
 import type { Device } from '@/lib/device/types';
 import { createAuthenticatedApi } from '@/lib/session/authenticatedApi';
 import { Session } from '@/lib/session/session';
-import { showErrorToast } from '@/lib/toast';
 
 export type Dependencies = {
   apiUrl: string;

@@ -6,8 +6,8 @@ import { EmailField } from '@/components/auth/EmailField';
 import { Button } from '@/components/common/Button';
 import { FormError } from '@/components/form/FormError';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useDependencies } from '@/hooks/useDependencies';
-import { useFormMutation } from '@/hooks/useFormMutation';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { useFormMutation } from '@/hooks/form/useFormMutation';
 import { createResolver, emailSchema } from '@/lib/forms/schemas';
 import { requestCode } from '@/services/authApi';
 

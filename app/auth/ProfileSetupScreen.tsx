@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ProfileForm } from '@/components/account/ProfileForm';
 import { TextLink } from '@/components/auth/TextLink';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useSignOut } from '@/hooks/useAccountActions';
-import { useProfileForm } from '@/hooks/useProfileForm';
+import { useSignOut } from '@/hooks/account/useAccountActions';
+import { useProfileForm } from '@/hooks/account/useProfileForm';
 
 export function ProfileSetupScreen(): ReactElement {
   const profileForm = useProfileForm();

@@ -9,10 +9,10 @@ import { PasswordField } from '@/components/auth/PasswordField';
 import { ResendCode } from '@/components/auth/ResendCode';
 import { Button } from '@/components/common/Button';
 import { FormError } from '@/components/form/FormError';
-import { useDependencies } from '@/hooks/useDependencies';
-import { useFormMutation } from '@/hooks/useFormMutation';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { useFormMutation } from '@/hooks/form/useFormMutation';
+import { showToast } from '@/lib/common/toast';
 import { createResolver, resetPasswordSchema } from '@/lib/forms/schemas';
-import { showToast } from '@/lib/toast';
 import { requestCode, resetPassword } from '@/services/authApi';
 
 export function ResetPasswordScreen({

@@ -4,7 +4,7 @@ import { restartAuthFlow } from '@/app/navigation/restartAuthFlow';
 import type { RootScreenProps } from '@/app/navigation/types';
 import { CodeForm } from '@/components/auth/CodeForm';
 import { CodeScreen } from '@/components/auth/CodeScreen';
-import { useDependencies } from '@/hooks/useDependencies';
+import { useDependencies } from '@/hooks/common/useDependencies';
 import { requestCode, signInWithCode } from '@/services/authApi';
 
 export function SignInCodeScreen({

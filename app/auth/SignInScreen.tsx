@@ -5,9 +5,9 @@ import type { RootScreenProps } from '@/app/navigation/types';
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
 import { TextLink } from '@/components/auth/TextLink';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useCredentialsForm } from '@/hooks/useCredentialsForm';
-import { useDependencies } from '@/hooks/useDependencies';
-import { getPasswordErrorMessage } from '@/lib/errorMessages';
+import { useCredentialsForm } from '@/hooks/auth/useCredentialsForm';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { getPasswordErrorMessage } from '@/lib/api/errorMessages';
 import { signInSchema } from '@/lib/forms/schemas';
 import { requestCode, signInWithPassword } from '@/services/authApi';
 

@@ -5,8 +5,8 @@ import type { RootScreenProps } from '@/app/navigation/types';
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
 import { TextLink } from '@/components/auth/TextLink';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useCredentialsForm } from '@/hooks/useCredentialsForm';
-import { useDependencies } from '@/hooks/useDependencies';
+import { useCredentialsForm } from '@/hooks/auth/useCredentialsForm';
+import { useDependencies } from '@/hooks/common/useDependencies';
 import { signUpSchema } from '@/lib/forms/schemas';
 import { signUp, type SignUpInput } from '@/services/authApi';
 

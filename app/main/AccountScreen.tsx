@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { TabScreenProps } from '@/app/navigation/types';
 import { SignedInAccount } from '@/components/account/SignedInAccount';
 import { SignedOutAccount } from '@/components/account/SignedOutAccount';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
   const user = useCurrentUser();

@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollableEmptyState } from '@/components/common/ScrollableEmptyState';
-import { useAuthorizationList } from '@/hooks/useAuthorizationList';
+import { useAuthorizationList } from '@/hooks/authorization/useAuthorizationList';
 
 export function AuthorizationDetailScreen({
   navigation,

@@ -6,10 +6,10 @@ import { ListSkeleton } from '@/components/authorization/ListSkeleton';
 import { LoadFailure } from '@/components/authorization/LoadFailure';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { useAuthorizationList } from '@/hooks/useAuthorizationList';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { groupAuthorizations } from '@/lib/authorizationGroups';
-import { describePendingCount } from '@/lib/authorizationMessages';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useAuthorizationList } from '@/hooks/authorization/useAuthorizationList';
+import { groupAuthorizations } from '@/lib/authorization/authorizationGroups';
+import { describePendingCount } from '@/lib/authorization/authorizationMessages';
 
 export function AuthorizationsScreen({
   navigation,

@@ -5,8 +5,8 @@ import type { RootScreenProps } from '@/app/navigation/types';
 import { ProfileForm } from '@/components/account/ProfileForm';
 import { ConfirmationSheet } from '@/components/common/ConfirmationSheet';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useProfileForm } from '@/hooks/useProfileForm';
-import { showToast } from '@/lib/toast';
+import { useProfileForm } from '@/hooks/account/useProfileForm';
+import { showToast } from '@/lib/common/toast';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>): ReactElement {
   const profileForm = useProfileForm();

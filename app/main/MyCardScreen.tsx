@@ -9,9 +9,9 @@ import { MyCardHeader } from '@/components/card/MyCardHeader';
 import { NoCards } from '@/components/card/NoCards';
 import { RemovedCardsSheet } from '@/components/card/RemovedCardsSheet';
 import { Gradient } from '@/components/common/Gradient';
-import { useAuthorizationList } from '@/hooks/useAuthorizationList';
-import { useRaisedBrightness } from '@/hooks/useRaisedBrightness';
-import { groupAuthorizations } from '@/lib/authorizationGroups';
+import { useAuthorizationList } from '@/hooks/authorization/useAuthorizationList';
+import { useRaisedBrightness } from '@/hooks/card/useRaisedBrightness';
+import { groupAuthorizations } from '@/lib/authorization/authorizationGroups';
 
 // Together with the request timeout, this removes a revoked card within 30 seconds.
 const POLL_INTERVAL_MS = 15_000;

@@ -4,8 +4,8 @@ import type { RootScreenProps } from '@/app/navigation/types';
 import { Screen } from '@/components/common/Screen';
 import { CheckingView } from '@/components/verification/CheckingView';
 import { VerificationAttempt } from '@/components/verification/VerificationAttempt';
-import { useIsForeground } from '@/hooks/useIsForeground';
-import { useVerificationAttempt } from '@/hooks/useVerificationAttempt';
+import { useIsForeground } from '@/hooks/common/useIsForeground';
+import { useVerificationAttempt } from '@/hooks/verification/useVerificationAttempt';
 
 export function VerificationResultScreen({
   navigation,

@@ -1,5 +1,6 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 
 import { ConfirmEmailScreen } from '@/app/auth/ConfirmEmailScreen';
 import { ForgotPasswordScreen } from '@/app/auth/ForgotPasswordScreen';
@@ -11,13 +12,25 @@ import { SignUpScreen } from '@/app/auth/SignUpScreen';
 import { AuthorizationDetailScreen } from '@/app/main/AuthorizationDetailScreen';
 import { EditProfileScreen } from '@/app/main/EditProfileScreen';
 import { VerificationResultScreen } from '@/app/main/VerificationResultScreen';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
-import { useOpenAuthorizationsOnSignIn } from './useOpenAuthorizationsOnSignIn';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Navigates when sign-in or Profile Setup completes. A restored session starts on Verify. */
+function useOpenAuthorizationsOnSignIn(hasProfile: boolean): void {
+  const navigation = useNavigation<NavigationProp<RootStackParamList>>();
+  const hadProfileRef = useRef(hasProfile);
+
+  useEffect(() => {
+    if (hasProfile && !hadProfileRef.current) {
+      navigation.navigate('Tabs', { screen: 'Authorizations' }, { pop: true });
+    }
+    hadProfileRef.current = hasProfile;
+  }, [hasProfile, navigation]);
+}
 
 export function RootNavigator(): ReactElement {
   const user = useCurrentUser();

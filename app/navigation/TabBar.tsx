@@ -8,7 +8,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { CONTROL_HEIGHT, spacing } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 export function TabBar({
   state,

@@ -9,8 +9,8 @@ import { AccountScreen } from '@/app/main/AccountScreen';
 import { AuthorizationsScreen } from '@/app/main/AuthorizationsScreen';
 import { MyCardScreen } from '@/app/main/MyCardScreen';
 import { VerifyScreen } from '@/app/main/VerifyScreen';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useOfflineSync } from '@/hooks/useOfflineSync';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useOfflineSync } from '@/hooks/card/useOfflineSync';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';

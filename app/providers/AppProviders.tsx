@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { DependenciesContext } from '@/hooks/useDependencies';
+import { DependenciesContext } from '@/hooks/common/useDependencies';
 import type { Dependencies } from '@/lib/dependencies';
 
 import { QueryProvider } from './QueryProvider';

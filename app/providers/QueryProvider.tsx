@@ -2,7 +2,7 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
-import { useDependencies } from '@/hooks/useDependencies';
+import { useDependencies } from '@/hooks/common/useDependencies';
 
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const { device, queryClient } = useDependencies();

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { BackdropScreen } from '@/components/common/BackdropScreen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { spacing } from '@/constants/spacing';
-import { ColorSchemeOverride, useTheme } from '@/hooks/useTheme';
+import { ColorSchemeOverride, useTheme } from '@/hooks/common/useTheme';
 
 type AccountLayoutProps = PropsWithChildren<{ header: ReactNode }>;
 

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { ConfirmationSheet } from '@/components/common/ConfirmationSheet';
 import { FormField } from '@/components/form/FormField';
 import { fontFamilies } from '@/constants/fonts';
-import { useDeleteAccount } from '@/hooks/useAccountActions';
-import { useAuthorizations } from '@/hooks/useAuthorizations';
-import { describeAccountDeletion } from '@/lib/describeAccountDeletion';
-import { getErrorMessage } from '@/lib/errorMessages';
+import { useDeleteAccount } from '@/hooks/account/useAccountActions';
+import { useAuthorizations } from '@/hooks/authorization/useAuthorizations';
+import { describeAccountDeletion } from '@/lib/account/describeAccountDeletion';
+import { getErrorMessage } from '@/lib/api/errorMessages';
 import { createResolver, DELETE_CONFIRMATION, deleteAccountSchema } from '@/lib/forms/schemas';
 
 type DeleteAccountSheetProps = { isVisible: boolean; onClose: () => void };

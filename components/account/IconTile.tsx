@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/common/Icon';
 import type { Tone } from '@/constants/colors';
 import { radii } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 type IconTileProps = { icon: IconName; tone?: Tone };
 

@@ -8,11 +8,11 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconCircle } from '@/components/common/IconCircle';
 import { Notice } from '@/components/common/Notice';
 import { radii, spacing } from '@/constants/spacing';
-import { useDependencies } from '@/hooks/useDependencies';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { useOwnPhotoUri } from '@/hooks/useOwnPhotoUri';
-import type { PhotoPicker } from '@/hooks/usePhotoPicker';
-import { useTheme } from '@/hooks/useTheme';
+import { useOwnPhotoUri } from '@/hooks/account/useOwnPhotoUri';
+import type { PhotoPicker } from '@/hooks/account/usePhotoPicker';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import { useTheme } from '@/hooks/common/useTheme';
 
 const SOURCES = [
   { source: 'camera', label: 'Take photo', icon: 'camera-outline' },

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/common/Button';
 import { FormError } from '@/components/form/FormError';
 import { FormField } from '@/components/form/FormField';
-import type { ProfileFormState } from '@/hooks/useProfileForm';
+import type { ProfileFormState } from '@/hooks/account/useProfileForm';
 
 import { PhotoField } from './PhotoField';
 

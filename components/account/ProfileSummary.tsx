@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { useOwnPhotoUri } from '@/hooks/useOwnPhotoUri';
+import { useOwnPhotoUri } from '@/hooks/account/useOwnPhotoUri';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 import type { User } from '@/lib/api/types';
 
 export function ProfileSummary({ user }: { user: User }): ReactElement {

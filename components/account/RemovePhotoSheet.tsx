@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '@/components/common/ConfirmationSheet';
-import { useRemovePhoto } from '@/hooks/useAccountActions';
-import { getErrorMessage } from '@/lib/errorMessages';
+import { useRemovePhoto } from '@/hooks/account/useAccountActions';
+import { getErrorMessage } from '@/lib/api/errorMessages';
 
 type RemovePhotoSheetProps = { isVisible: boolean; onClose: () => void };
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmationSheet } from '@/components/common/ConfirmationSheet';
 import { Notice } from '@/components/common/Notice';
-import { useSignOut } from '@/hooks/useAccountActions';
+import { useSignOut } from '@/hooks/account/useAccountActions';
 import type { User } from '@/lib/api/types';
 
 import { AccountLayout } from './AccountLayout';

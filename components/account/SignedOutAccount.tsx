@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 
 import { AccountLayout } from './AccountLayout';
 import { AccountSection } from './AccountSection';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { FieldMessage } from '@/components/common/FieldMessage';
 import type { FieldBinding } from '@/components/form/FormField';
 import { radii, spacing } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 import { parseCodeInput } from '@/lib/forms/codeInput';
 import { CODE_LENGTH } from '@/lib/forms/schemas';
 

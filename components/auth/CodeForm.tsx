@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/common/Button';
 import { FormError } from '@/components/form/FormError';
-import { useFormMutation } from '@/hooks/useFormMutation';
+import { useFormMutation } from '@/hooks/form/useFormMutation';
 import { createResolver, codeSchema } from '@/lib/forms/schemas';
 
 import { CodeField } from './CodeField';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { FormError } from '@/components/form/FormError';
 import { spacing } from '@/constants/spacing';
-import type { CredentialsFormState } from '@/hooks/useCredentialsForm';
+import type { CredentialsFormState } from '@/hooks/auth/useCredentialsForm';
 
 import { EmailField } from './EmailField';
 import { OrDivider } from './OrDivider';

@@ -6,9 +6,9 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { spacing, TOUCH_TARGET_SIZE } from '@/constants/spacing';
-import { useCountdown } from '@/hooks/useCountdown';
-import { getErrorMessage } from '@/lib/errorMessages';
-import { showToast } from '@/lib/toast';
+import { useCountdown } from '@/hooks/auth/useCountdown';
+import { getErrorMessage } from '@/lib/api/errorMessages';
+import { showToast } from '@/lib/common/toast';
 
 const RESEND_DELAY_SECONDS = 30;
 

@@ -6,9 +6,9 @@ import { Card } from '@/components/common/Card';
 import { ConfirmationSheet } from '@/components/common/ConfirmationSheet';
 import { Notice } from '@/components/common/Notice';
 import { spacing } from '@/constants/spacing';
-import { useAnswerAuthorization } from '@/hooks/useAnswerAuthorization';
+import { useAnswerAuthorization } from '@/hooks/authorization/useAnswerAuthorization';
+import { getErrorMessage } from '@/lib/api/errorMessages';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { getErrorMessage } from '@/lib/errorMessages';
 
 import { AuthorizationSummary } from './AuthorizationSummary';
 

@@ -6,10 +6,10 @@ import { Button } from '@/components/common/Button';
 import { DividedScrollView } from '@/components/common/DividedScrollView';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { spacing } from '@/constants/spacing';
-import type { AuthorizationList } from '@/hooks/useAuthorizationList';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import type { AuthorizationList } from '@/hooks/authorization/useAuthorizationList';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { isFinalStatus } from '@/lib/authorizationGroups';
+import { isOpenStatus } from '@/lib/authorization/authorizationGroups';
 
 import { AboutCompany } from './AboutCompany';
 import { AnswerButtons } from './AnswerButtons';
@@ -34,7 +34,7 @@ export function AuthorizationDetail({
   const insets = useSafeAreaInsets();
   const isSmallScreen = useIsSmallScreen();
   const status = authorization.effective_status;
-  const paddingBottom = spacing.lg + (isFinalStatus(status) ? insets.bottom : 0);
+  const paddingBottom = spacing.lg + (isOpenStatus(status) ? 0 : insets.bottom);
 
   return (
     <>

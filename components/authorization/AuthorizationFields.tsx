@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DetailRow } from '@/components/common/DetailRow';
 import { ListCard } from '@/components/common/ListCard';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { formatDate, formatExpiry, formatRecentDateTime } from '@/lib/formatDate';
+import { formatDate, formatExpiry, formatRecentDateTime } from '@/lib/common/formatDate';
 
 type AuthorizationFieldsProps = { authorization: RepresentativeAuthorization };
 

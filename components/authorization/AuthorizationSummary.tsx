@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { CompanyLogo } from '@/components/common/CompanyLogo';
 import { spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
 
 const LONG_NAME_LENGTH = 36;

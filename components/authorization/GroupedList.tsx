@@ -5,9 +5,9 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 import { EmptyState } from '@/components/common/EmptyState';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { spacing } from '@/constants/spacing';
-import type { AuthorizationList } from '@/hooks/useAuthorizationList';
+import type { AuthorizationList } from '@/hooks/authorization/useAuthorizationList';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { groupAuthorizations } from '@/lib/authorizationGroups';
+import { groupAuthorizations } from '@/lib/authorization/authorizationGroups';
 
 import { AuthorizationRow } from './AuthorizationRow';
 import { PullToRefresh } from './PullToRefresh';

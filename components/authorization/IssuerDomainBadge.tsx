@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DomainBadge } from '@/components/common/DomainBadge';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { getDomainStatus } from '@/lib/companyDomain';
+import { getDomainStatus } from '@/lib/common/companyDomain';
 
 type IssuerDomainBadgeProps = { authorization: RepresentativeAuthorization };
 

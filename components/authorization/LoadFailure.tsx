@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ScrollableEmptyState } from '@/components/common/ScrollableEmptyState';
-import type { SyncFailure } from '@/hooks/useSyncFailure';
+import type { SyncFailure } from '@/hooks/authorization/useSyncFailure';
 
 import { RefreshButton } from './RefreshButton';
 import { SYNC_FAILURE_CONTENTS } from './syncFailureContent';

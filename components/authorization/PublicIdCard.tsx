@@ -6,9 +6,9 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { PublicIdText } from '@/components/common/PublicIdText';
 import { spacing } from '@/constants/spacing';
-import { useDependencies } from '@/hooks/useDependencies';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { showToast } from '@/lib/toast';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import { showToast } from '@/lib/common/toast';
 
 export function PublicIdCard({ publicId }: { publicId: string }): ReactElement {
   const { device } = useDependencies();

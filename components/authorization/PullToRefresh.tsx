@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { RefreshControl, type ViewProps } from 'react-native';
 
-import { useManualRefresh } from '@/hooks/useManualRefresh';
-import { useTheme } from '@/hooks/useTheme';
+import { useManualRefresh } from '@/hooks/authorization/useManualRefresh';
+import { useTheme } from '@/hooks/common/useTheme';
 
 type PullToRefreshProps = ViewProps & { refetch: () => Promise<unknown> };
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
+import { useManualRefresh } from '@/hooks/authorization/useManualRefresh';
 
 type RefreshButtonProps = Pick<ComponentProps<typeof Button>, 'label' | 'variant'> & {
   refetch: () => Promise<unknown>;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { getDomainStatus } from '@/lib/companyDomain';
+import { getDomainStatus } from '@/lib/common/companyDomain';
 
 const UNCONFIRMED_WARNING =
   'Sentby hasn’t confirmed who runs this company. Accept only if you expected this, as they’ll see your photo.';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
-import type { SyncFailure } from '@/hooks/useSyncFailure';
+import type { SyncFailure } from '@/hooks/authorization/useSyncFailure';
 
 import { SYNC_FAILURE_CONTENTS } from './syncFailureContent';
 

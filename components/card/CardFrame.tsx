@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { palettes } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { ColorSchemeOverride } from '@/hooks/useTheme';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import { ColorSchemeOverride } from '@/hooks/common/useTheme';
 
 import { getCardWidth } from './cardLayout';
 

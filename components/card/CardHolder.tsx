@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import type { TextSize } from '@/constants/fonts';
 import { spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { useOwnPhotoUri } from '@/hooks/useOwnPhotoUri';
+import { useOwnPhotoUri } from '@/hooks/account/useOwnPhotoUri';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 
 import { LONG_TEXT_LENGTH } from './cardLayout';
 import { CardText } from './CardText';

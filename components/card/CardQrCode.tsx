@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { spacing } from '@/constants/spacing';
-import { createQrPayload } from '@/lib/publicId';
+import { createQrPayload } from '@/lib/verification/publicId';
 
 const INITIAL_SIZE = 160;
 const QUIET_ZONE_MODULE_COUNT = 4;

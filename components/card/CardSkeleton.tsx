@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/common/Skeleton';
 import { spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 
 import { CardFrame } from './CardFrame';
 

@@ -5,9 +5,9 @@ import { SYNC_FAILURE_CONTENTS } from '@/components/authorization/syncFailureCon
 import { Notice } from '@/components/common/Notice';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { radii, spacing } from '@/constants/spacing';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import type { SyncFailure } from '@/hooks/useSyncFailure';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import type { SyncFailure } from '@/hooks/authorization/useSyncFailure';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 
 import { AddPhotoButton } from './AddPhotoButton';
 import { MAX_CARD_FONT_SCALE } from './cardLayout';

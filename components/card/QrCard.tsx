@@ -4,16 +4,20 @@ import { StyleSheet } from 'react-native';
 import { CompanyLogo } from '@/components/common/CompanyLogo';
 import { PublicIdText } from '@/components/common/PublicIdText';
 import { spacing } from '@/constants/spacing';
-import { useDependencies } from '@/hooks/useDependencies';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { getCheckAddress } from '@/lib/checkAddress';
 
 import { CardFrame } from './CardFrame';
 import { CardHolder } from './CardHolder';
 import { LONG_TEXT_LENGTH, MAX_CARD_FONT_SCALE } from './cardLayout';
 import { CardQrCode } from './CardQrCode';
 import { CardText } from './CardText';
+
+/** The address of the server's verification page, as a person would type it. */
+function getCheckAddress(apiUrl: string): string {
+  return `${apiUrl.replace(/^https?:\/\//, '')}/check`;
+}
 
 /** Shows no status, so that people scan the card instead of trusting the holder's screen. */
 export function QrCard({ card }: { card: RepresentativeAuthorization }): ReactElement {

@@ -7,10 +7,10 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { spacing } from '@/constants/spacing';
-import { useRemovedCards } from '@/hooks/useRemovedCards';
+import { useRemovedCards } from '@/hooks/card/useRemovedCards';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { groupAuthorizations } from '@/lib/authorizationGroups';
-import { describeStatusChange } from '@/lib/authorizationMessages';
+import { groupAuthorizations } from '@/lib/authorization/authorizationGroups';
+import { describeStatusChange } from '@/lib/authorization/authorizationMessages';
 
 type RemovedCardsSheetProps = { authorizations: RepresentativeAuthorization[] | undefined };
 

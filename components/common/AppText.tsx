@@ -10,7 +10,7 @@ import {
   type FontWeight,
   type TextSize,
 } from '@/constants/fonts';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 export type AppTextProps = TextProps & {
   size?: TextSize;

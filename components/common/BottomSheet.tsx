@@ -1,13 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
-import { useScrollToEndOnKeyboard } from '@/hooks/useScrollToEndOnKeyboard';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -32,6 +31,20 @@ export type BottomSheetProps = {
   tone?: Tone;
   children?: ReactNode;
 };
+
+/** Returns a ref for a scroll view whose last field and buttons must stay above the keyboard. */
+function useScrollToEndOnKeyboard(): RefObject<ScrollView | null> {
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return scrollRef;
+}
 
 export function BottomSheet({
   isVisible,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CONTROL_HEIGHT, radii, spacing, TOUCH_TARGET_SIZE } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { radii } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { InitialsImage } from './InitialsImage';
 

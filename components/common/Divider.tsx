@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 export function Divider({ style }: Pick<ViewProps, 'style'>): ReactElement {
   const { colors } = useTheme();

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { inlineTouchTarget, spacing } from '@/constants/spacing';
-import { getWebsiteDomain, type DomainStatus } from '@/lib/companyDomain';
+import { getWebsiteDomain, type DomainStatus } from '@/lib/common/companyDomain';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';

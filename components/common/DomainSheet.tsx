@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
-import { getWebsiteDomain, type DomainStatus } from '@/lib/companyDomain';
+import { getWebsiteDomain, type DomainStatus } from '@/lib/common/companyDomain';
 
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TextSize } from '@/constants/fonts';
 import { spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';

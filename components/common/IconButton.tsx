@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { radii, TOUCH_TARGET_SIZE } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { AppPressable } from './AppPressable';
 import { Icon, type IconName } from './Icon';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { radii } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { Icon, type IconName } from './Icon';
 

@@ -2,8 +2,8 @@ import { Image, type ImageProps } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
-import { getInitials } from '@/lib/getInitials';
+import { useTheme } from '@/hooks/common/useTheme';
+import { getInitials } from '@/lib/common/getInitials';
 
 import { AppText } from './AppText';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 
 import { spacing } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { MAX_FONT_SCALE } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useTheme } from '@/hooks/useTheme';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

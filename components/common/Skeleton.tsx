@@ -3,7 +3,7 @@ import type { DimensionValue } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { radii } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 const PULSE_ANIMATION: CSSAnimationProperties = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/spacing';
 import { statusAppearances } from '@/constants/statuses';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { fontFamilies, MAX_FONT_SCALE, textSizes } from '@/constants/fonts';
 import { CONTROL_HEIGHT, radii, spacing } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import type { Tone } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Card } from './Card';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { inlineTouchTarget, spacing } from '@/constants/spacing';
-import { useDependencies } from '@/hooks/useDependencies';
+import { useDependencies } from '@/hooks/common/useDependencies';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';

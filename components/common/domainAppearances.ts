@@ -1,5 +1,5 @@
 import type { Tone } from '@/constants/colors';
-import type { DomainStatus } from '@/lib/companyDomain';
+import type { DomainStatus } from '@/lib/common/companyDomain';
 
 import type { IconName } from './Icon';
 

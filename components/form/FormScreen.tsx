@@ -8,8 +8,8 @@ import { BackdropScreen } from '@/components/common/BackdropScreen';
 import { IconButton } from '@/components/common/IconButton';
 import { Logo } from '@/components/common/Logo';
 import { CONTROL_HEIGHT, radii, spacing, TOUCH_TARGET_SIZE } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import { useTheme } from '@/hooks/common/useTheme';
 
 // Keeps the focused field's message and the control after it above the keyboard.
 const KEYBOARD_OFFSET = 3 * CONTROL_HEIGHT;

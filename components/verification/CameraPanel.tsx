@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Gradient } from '@/components/common/Gradient';
-import { useCameraPermission } from '@/hooks/useCameraPermission';
-import { useDependencies } from '@/hooks/useDependencies';
-import { useIsForeground } from '@/hooks/useIsForeground';
-import { useScanHandler } from '@/hooks/useScanHandler';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { useIsForeground } from '@/hooks/common/useIsForeground';
+import { useCameraPermission } from '@/hooks/verification/useCameraPermission';
+import { useScanHandler } from '@/hooks/verification/useScanHandler';
 
 import { CameraNotice } from './CameraNotice';
 import { Viewfinder } from './Viewfinder';

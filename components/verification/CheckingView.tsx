@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Skeleton } from '@/components/common/Skeleton';
 import { spacing } from '@/constants/spacing';
-import { useResultPhotoSize } from '@/hooks/useResultPhotoSize';
 
+import { useResultPhotoSize } from './RepresentativePhoto';
 import { ResultLayout } from './ResultLayout';
 import { StatusEmblem } from './StatusEmblem';
 

@@ -10,8 +10,8 @@ import { DomainBadge } from '@/components/common/DomainBadge';
 import { WebsiteLink } from '@/components/common/WebsiteLink';
 import { spacing } from '@/constants/spacing';
 import type { VerifyResult } from '@/lib/api/types';
-import type { DomainStatus } from '@/lib/companyDomain';
-import { formatDate, formatExpiry } from '@/lib/formatDate';
+import type { DomainStatus } from '@/lib/common/companyDomain';
+import { formatDate, formatExpiry } from '@/lib/common/formatDate';
 
 const LONG_NAME_LENGTH = 50;
 

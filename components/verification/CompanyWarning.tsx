@@ -5,8 +5,8 @@ import { AppText } from '@/components/common/AppText';
 import { Notice } from '@/components/common/Notice';
 import { MAX_FIXED_FONT_SCALE, textSizes } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
-import type { DomainStatus } from '@/lib/companyDomain';
+import { useTheme } from '@/hooks/common/useTheme';
+import type { DomainStatus } from '@/lib/common/companyDomain';
 
 const WARNING =
   "Sentby hasn't confirmed who runs this company. Call them on a number you already have.";

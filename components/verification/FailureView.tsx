@@ -10,8 +10,8 @@ import { PublicIdText } from '@/components/common/PublicIdText';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { spacing } from '@/constants/spacing';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { VerificationFailure } from '@/hooks/useVerification';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import type { VerificationFailure } from '@/hooks/verification/useVerification';
 
 import { getFailureContent } from './failureContent';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { OverlayModal } from '@/components/common/OverlayModal';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/common/useTheme';
 
 type PhotoViewerProps = { name: string; photoUrl: string; isVisible: boolean; onClose: () => void };
 

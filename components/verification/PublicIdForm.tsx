@@ -5,9 +5,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { TextField } from '@/components/common/TextField';
 import { fontFamilies, MAX_FIXED_FONT_SCALE } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { useTheme } from '@/hooks/useTheme';
-import { formatTypedId, parseTypedId, type TypedIdError } from '@/lib/publicId';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import { useTheme } from '@/hooks/common/useTheme';
+import { formatTypedId, parseTypedId, type TypedIdError } from '@/lib/verification/publicId';
 
 import { VerifyButton } from './VerifyButton';
 

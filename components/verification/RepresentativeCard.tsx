@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { PublicIdText } from '@/components/common/PublicIdText';
 import { spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 import type { VerifyResult } from '@/lib/api/types';
 
 import { RepresentativePhoto } from './RepresentativePhoto';

@@ -5,12 +5,16 @@ import { AppPressable } from '@/components/common/AppPressable';
 import { Avatar } from '@/components/common/Avatar';
 import { Icon } from '@/components/common/Icon';
 import { radii, spacing } from '@/constants/spacing';
-import { useResultPhotoSize } from '@/hooks/useResultPhotoSize';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { PhotoViewer } from './PhotoViewer';
 
 type RepresentativePhotoProps = { name: string; photoUrl: string | null; onError: () => void };
+
+export function useResultPhotoSize(): number {
+  return useIsSmallScreen() ? 88 : 116;
+}
 
 export function RepresentativePhoto({
   name,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 import type { EffectiveStatus } from '@/lib/api/types';
 
 type ResultActionsProps = {

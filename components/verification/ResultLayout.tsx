@@ -9,8 +9,8 @@ import { IconButton } from '@/components/common/IconButton';
 import type { GradientName } from '@/constants/colors';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import { useTheme } from '@/hooks/common/useTheme';
 
 type ResultLayoutProps = {
   gradient: GradientName;

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { statusAppearances } from '@/constants/statuses';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import type { VerifyResult } from '@/lib/api/types';
-import type { DomainStatus } from '@/lib/companyDomain';
-import { formatCheckTime } from '@/lib/formatDate';
-import { playStatusHaptic } from '@/lib/statusHaptics';
+import type { DomainStatus } from '@/lib/common/companyDomain';
+import { formatCheckTime } from '@/lib/common/formatDate';
+import { playStatusHaptic } from '@/lib/common/statusHaptics';
 
 import { CompanyCard } from './CompanyCard';
 import { CompanyWarning, getCompanyWarning } from './CompanyWarning';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import { useTheme } from '@/hooks/common/useTheme';
 
 import { LogoBar } from './LogoBar';
 import { SCAN_FRAME_SIZE, ScanFrame } from './ScanFrame';

@@ -5,8 +5,8 @@ import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-n
 import { Icon, type IconName } from '@/components/common/Icon';
 import type { Tone } from '@/constants/colors';
 import { radii, TOUCH_TARGET_SIZE } from '@/constants/spacing';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { ColorSchemeOverride, useTheme } from '@/hooks/useTheme';
+import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import { ColorSchemeOverride, useTheme } from '@/hooks/common/useTheme';
 
 const SCALE_IN_ANIMATION: CSSAnimationProperties = {
   animationName: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useVerification } from '@/hooks/useVerification';
+import { useVerification } from '@/hooks/verification/useVerification';
 
 import { CheckingView } from './CheckingView';
 import { FailureView, type FailureViewProps } from './FailureView';

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Notice, type NoticeProps } from '@/components/common/Notice';
-import { useDependencies } from '@/hooks/useDependencies';
-import type { ScanFeedback, ScanHandler } from '@/hooks/useScanHandler';
-import { ColorSchemeOverride } from '@/hooks/useTheme';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { ColorSchemeOverride } from '@/hooks/common/useTheme';
+import type { ScanFeedback, ScanHandler } from '@/hooks/verification/useScanHandler';
 
 import { CameraNotice } from './CameraNotice';
 import { ScanOverlay } from './ScanOverlay';

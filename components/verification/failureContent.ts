@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/common/Icon';
-import type { VerificationFailure } from '@/hooks/useVerification';
-import { isPossiblyIncomplete } from '@/lib/publicId';
+import type { VerificationFailure } from '@/hooks/verification/useVerification';
+import { isPossiblyIncomplete } from '@/lib/verification/publicId';
 
 type FailureContent = { icon: IconName; title: string; message: string; actionLabel: string };
 

@@ -2,7 +2,7 @@ import type { IconName } from '@/components/common/Icon';
 import type { NoticeProps } from '@/components/common/Notice';
 import type { GradientName } from '@/constants/colors';
 import type { EffectiveStatus, VerifyResult } from '@/lib/api/types';
-import { formatDate } from '@/lib/formatDate';
+import { formatDate } from '@/lib/common/formatDate';
 
 type StatusHeadline = { gradient: GradientName; icon: IconName; summary: string };
 

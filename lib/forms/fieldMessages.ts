@@ -1,5 +1,5 @@
 import { ApiError, type ApiErrorCode } from '@/lib/api/apiError';
-import { getErrorMessage } from '@/lib/errorMessages';
+import { getErrorMessage } from '@/lib/api/errorMessages';
 
 /** Keyed by the API's field names and field error codes, so both validations use the same words. */
 export const FIELD_MESSAGES = {

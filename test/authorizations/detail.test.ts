@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { formatDate, formatDateTime } from '@/lib/formatDate';
+import { formatDate, formatDateTime } from '@/lib/common/formatDate';
 import { setUpApiServer } from '@/test/support/apiServer';
 import { setAppState } from '@/test/support/appState';
 import { findSelectedTab, openTab, pressButton } from '@/test/support/renderApp';

@@ -3,7 +3,7 @@ import {
   formatDate,
   formatDateTime,
   formatRecentDateTime,
-} from '@/lib/formatDate';
+} from '@/lib/common/formatDate';
 
 const TODAY = new Date(2027, 2, 4, 0, 41, 7).toISOString();
 const YESTERDAY = new Date(2027, 2, 3, 23, 59).toISOString();

@@ -1,4 +1,4 @@
-import { getInitials } from '@/lib/getInitials';
+import { getInitials } from '@/lib/common/getInitials';
 
 it.each([
   ['two words', 'Maya Okafor', 'MO'],

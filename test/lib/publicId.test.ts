@@ -1,4 +1,9 @@
-import { createQrPayload, formatTypedId, parseQrPayload, parseTypedId } from '@/lib/publicId';
+import {
+  createQrPayload,
+  formatTypedId,
+  parseQrPayload,
+  parseTypedId,
+} from '@/lib/verification/publicId';
 
 describe('parseTypedId', () => {
   it.each([

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 
-import { formatDate, formatDateTime } from '@/lib/formatDate';
+import { formatDate, formatDateTime } from '@/lib/common/formatDate';
 import { setUpApiServer } from '@/test/support/apiServer';
 import { pressButton, renderApp } from '@/test/support/renderApp';
 

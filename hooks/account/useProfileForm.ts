@@ -1,11 +1,11 @@
 import { useForm, type Control } from 'react-hook-form';
 
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { useFormMutation } from '@/hooks/form/useFormMutation';
 import { createResolver, profileSchema } from '@/lib/forms/schemas';
 import { updateDisplayName, uploadPhoto } from '@/services/accountApi';
 
 import { useCurrentUser } from './useCurrentUser';
-import { useDependencies } from './useDependencies';
-import { useFormMutation } from './useFormMutation';
 import { usePhotoPicker, type PhotoPicker } from './usePhotoPicker';
 
 export type ProfileFormState = {

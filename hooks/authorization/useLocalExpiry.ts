@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { isFinalStatus } from '@/lib/authorizationGroups';
+import { isOpenStatus } from '@/lib/authorization/authorizationGroups';
 
 const CLOCK_INTERVAL_MS = 1000;
 
@@ -11,7 +11,7 @@ function subscribeToClock(listener: () => void): () => void {
 }
 
 function getExpiryTime({ effective_status, expires_at }: RepresentativeAuthorization): number {
-  return expires_at && !isFinalStatus(effective_status) ? Date.parse(expires_at) : Infinity;
+  return expires_at && isOpenStatus(effective_status) ? Date.parse(expires_at) : Infinity;
 }
 
 /**

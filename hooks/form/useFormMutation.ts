@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { getErrorMessage } from '@/lib/errorMessages';
+import { getErrorMessage } from '@/lib/api/errorMessages';
 import { findFieldError } from '@/lib/forms/fieldMessages';
 
 type FormMutation<Input> = {

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { useIsForeground } from '@/hooks/common/useIsForeground';
 import type { CameraPermission } from '@/lib/device/types';
-
-import { useDependencies } from './useDependencies';
-import { useIsForeground } from './useIsForeground';
 
 type CameraPermissionState = {
   /** Null until the system has answered. */

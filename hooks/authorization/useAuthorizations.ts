@@ -1,10 +1,9 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useDependencies } from '@/hooks/common/useDependencies';
 import type { RepresentativeAuthorization, User } from '@/lib/api/types';
 import { listAuthorizations } from '@/services/authorizationApi';
-
-import { useCurrentUser } from './useCurrentUser';
-import { useDependencies } from './useDependencies';
 
 type AuthorizationsOptions = { enabled?: boolean; refetchInterval?: number };
 

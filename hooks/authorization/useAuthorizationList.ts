@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { loadSavedAuthorizations } from '@/lib/savedAuthorizations';
+import { loadSavedAuthorizations } from '@/lib/authorization/savedAuthorizations';
 
 import { useAuthorizations } from './useAuthorizations';
-import { useCurrentUser } from './useCurrentUser';
 import { useLocalExpiry } from './useLocalExpiry';
 import { useSyncFailure, type SyncFailure } from './useSyncFailure';
 

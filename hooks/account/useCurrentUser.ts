@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
+import { useDependencies } from '@/hooks/common/useDependencies';
 import type { User } from '@/lib/api/types';
-
-import { useDependencies } from './useDependencies';
 
 export function useCurrentUser(): User | null {
   const { session } = useDependencies();

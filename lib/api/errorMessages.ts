@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode, type ApiErrorCode } from '@/lib/api/apiError';
+import { ApiError, hasErrorCode, type ApiErrorCode } from './apiError';
 
 const CONNECTION_MESSAGE = 'Can’t reach Sentby. Check your connection and try again.';
 const FALLBACK_MESSAGE = 'Something went wrong. Try again in a moment.';

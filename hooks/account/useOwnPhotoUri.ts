@@ -1,7 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
+import { useDependencies } from '@/hooks/common/useDependencies';
+
 import { useCurrentUser } from './useCurrentUser';
-import { useDependencies } from './useDependencies';
 
 /** The signed-in user's photo, from a copy on the device once that is saved, for offline use. */
 export function useOwnPhotoUri(): string | null {

@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { isConnectionError } from '@/lib/api/apiError';
-
-import { useIsOnline } from './useIsOnline';
 
 export type SyncFailure = 'offline' | 'error';
 

@@ -1,10 +1,9 @@
 import { useForm, type Control } from 'react-hook-form';
 import type { Struct } from 'superstruct';
 
+import { useFormMutation } from '@/hooks/form/useFormMutation';
 import { createResolver, normalizeEmail } from '@/lib/forms/schemas';
 import type { Credentials } from '@/services/authApi';
-
-import { useFormMutation } from './useFormMutation';
 
 type CredentialsFormOptions = {
   schema: Struct<Credentials>;

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
-import { saveAuthorizations } from '@/lib/savedAuthorizations';
-
-import { useAuthorizations } from './useAuthorizations';
-import { useCurrentUser } from './useCurrentUser';
-import { useOwnPhotoUri } from './useOwnPhotoUri';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useOwnPhotoUri } from '@/hooks/account/useOwnPhotoUri';
+import { useAuthorizations } from '@/hooks/authorization/useAuthorizations';
+import { saveAuthorizations } from '@/lib/authorization/savedAuthorizations';
 
 /** Saves what My Card needs without a connection, even if that tab has never been opened. */
 export function useOfflineSync(): void {

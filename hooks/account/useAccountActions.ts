@@ -1,10 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { showToast } from '@/lib/toast';
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { showToast } from '@/lib/common/toast';
 import { deleteAccount, removePhoto } from '@/services/accountApi';
 import { revokeSession } from '@/services/authApi';
-
-import { useDependencies } from './useDependencies';
 
 type AccountMutation = UseMutationResult<void, Error, void>;
 

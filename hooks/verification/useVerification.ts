@@ -1,13 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useId, useState } from 'react';
 
+import { useDependencies } from '@/hooks/common/useDependencies';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { hasErrorCode, isConnectionError } from '@/lib/api/apiError';
 import type { VerifyResult } from '@/lib/api/types';
-import { getDomainStatus, type DomainStatus } from '@/lib/companyDomain';
+import { getDomainStatus, type DomainStatus } from '@/lib/common/companyDomain';
 import { fetchVerifiedDomain, fetchVerifyResult } from '@/services/verificationApi';
-
-import { useDependencies } from './useDependencies';
-import { useIsOnline } from './useIsOnline';
 
 const RESULT_LIFETIME_MS = 2 * 60 * 1000;
 const UNCACHED_QUERY_OPTIONS = { gcTime: 0, staleTime: Infinity, refetchOnWindowFocus: false };

@@ -1,5 +1,5 @@
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { groupAuthorizations } from '@/lib/authorizationGroups';
+import { groupAuthorizations } from '@/lib/authorization/authorizationGroups';
 
 /** `authorizations` is undefined while the list has not loaded. */
 export function describeAccountDeletion(authorizations?: RepresentativeAuthorization[]): string {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
-import { parseQrPayload } from '@/lib/publicId';
+import { parseQrPayload } from '@/lib/verification/publicId';
 
 // The camera reports no event when a code leaves its view, so a timeout detects it.
 const OUT_OF_VIEW_TIMEOUT_MS = 3000;

@@ -1,15 +1,15 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useDependencies } from '@/hooks/common/useDependencies';
 import { hasErrorCode } from '@/lib/api/apiError';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { describeStatusChange } from '@/lib/authorizationMessages';
-import { playStatusHaptic } from '@/lib/statusHaptics';
-import { showErrorToast, showToast } from '@/lib/toast';
+import { describeStatusChange } from '@/lib/authorization/authorizationMessages';
+import { playStatusHaptic } from '@/lib/common/statusHaptics';
+import { showErrorToast, showToast } from '@/lib/common/toast';
 import { answerAuthorization, type Answer } from '@/services/authorizationApi';
 
 import { getAuthorizationsKey } from './useAuthorizations';
-import { useCurrentUser } from './useCurrentUser';
-import { useDependencies } from './useDependencies';
 
 const SUCCESS_MESSAGES: Record<Answer, string> = {
   accept: 'Accepted. Your card is ready.',

@@ -2,10 +2,8 @@ import type { EffectiveStatus, RepresentativeAuthorization } from '@/lib/api/typ
 
 type AuthorizationGroups = Record<'pending' | 'active' | 'past', RepresentativeAuthorization[]>;
 
-export function isFinalStatus(
-  status: EffectiveStatus,
-): status is 'revoked' | 'rejected' | 'expired' {
-  return status !== 'pending' && status !== 'active';
+export function isOpenStatus(status: EffectiveStatus): status is 'pending' | 'active' {
+  return status === 'pending' || status === 'active';
 }
 
 export function groupAuthorizations(
@@ -14,7 +12,7 @@ export function groupAuthorizations(
   const groups: AuthorizationGroups = { pending: [], active: [], past: [] };
   for (const authorization of authorizations) {
     const status = authorization.effective_status;
-    groups[isFinalStatus(status) ? 'past' : status].push(authorization);
+    groups[isOpenStatus(status) ? status : 'past'].push(authorization);
   }
   return groups;
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { useDependencies } from './useDependencies';
+import { useDependencies } from '@/hooks/common/useDependencies';
 
 /** Keeps the display bright and awake while `isEnabled` is true and the screen is in view. */
 export function useRaisedBrightness(isEnabled: boolean): void {

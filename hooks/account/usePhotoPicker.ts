@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useDependencies } from '@/hooks/common/useDependencies';
 import type { PhotoSource, PickedPhoto } from '@/lib/device/types';
-
-import { useDependencies } from './useDependencies';
 
 export type PhotoPicker = {
   /** A cancelled or failed pick leaves `photo` unchanged. */
