@@ -1,4 +1,3 @@
-import { LONGEST } from '@/dev/screenshots/support/extremeValues';
 import {
   createAccount,
   createAuthorization,
@@ -13,6 +12,7 @@ import {
   test,
   VIEWPORTS,
 } from '@/e2e/support';
+import { LONGEST } from '@/e2e/support/extremeValues';
 
 import { getQrCode, openTab, signInToTab } from './representativeSteps';
 

@@ -1,4 +1,3 @@
-import { LONGEST } from '@/dev/screenshots/support';
 import {
   createAuthorization,
   createCompany,
@@ -8,6 +7,7 @@ import {
   VIEWPORTS,
   type CompanyOptions,
 } from '@/e2e/support';
+import { LONGEST } from '@/e2e/support/extremeValues';
 
 import { COMPANY_WARNING, getMainHeading, openCheck } from './support';
 

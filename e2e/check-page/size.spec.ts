@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { LONGEST } from '@/dev/screenshots/support';
 import { createAccount, createAuthorization, createCompany, expect, test } from '@/e2e/support';
+import { LONGEST } from '@/e2e/support/extremeValues';
 
 import { openCheck } from './support';
 

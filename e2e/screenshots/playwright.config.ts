@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { baseConfig } from '../../e2e/support/baseConfig';
+import { baseConfig } from '../support/baseConfig';
 
 export default defineConfig(baseConfig, {
   testMatch: '*.scenario.ts',

@@ -10,8 +10,9 @@ import {
   test,
 } from '@/e2e/support';
 import { getHeading } from '@/e2e/support/verification';
+import { EXTREME_CASES } from '@/e2e/support/extremeValues';
 
-import { captureScreen, EXTREME_CASES } from '../support';
+import { captureScreen } from '../captureScreen';
 
 const PUBLIC_IDS = {
   active: SAMPLE_IDS.active,

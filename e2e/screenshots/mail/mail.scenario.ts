@@ -10,8 +10,9 @@ import {
   readNextMail,
   test,
 } from '@/e2e/support';
+import { EXTREME_CASES } from '@/e2e/support/extremeValues';
 
-import { captureScreen, EXTREME_CASES } from '../support';
+import { captureScreen } from '../captureScreen';
 
 async function captureNextMail(page: Page, email: string, name: string, subject?: RegExp) {
   const mail = await readNextMail(email, subject);

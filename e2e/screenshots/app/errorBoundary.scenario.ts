@@ -1,6 +1,6 @@
 import { openApp, test } from '@/e2e/support';
 
-import { captureScreen } from '../support';
+import { captureScreen } from '../captureScreen';
 
 test('render error', async ({ page }) => {
   // A stored name of the wrong type makes the Account tab throw while it renders.

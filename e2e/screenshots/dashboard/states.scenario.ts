@@ -11,7 +11,7 @@ import {
   test,
 } from '@/e2e/support';
 
-import { captureScreen } from '../support';
+import { captureScreen } from '../captureScreen';
 
 test('sign-in states', async ({ page }) => {
   await openDashboard(page);

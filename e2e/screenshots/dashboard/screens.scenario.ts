@@ -1,8 +1,9 @@
 import { SCREENS } from '@/e2e/dashboard/screens';
 import { createAuthorization, createCompany, signInToDashboard, test } from '@/e2e/support';
 import { clickButton, clickDialogButton } from '@/e2e/dashboard/helpers';
+import { EXTREME_CASES, LONGEST } from '@/e2e/support/extremeValues';
 
-import { captureScreen, EXTREME_CASES, LONGEST } from '../support';
+import { captureScreen } from '../captureScreen';
 
 // The table's columns and the detail panel change at several widths.
 const RESPONSIVE_SCREENS = ['table', 'detail'];

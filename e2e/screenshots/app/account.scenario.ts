@@ -14,8 +14,9 @@ import {
   signInToApp,
   test,
 } from '@/e2e/support';
+import { EXTREME_CASES } from '@/e2e/support/extremeValues';
 
-import { captureScreen, EXTREME_CASES } from '../support';
+import { captureScreen } from '../captureScreen';
 
 test('account, signed out', async ({ page }) => {
   await openAccount(page);

@@ -7,8 +7,9 @@ import {
   openImportPage,
   WORKBOOK_BYTES,
 } from '@/e2e/support/staffLists';
+import { EXTREME_CASES, LONGEST } from '@/e2e/support/extremeValues';
 
-import { captureScreen, EXTREME_CASES, LONGEST } from '../support';
+import { captureScreen } from '../captureScreen';
 
 const STAFF_LIST = `Employee No,First name,Last name,Work email,Job title,Depot,End date
 101,Hannah,Lindqvist,hannah@depot.example,Field Technician,North,31/03/2045

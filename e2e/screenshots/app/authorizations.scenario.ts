@@ -8,7 +8,7 @@ import {
   test,
 } from '@/e2e/support';
 
-import { captureScreen } from '../support';
+import { captureScreen } from '../captureScreen';
 
 test('authorizations', async ({ page, context }) => {
   await signInToTab(page, SAMPLE_REPRESENTATIVE, 'Authorizations');

@@ -1,4 +1,4 @@
-import type { CompanyOptions } from '@/e2e/support';
+import type { CompanyOptions } from './factories/companies';
 
 type ExtremeCase = { label: string; name: string; role: string; company: CompanyOptions };
 

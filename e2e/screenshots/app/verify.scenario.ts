@@ -1,7 +1,7 @@
 import { openApp, SAMPLE_IDS, scanQrCode, test } from '@/e2e/support';
 import { getHeading } from '@/e2e/support/verification';
 
-import { captureScreen } from '../support';
+import { captureScreen } from '../captureScreen';
 
 const CAMERA_BUTTONS = {
   granted: 'Turn light on',

@@ -7,7 +7,7 @@ import {
 } from '@/e2e/app/accountSteps';
 import { getUrl, test } from '@/e2e/support';
 
-import { captureScreen } from '../support';
+import { captureScreen } from '../captureScreen';
 
 const CREDENTIALS = { email: 'noor@northgate.example', password: 'seven green doors' };
 

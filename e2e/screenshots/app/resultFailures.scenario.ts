@@ -3,7 +3,7 @@ import type { Page, Route } from '@playwright/test';
 import { getUrl, openApp, SAMPLE_IDS, scanQrCode, test } from '@/e2e/support';
 import { getHeading } from '@/e2e/support/verification';
 
-import { captureScreen } from '../support';
+import { captureScreen } from '../captureScreen';
 
 const FAULTS = {
   offline: (route: Route) => route.abort(),

@@ -6,8 +6,9 @@ import {
   SAMPLE_REPRESENTATIVE,
   test,
 } from '@/e2e/support';
+import { EXTREME_CASES } from '@/e2e/support/extremeValues';
 
-import { captureScreen, EXTREME_CASES } from '../support';
+import { captureScreen } from '../captureScreen';
 
 test('my card', async ({ page, context }) => {
   await signInToTab(page, SAMPLE_REPRESENTATIVE, 'My Card');

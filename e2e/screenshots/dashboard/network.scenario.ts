@@ -2,7 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { SAMPLE_ADMIN, signInToDashboard, test } from '@/e2e/support';
 
-import { captureScreen } from '../support';
+import { captureScreen } from '../captureScreen';
 
 const PATHS = { table: '/authorizations', detail: '/authorizations/any', admins: '/admins' };
 

@@ -1,8 +1,9 @@
 import { PAGE_STATES } from '@/e2e/check-page/pageStates';
 import { openCheck } from '@/e2e/check-page/support';
 import { createAuthorization, createCompany, test, VIEWPORTS } from '@/e2e/support';
+import { EXTREME_CASES } from '@/e2e/support/extremeValues';
 
-import { captureScreen, EXTREME_CASES } from '../support';
+import { captureScreen } from '../captureScreen';
 
 for (const [name, openState] of Object.entries(PAGE_STATES)) {
   test(name, async ({ page }) => {

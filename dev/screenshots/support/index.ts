@@ -1,2 +1,0 @@
-export * from './captureScreen';
-export * from './extremeValues';
