@@ -16,7 +16,7 @@ export const api = createClient<paths>({ baseUrl: location.origin, fetch: sendWi
 
 let pendingRefresh: Promise<void> | undefined;
 
-/** Concurrent callers share one request. Only a refused refresh token ends the session. */
+/** Concurrent callers share one request. Only a rejected refresh token ends the session. */
 export function refreshSession(): Promise<void> {
   pendingRefresh ??= getData(authApi.POST('/auth/refresh', { body: {} }))
     .then(setSession, (error: unknown) => {

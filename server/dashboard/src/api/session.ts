@@ -14,7 +14,7 @@ export function setSession(nextSession: Session | null): void {
   if (hasUserChanged) userListeners.forEach((listener) => listener());
 }
 
-/** Calls `listener` on sign-in, on sign-out and when another user's session takes over. */
+/** Calls `listener` on sign-in, on sign-out and when the session's user changes. */
 export function subscribeToUser(listener: () => void): () => void {
   userListeners.add(listener);
   return () => userListeners.delete(listener);

@@ -16,7 +16,7 @@ interface ConfirmButtonProps {
   children: ReactNode;
 }
 
-/** A button for a final action, which asks first. */
+/** A button for an irreversible action, with a confirmation dialog. */
 export function ConfirmButton({
   label,
   buttonProps,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 interface CountedTextareaProps extends TextareaProps {
   value?: string;
-  /** Shown but not enforced, so that pasted text is never cut off. */
+  /** Shown but not enforced, so that pasted text is never truncated. */
   characterLimit: number;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import classes from './FactList.module.css';
 
-/** Label and value rows. A row whose value is null is left out. */
+/** Label and value rows. A row whose value is null is omitted. */
 export function FactList({ facts }: { facts: Record<string, string | null> }): ReactNode {
   return (
     <dl className={classes.list}>

@@ -5,7 +5,7 @@ import { getInitials } from '../lib/initials';
 interface PersonAvatarProps {
   name: string;
   photoUrl?: string | null;
-  /** Omit where the name stands beside a small, decorative avatar. */
+  /** Omit where the name is rendered beside a small, decorative avatar. */
   alt?: string;
   size?: number;
   radius?: MantineRadius;

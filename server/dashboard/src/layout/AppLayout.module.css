@@ -15,7 +15,7 @@
 .content {
   padding-bottom: var(--tab-bar-height);
 
-  /* Keeps a focused control clear of the bars at the bottom of the window. */
+  /* Prevents the bars at the bottom of the viewport from covering a focused control. */
   :is(a, button, input, textarea) {
     scroll-margin-bottom: calc(var(--tab-bar-height) + 6rem);
   }

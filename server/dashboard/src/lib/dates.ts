@@ -1,4 +1,4 @@
-const MS_PER_DAY = 86_400_000;
+import { DateTime } from 'luxon';
 
 export function formatDate(timestamp: string): string {
   return new Date(timestamp).toLocaleDateString(undefined, { dateStyle: 'medium' });
@@ -14,8 +14,8 @@ export function formatDateTime(timestamp: string): string {
 
 /** Local calendar days from today to `timestamp`, negative in the past. */
 export function getDayOffset(timestamp: string): number {
-  const differenceMs = new Date(timestamp).setHours(0, 0, 0, 0) - new Date().setHours(0, 0, 0, 0);
-  return Math.round(differenceMs / MS_PER_DAY);
+  const today = DateTime.now().startOf('day');
+  return Math.round(DateTime.fromISO(timestamp).startOf('day').diff(today, 'days').days);
 }
 
 export function formatDay(timestamp: string): string {

@@ -53,7 +53,7 @@ export function getFieldMessage(field: string, code: FieldErrorCode): string {
   return FIELD_MESSAGES[field]?.[code] ?? DEFAULT_MESSAGES[code];
 }
 
-/** The message for each field that the server refused, keyed by the API's field name. */
+/** The message for each field that the server rejected, keyed by the API's field name. */
 export function getFieldMessages(error: unknown): Record<string, string> {
   if (!(error instanceof ApiError)) return {};
   const invalidField = FIELDS_BY_ERROR_CODE[error.code];

@@ -25,7 +25,7 @@
     box-shadow: 0 0 0 1px var(--input-bd);
   }
 
-  /* Mantine turns an invalid field's placeholder red, like a refused value. */
+  /* Mantine turns an invalid field's placeholder red, like an invalid value. */
   &::placeholder {
     color: var(--mantine-color-placeholder);
   }

@@ -16,7 +16,7 @@ const CODE_LENGTH = 6;
 interface CodeStepProps {
   flow: CodeFlow;
   submitLabel: string;
-  /** Explains an email that holds no code. */
+  /** Explains an email that contains no code. */
   hint?: string;
   hasPasswordField?: boolean;
   onSubmit: (credentials: CodeCredentials) => Promise<void>;

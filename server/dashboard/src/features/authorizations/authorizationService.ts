@@ -7,7 +7,7 @@ import type { Filters } from './useFilters';
 export type Representative = Pick<Authorization, 'rep_name' | 'rep_email' | 'role'>;
 export type BulkResult = ResponseBody<'/company/bulk/revoke', 'post'>;
 
-/** Also reloads after a refusal, which usually means that the data on screen is out of date. */
+/** Also refetches after an error response, which usually means that the cached data is stale. */
 function applyChange<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
   return getData(call).finally(invalidateAuthorizations);
 }
@@ -41,8 +41,6 @@ export function changeExpiryInBulk(ids: string[], expiresAt: string | null): Pro
   return applyChange(api.POST('/company/bulk/expiry', { body: { ids, expires_at: expiresAt } }));
 }
 
-export function fetchEditableIds(
-  query: Filters,
-): Promise<ResponseBody<'/company/authorization-ids'>> {
+export function fetchOpenIds(query: Filters): Promise<ResponseBody<'/company/authorization-ids'>> {
   return getData(api.GET('/company/authorization-ids', { params: { query } }));
 }

@@ -14,7 +14,7 @@ import type { Filters } from './useFilters';
 
 export const PAGE_SIZE = 25;
 
-/** Picks up representatives' answers. React Query pauses polling in a hidden tab. */
+/** Polls for status changes. React Query pauses polling in a hidden tab. */
 const POLL_INTERVAL_MS = 5000;
 
 const PAGE_QUERY_KEY = [...queryKeys.authorizations, 'page'];
@@ -52,7 +52,7 @@ function findListedAuthorization(id: string): Authorization | undefined {
     .find((authorization) => authorization.id === id);
 }
 
-/** Starts from the table's row, which is more recent than an earlier response would be. */
+/** The placeholder is the table's row, which is more recent than a cached response. */
 export function useAuthorization(id: string): UseQueryResult<Authorization> {
   return useQuery({
     queryKey: [...queryKeys.authorizations, 'detail', id],

@@ -5,8 +5,8 @@ import type { Tone } from '../../theme/colors';
 
 export const STATUSES: EffectiveStatus[] = ['active', 'pending', 'expired', 'revoked', 'rejected'];
 
-/** The statuses that allow revoking and changing the expiry. The others are final. */
-export const EDITABLE_STATUSES: EffectiveStatus[] = ['active', 'pending'];
+/** Only an open authorization can be edited or revoked. */
+export const OPEN_STATUSES: EffectiveStatus[] = ['active', 'pending'];
 
 export const STATUS_STYLES: Record<EffectiveStatus, { label: string; tone: Tone; icon: IconType }> =
   {
@@ -17,6 +17,6 @@ export const STATUS_STYLES: Record<EffectiveStatus, { label: string; tone: Tone;
     rejected: { label: 'Rejected', tone: 'danger', icon: IoCloseCircle },
   };
 
-export function isEditable(authorization: Authorization): boolean {
-  return EDITABLE_STATUSES.includes(authorization.effective_status);
+export function isOpenAuthorization(authorization: Authorization): boolean {
+  return OPEN_STATUSES.includes(authorization.effective_status);
 }

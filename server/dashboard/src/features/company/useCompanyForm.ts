@@ -30,7 +30,7 @@ export function useCompanyForm(company: Company | null): CompanyFormState {
     form.reset();
   }
 
-  // Takes over another admin's changes, unless that would discard typed text.
+  // Applies another admin's changes, unless that would discard typed text.
   useDidUpdate(() => {
     if (!form.isDirty()) resetForm(company);
   }, [company]);

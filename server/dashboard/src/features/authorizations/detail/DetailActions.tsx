@@ -8,14 +8,14 @@ import { showErrorToast, showSuccessToast } from '../../../lib/toasts';
 import { changeExpiry, revokeAuthorization } from '../authorizationService';
 import type { OpenIssueDialog } from '../AuthorizationsPage';
 import { EditActions } from '../EditActions';
-import { isEditable } from '../statuses';
+import { isOpenAuthorization } from '../statuses';
 
 async function reportChange(change: Promise<Authorization>, successMessage: string): Promise<void> {
   try {
     await change;
     showSuccessToast(successMessage);
   } catch (error) {
-    // A final status removes the dialog that would have shown this error.
+    // The dialog that would show this error unmounts once the authorization is no longer open.
     if (!hasErrorCode(error, 'invalid_transition')) throw error;
     showErrorToast(error);
   }
@@ -31,7 +31,7 @@ export function DetailActions({ authorization }: { authorization: Authorization 
     return reportChange(revokeAuthorization(id, reason), 'Authorization revoked');
   }
 
-  if (!isEditable(authorization)) {
+  if (!isOpenAuthorization(authorization)) {
     return (
       <Button
         autoFocus={hasRequestedRevoke}

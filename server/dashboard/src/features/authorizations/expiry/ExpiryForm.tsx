@@ -14,7 +14,7 @@ interface ExpiryFormProps {
 }
 
 export function ExpiryForm({ currentExpiry = null, onSave, onClose }: ExpiryFormProps): ReactNode {
-  // Removing an expiry takes its own checkbox, so that an empty date cannot do it by accident.
+  // Removing an expiry requires a checkbox, so that an empty date cannot do it by accident.
   const form = useForm({
     initialValues: { expires_at: toExpiryValue(currentExpiry), hasNoExpiry: false },
     validate: ({ expires_at, hasNoExpiry }) => ({

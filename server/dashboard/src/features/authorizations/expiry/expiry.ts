@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import { formatDate, formatDateTime, getDayOffset, getTimeZone } from '../../../lib/dates';
 
 /** The values of a date input and a time input, in the browser's time zone. Either may be empty. */
@@ -10,44 +11,27 @@ export const NO_EXPIRY: ExpiryValue = { date: '', time: '' };
 
 const dayFormat = new Intl.RelativeTimeFormat('en', { numeric: 'auto' });
 
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
-function toDateValue(date: Date): string {
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padNumber).join('-');
-}
-
-/** Counts back from the next midnight, since 23:59 occurs twice where DST ends at midnight. */
-function getEndOfDay(dateValue: string): Date {
-  return new Date(new Date(`${dateValue}T12:00`).setHours(24) - 1);
-}
-
+/** Returns null while `date` is empty or invalid, as when its year is still being typed. */
 export function toTimestamp({ date, time }: ExpiryValue): string | null {
-  if (!date) return null;
-  return (time ? new Date(`${date}T${time}`) : getEndOfDay(date)).toISOString();
+  const expiry = time ? DateTime.fromISO(`${date}T${time}`) : DateTime.fromISO(date).endOf('day');
+  return expiry.toUTC().toISO();
 }
 
 export function toExpiryValue(timestamp: string | null): ExpiryValue {
   if (!timestamp) return NO_EXPIRY;
-  const expiry = new Date(timestamp);
-  const time = [expiry.getHours(), expiry.getMinutes()].map(padNumber).join(':');
-  const isEndOfDay = time === '23:59' && expiry.getSeconds() === 59;
-  return { date: toDateValue(expiry), time: isEndOfDay ? '' : time };
+  const expiry = DateTime.fromISO(timestamp);
+  const isEndOfDay = expiry.hasSame(expiry.endOf('day'), 'second');
+  return { date: expiry.toFormat('yyyy-MM-dd'), time: isEndOfDay ? '' : expiry.toFormat('HH:mm') };
 }
 
 /** The same day `monthCount` months from today, or the last day of a shorter month. */
 export function getExpiryInMonths(monthCount: number): ExpiryValue {
-  const today = new Date();
-  const expiry = new Date(today.getFullYear(), today.getMonth() + monthCount + 1, 0);
-  expiry.setDate(Math.min(today.getDate(), expiry.getDate()));
-  return { date: toDateValue(expiry), time: '' };
+  return { date: DateTime.now().plus({ months: monthCount }).toISODate(), time: '' };
 }
 
 export function describeExpiry(value: ExpiryValue): string {
   const timeZone = `your time zone (${getTimeZone().replaceAll('_', ' ')})`;
-  // While a year is being typed, it may have more digits than Date can parse.
-  const timestamp = Number.isNaN(getEndOfDay(value.date).getTime()) ? null : toTimestamp(value);
+  const timestamp = toTimestamp(value);
   if (!timestamp) return `A date alone means the end of that day in ${timeZone}.`;
   if (new Date(timestamp) < new Date()) return `That has already passed in ${timeZone}.`;
   return value.time

@@ -8,7 +8,7 @@ import { IssueForm, type IssueValues } from './IssueForm';
 import { IssueSummary } from './IssueSummary';
 
 interface IssueStepsProps {
-  /** Fills in the form. */
+  /** The source of the form's initial values. */
   representative?: Representative;
   onClose: () => void;
 }

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import type { StatusCounts } from '../../../api/types';
 import { formatNumber } from '../../../lib/counts';
 import { showErrorToast, showWarningToast } from '../../../lib/toasts';
-import { fetchEditableIds } from '../authorizationService';
-import { EDITABLE_STATUSES } from '../statuses';
+import { fetchOpenIds } from '../authorizationService';
+import { OPEN_STATUSES } from '../statuses';
 import type { Filters } from '../useFilters';
 import type { Selection } from './useSelection';
 
@@ -16,12 +16,12 @@ interface SelectAllButtonProps {
 }
 
 export function SelectAllButton({ selection, filters, counts }: SelectAllButtonProps): ReactNode {
-  const editableCount = EDITABLE_STATUSES.filter(
+  const openCount = OPEN_STATUSES.filter(
     (status) => !filters.status || status === filters.status,
   ).reduce((sum, status) => sum + counts[status], 0);
 
   async function selectAllMatches(): Promise<void> {
-    const { ids, is_truncated } = await fetchEditableIds(filters);
+    const { ids, is_truncated } = await fetchOpenIds(filters);
     selection.replaceIds(ids);
     if (is_truncated) {
       showWarningToast(
@@ -35,10 +35,10 @@ export function SelectAllButton({ selection, filters, counts }: SelectAllButtonP
     onError: showErrorToast,
   });
 
-  if (selection.ids.size >= editableCount) return null;
+  if (selection.ids.size >= openCount) return null;
   return (
     <Button variant="subtle" px="sm" loading={isPending} onClick={() => mutate()}>
-      Select all {formatNumber(editableCount)}
+      Select all {formatNumber(openCount)}
     </Button>
   );
 }

@@ -1,7 +1,7 @@
 import { Center, Checkbox } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { Authorization } from '../../../api/types';
-import { isEditable } from '../statuses';
+import { isOpenAuthorization } from '../statuses';
 import type { Selection } from './useSelection';
 
 interface SelectionCheckboxProps {
@@ -17,7 +17,9 @@ export function SelectionCheckbox({
   selection,
 }: SelectionCheckboxProps): ReactNode {
   const ids = authorizations
-    .filter((authorization) => isEditable(authorization) || selection.ids.has(authorization.id))
+    .filter(
+      (authorization) => isOpenAuthorization(authorization) || selection.ids.has(authorization.id),
+    )
     .map(({ id }) => id);
   if (ids.length === 0) return null;
 

@@ -8,7 +8,7 @@ export interface Selection {
   replaceIds: (ids: string[]) => void;
 }
 
-/** Lasts across pages but not across filters, so that no action reaches a filtered-out row. */
+/** Persists across pages but not across filters, so that no action affects a filtered-out row. */
 export function useSelection(filters: Filters): Selection {
   const [selectedIds, setSelectedIds] = useScopedState(JSON.stringify(filters), new Set<string>());
 

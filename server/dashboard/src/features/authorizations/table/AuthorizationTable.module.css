@@ -62,7 +62,7 @@
   }
 }
 
-/* The ID goes before the role, so that rows keep their height when the detail panel opens. */
+/* The ID is hidden before the role, so that rows keep their height beside the detail panel. */
 @container page (width < 44rem) {
   .idColumn {
     display: none;

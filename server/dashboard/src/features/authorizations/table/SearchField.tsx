@@ -14,7 +14,7 @@ interface SearchFieldProps {
 export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
   const inputRef = useRef<HTMLInputElement>(null);
   const reportChange = useDebouncedCallback(onChange, DEBOUNCE_MS);
-  // Holds typed text until `value` catches up. After that, Back and links change the field too.
+  // Buffers input until `value` equals it. After that, navigation updates the field too.
   const [draft, setDraft] = useState<string>();
   if (draft === value) setDraft(undefined);
   const text = draft ?? value;
