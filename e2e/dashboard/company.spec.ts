@@ -88,7 +88,7 @@ test('a chosen logo appears in the preview', async ({ page }) => {
   ).toBeVisible();
 });
 
-test('a removed logo gives way to initials', async ({ page }) => {
+test('initials replace a removed logo', async ({ page }) => {
   await openProfile(page);
 
   await clickButton(page, 'Remove logo');

@@ -64,18 +64,31 @@ test('"No end date" removes the expiry', async ({ page }) => {
   await expect(getDetailPanel(page)).toContainText('No end date');
 });
 
-test('the revoke reason is shown to admins and left out of the email', async ({ page }) => {
-  const { rep_email } = await openDetail(page);
+test.describe('after a revocation with a reason', () => {
+  async function revokeWithReason(page: Page, reason: string) {
+    await clickButton(page, 'Revoke');
+    await page.getByLabel('Reason').fill(reason);
+    await clickDialogButton(page, 'Revoke');
+  }
 
-  await clickButton(page, 'Revoke');
-  await page.getByLabel('Reason').fill('Left the company');
-  await clickDialogButton(page, 'Revoke');
+  test('admins see the reason', async ({ page }) => {
+    await openDetail(page);
 
-  await expect(getDetailPanel(page)).toContainText('Left the company');
-  expect((await readNextMail(rep_email, /revoked/i)).text).not.toContain('Left the company');
+    await revokeWithReason(page, 'Left the company');
+
+    await expect(getDetailPanel(page)).toContainText('Left the company');
+  });
+
+  test("the representative's email omits the reason", async ({ page }) => {
+    const { rep_email } = await openDetail(page);
+
+    await revokeWithReason(page, 'Left the company');
+
+    expect((await readNextMail(rep_email, /revoked/i)).text).not.toContain('Left the company');
+  });
 });
 
-test('a renewal that loses to a revocation says so', async ({ page }) => {
+test('an expiry change after a concurrent revocation shows an error', async ({ page }) => {
   const { id, admin } = await openDetail(page);
   await clickButton(page, 'Change expiry');
   await clickButton(page, 'In 1 year');

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   createAuthorization,
   createCompany,
@@ -18,10 +20,9 @@ import {
 const ANN = 'Ann Lee,ann@depot.example,Installer';
 const WITHOUT_ROLE = 'Ben Ode,ben@depot.example,';
 
-test('issues the valid rows and emails their representatives', async ({ page }) => {
-  const email = generateEmail();
+test('issues only the valid rows', async ({ page }) => {
   await openImportPage(page);
-  await chooseStaffList(page, createStaffList(`José Muñoz,${email},Installer`, WITHOUT_ROLE));
+  await chooseStaffList(page, createStaffList('José Muñoz,jo@depot.example,Fitter', WITHOUT_ROLE));
 
   await page.getByRole('button', { name: 'Issue 1 authorization' }).click();
 
@@ -31,7 +32,16 @@ test('issues the valid rows and emails their representatives', async ({ page }) 
   ]);
   await page.getByRole('link', { name: 'View authorizations' }).click();
   await expect(page.getByRole('row', { name: 'José Muñoz' })).toContainText('Pending');
-  await readNextMail(email, /sent you an authorization/);
+});
+
+test('emails the representatives of the issued rows', async ({ page }) => {
+  const email = generateEmail();
+  await openImportPage(page);
+  await chooseStaffList(page, createStaffList(`Ann Lee,${email},Installer`));
+
+  await page.getByRole('button', { name: 'Issue 1 authorization' }).click();
+
+  expect((await readNextMail(email)).subject).toContain('sent you an authorization');
 });
 
 test('shows each row with its spreadsheet number, status and reason', async ({ page }) => {
@@ -55,12 +65,20 @@ test('filters the rows by status', async ({ page }) => {
   await expect(page.getByRole('row', { name: '@depot.example' })).toHaveText([/Ben Ode/]);
 });
 
-test('asks for the order of ambiguous dates, and lets the answer change', async ({ page }) => {
+test('reads ambiguous dates in the chosen order', async ({ page }) => {
   await openImportPage(page);
   await chooseStaffList(page, createStaffList(`${ANN},03/04/2045`));
 
   await page.getByRole('button', { name: 'April 3 Day first' }).click();
+
   await expect(page.getByRole('row', { name: 'Ann Lee' })).toContainText('Apr 3, 2045');
+});
+
+test('issues with the date order that was chosen last', async ({ page }) => {
+  await openImportPage(page);
+  await chooseStaffList(page, createStaffList(`${ANN},03/04/2045`));
+  await page.getByRole('button', { name: 'April 3 Day first' }).click();
+
   await page.getByRole('button', { name: 'Change the order' }).click();
   await page.getByRole('button', { name: 'March 4 Month first' }).click();
   await page.getByRole('button', { name: 'Issue 1 authorization' }).click();
@@ -119,33 +137,40 @@ test('keeps the review for a retry when issuing fails', async ({ page }) => {
   await expect(page.getByText('1 authorization issued')).toBeVisible();
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`has no accessibility violation at any step in the ${colorScheme} theme`, async ({
-    page,
-  }) => {
-    await page.emulateMedia({ colorScheme });
+const IMPORT_STEPS: Record<string, (page: Page) => Promise<void>> = {
+  'file error': async (page) => {
+    await openImportPage(page);
+    await chooseStaffList(page, createStaffList());
+    await page.getByText('has nobody in it').waitFor();
+  },
+  'date order question': async (page) => {
+    await openImportPage(page);
+    await chooseStaffList(page, createStaffList(`${ANN},03/04/2045`));
+    await page.getByText('Which date is').waitFor();
+  },
+  review: async (page) => {
     const company = await createCompany();
     const { rep_email } = await createAuthorization({ company, status: 'revoked' });
-    const content = createStaffList(
-      `${ANN},03/04/2045`,
-      ANN,
-      WITHOUT_ROLE,
-      `Cy Ong,${rep_email},Fitter`,
-    );
-
-    async function expectAccessibleStep(text: string): Promise<void> {
-      await expect(page.getByText(text)).toBeVisible();
-      expect(await findAccessibilityViolations(page)).toEqual([]);
-    }
-
     await openImportPage(page, company);
-    await chooseStaffList(page, createStaffList());
-    await expectAccessibleStep('has nobody in it');
-    await chooseStaffList(page, content);
-    await expectAccessibleStep('Which date is');
-    await page.getByRole('button', { name: 'Day first' }).click();
-    await expectAccessibleStep('1 ready, 3 skipped');
+    await chooseStaffList(page, createStaffList(ANN, ANN, WITHOUT_ROLE, `Cy,${rep_email},Fitter`));
+    await page.getByText('1 ready, 3 skipped').waitFor();
+  },
+  summary: async (page) => {
+    await openImportPage(page);
+    await chooseStaffList(page, createStaffList(ANN, WITHOUT_ROLE));
     await page.getByRole('button', { name: 'Issue 1 authorization' }).click();
-    await expectAccessibleStep('1 authorization issued');
-  });
+    await page.getByText('1 authorization issued').waitFor();
+  },
+};
+
+for (const [name, openStep] of Object.entries(IMPORT_STEPS)) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    test(`the ${name} has no axe violation in the ${colorScheme} scheme`, async ({ page }) => {
+      await page.emulateMedia({ colorScheme });
+
+      await openStep(page);
+
+      expect(await findAccessibilityViolations(page)).toEqual([]);
+    });
+  }
 }

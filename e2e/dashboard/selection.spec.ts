@@ -22,7 +22,7 @@ test('selected rows are revoked after a confirmation that states the count', asy
   await expect(page.getByRole('table').getByRole('link')).toHaveText(['Person 2']);
 });
 
-test('selecting the page leaves out final authorizations', async ({ page }) => {
+test('selecting the page selects only open authorizations', async ({ page }) => {
   const company = await createCompany();
   await createPendingAuthorizations(company, 2);
   await createAuthorization({ company, status: 'revoked' });
@@ -57,7 +57,7 @@ test('changing a filter clears the selection', async ({ page }) => {
   await expect(page.getByRole('region', { name: 'Selection' })).toBeHidden();
 });
 
-test('300 authorizations are renewed with one confirmation', async ({ page }) => {
+test('the expiry of 300 authorizations changes with one confirmation', async ({ page }) => {
   test.slow();
   const company = await createCompany();
   await createPendingAuthorizations(company, 300);
