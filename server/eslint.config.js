@@ -70,8 +70,6 @@ export default defineConfig(
     },
   },
   { files: ['dashboard/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
-  // TypeScript checks the browser's globals in these files; see public/tsconfig.json.
-  { files: ['public/**/*.js'], rules: { 'no-undef': 'off' } },
   restrictImports(['src/**']),
   restrictImports(['src/http/**'], FEATURE_IMPORTS),
   restrictImports(['src/{adapters,database,lib}/**'], FEATURE_IMPORTS, HTTP_IMPORTS),

@@ -33,8 +33,9 @@ export async function exhaustRateLimit(page: Page): Promise<void> {
 /** Answers the next check with the server's error page, since tests share a healthy database. */
 export async function failNextCheck(page: Page, publicId: string): Promise<void> {
   const script = `
-    import { renderFailurePage } from './src/features/check-page/render.ts';
-    console.log(renderFailurePage('database_unavailable', process.argv[1]));`;
+    import { loadPageAssets } from './src/features/verification/check-page/assets.ts';
+    import { renderFailurePage } from './src/features/verification/check-page/render.ts';
+    console.log(renderFailurePage(loadPageAssets(), 'database_unavailable', process.argv[1]));`;
   const body = execFileSync(
     process.execPath,
     ['--import', 'tsx', '--input-type', 'module', '--eval', script, publicId],

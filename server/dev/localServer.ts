@@ -5,6 +5,7 @@ import { loadConfig } from '../src/config.ts';
 import { createContext } from '../src/context.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 import { startServer, type RunningServer } from '../src/server.ts';
+import { buildCheckPageAssets } from './checkPageBuild.ts';
 import { ensureDatabase } from './databases.ts';
 import { openDnsFile, type DnsFile } from './dnsFile.ts';
 import { startInbox } from './inbox.ts';
@@ -40,6 +41,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     ...environment,
   });
 
+  await buildCheckPageAssets();
   await ensureDatabase(config.databaseUrl);
   await migrateDatabase(config.databaseUrl);
   const context = createContext(config, { dnsResolver: dnsFile });

@@ -2,25 +2,25 @@
 @font-face {
   font-family: Poppins;
   font-display: swap;
-  src: url(/check/fonts/poppins-latin-400-normal.woff2);
+  src: url('@fontsource/poppins/files/poppins-latin-400-normal.woff2');
 }
 @font-face {
   font-family: Poppins;
   font-weight: 600;
   font-display: swap;
-  src: url(/check/fonts/poppins-latin-600-normal.woff2);
+  src: url('@fontsource/poppins/files/poppins-latin-600-normal.woff2');
 }
 @font-face {
   font-family: Poppins;
   font-display: swap;
-  src: url(/check/fonts/poppins-latin-ext-400-normal.woff2);
+  src: url('@fontsource/poppins/files/poppins-latin-ext-400-normal.woff2');
   unicode-range: U+100-24F;
 }
 @font-face {
   font-family: Poppins;
   font-weight: 600;
   font-display: swap;
-  src: url(/check/fonts/poppins-latin-ext-600-normal.woff2);
+  src: url('@fontsource/poppins/files/poppins-latin-ext-600-normal.woff2');
   unicode-range: U+100-24F;
 }
 
@@ -86,18 +86,17 @@ label {
   font-weight: 600;
 }
 
-.ionicon {
+.icon {
+  display: grid;
   flex: none;
   width: 1.25rem;
   height: 1.25rem;
   fill: currentColor;
-  stroke: currentColor;
 }
-.ionicon-fill-none {
-  fill: none;
-}
-.ionicon-stroke-width {
-  stroke-width: 32px;
+.icon svg {
+  width: 100%;
+  height: 100%;
+  min-height: 0;
 }
 
 .screen {

@@ -23,7 +23,7 @@ summary::-webkit-details-marker {
   display: none;
 }
 
-.photo .ionicon {
+.photo .icon {
   position: absolute;
   right: 4px;
   bottom: 4px;
@@ -46,8 +46,8 @@ summary::-webkit-details-marker {
   max-height: 70vh;
   object-fit: contain;
 }
-.photo[open] svg:first-of-type,
-.photo:not([open]) svg:last-of-type {
+.photo[open] .icon:first-of-type,
+.photo:not([open]) .icon:last-of-type {
   display: none;
 }
 
@@ -108,7 +108,7 @@ h2 {
 .domain.confirmed summary {
   color: var(--primary);
 }
-.domain .ionicon {
+.domain .icon {
   width: 1rem;
 }
 /* The margins cancel out on one line, and clip the separator when the verdict wraps. */

@@ -51,7 +51,7 @@ form,
   font-weight: 600;
   text-decoration: none;
 }
-.link .ionicon {
+.link .icon {
   width: 1rem;
 }
 

@@ -29,7 +29,7 @@
   --size: 104px;
   border-radius: 50%;
 }
-.explanation .ionicon {
+.explanation .icon {
   width: 46%;
   height: 46%;
 }

@@ -52,8 +52,8 @@
   box-shadow: 0 0 0 6px #ffffff42;
   color: var(--emblem);
 }
-.emblem .ionicon,
-.back .ionicon {
+.emblem .icon,
+.back .icon {
   width: 56%;
   height: 56%;
 }

@@ -31,8 +31,11 @@ describe.each([
   });
 });
 
-it('lets the browser cache a font', async () => {
-  const response = await request().get('/check/fonts/poppins-latin-400-normal.woff2');
+it.each(['woff2', 'js', 'svg'])("lets the browser cache the page's %s file", async (extension) => {
+  const page = await request().get('/check');
+  const [assetPath] = new RegExp(`/assets/[\\w-]+\\.${extension}`).exec(page.text);
+
+  const response = await request().get(assetPath);
 
   expect(response.headers['cache-control']).toContain('immutable');
 });

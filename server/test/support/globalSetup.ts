@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { TestProject } from 'vitest/node';
+import { buildCheckPageAssets } from '../../dev/checkPageBuild.ts';
 import { dropDatabase, ensureDatabase, getDatabaseUrl } from '../../dev/databases.ts';
 import { migrateDatabase } from '../../src/database/migrate.ts';
 
@@ -9,8 +10,11 @@ declare module 'vitest' {
   }
 }
 
-/** Migrates the template database. Its name is random, so that runs can overlap. */
+/** Builds the check page's assets and migrates the template database. */
 export async function setup(project: TestProject): Promise<() => Promise<void>> {
+  await buildCheckPageAssets();
+
+  // The name is random, so that runs can overlap.
   const templateName = `sentby_test_${randomBytes(4).toString('hex')}`;
   const templateUrl = getDatabaseUrl(templateName);
   await ensureDatabase(templateUrl);

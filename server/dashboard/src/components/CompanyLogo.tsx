@@ -1,6 +1,6 @@
 import { Avatar } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { getInitials } from '../lib/initials';
+import { getInitials } from '../../../shared/initials';
 import classes from './CompanyLogo.module.css';
 
 interface CompanyLogoProps {

@@ -1,6 +1,7 @@
 import { Center, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoHelpCircleOutline, IoShieldCheckmark } from 'react-icons/io5';
+import { RESULT_LABELS } from '../../../shared/resultWording';
 
 interface DomainBadgeProps {
   domain: string | null;
@@ -8,7 +9,7 @@ interface DomainBadgeProps {
 }
 
 export function DomainBadge({ domain, isConfirmed }: DomainBadgeProps): ReactNode {
-  if (!domain) return <Text c="dimmed">No website given</Text>;
+  if (!domain) return <Text c="dimmed">{RESULT_LABELS.noWebsite}</Text>;
 
   const Icon = isConfirmed ? IoShieldCheckmark : IoHelpCircleOutline;
   return (
@@ -18,8 +19,8 @@ export function DomainBadge({ domain, isConfirmed }: DomainBadgeProps): ReactNod
       </Center>
       <Text fw={isConfirmed ? 500 : 400}>
         {domain}
-        <Text span c="dimmed">
-          &nbsp;· {isConfirmed ? 'confirmed' : <>not&nbsp;confirmed</>}
+        <Text span c="dimmed" textWrap="nowrap">
+          &nbsp;· {isConfirmed ? RESULT_LABELS.domainConfirmed : RESULT_LABELS.domainNotConfirmed}
         </Text>
       </Text>
     </Group>

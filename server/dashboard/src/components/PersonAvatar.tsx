@@ -1,6 +1,6 @@
 import { Avatar, type MantineRadius } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { getInitials } from '../lib/initials';
+import { getInitials } from '../../../shared/initials';
 
 interface PersonAvatarProps {
   name: string;

@@ -1,5 +1,6 @@
 import { Divider, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { RESULT_ADVICE, RESULT_LABELS } from '../../../../shared/resultWording';
 import { formatDate } from '../../lib/dates';
 import { Card } from '../Card';
 import { CompanyLogo } from '../CompanyLogo';
@@ -30,11 +31,7 @@ export function CompanyPreview({ company }: { company: PreviewedCompany }): Reac
             <DomainBadge domain={domain} isConfirmed={isConfirmed} />
           </div>
         </Group>
-        {!isConfirmed && (
-          <Notice tone="warning">
-            Sentby hasn’t confirmed who runs this company. Call them on a number you already have.
-          </Notice>
-        )}
+        {!isConfirmed && <Notice tone="warning">{RESULT_ADVICE.companyNotConfirmed}</Notice>}
         {description && (
           <Text c="dimmed" dir="auto" style={{ whiteSpace: 'pre-line' }}>
             {description}
@@ -42,7 +39,7 @@ export function CompanyPreview({ company }: { company: PreviewedCompany }): Reac
         )}
         <Divider />
         <FactList
-          facts={{ Issued: formatDate(new Date().toISOString()), Expires: 'No end date' }}
+          facts={{ Issued: formatDate(new Date().toISOString()), Expires: RESULT_LABELS.noExpiry }}
         />
       </Stack>
     </Card>

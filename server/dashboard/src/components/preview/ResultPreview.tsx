@@ -1,6 +1,7 @@
 import { Group, Stack, Text, ThemeIcon } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmark, IoEyeOutline, IoPerson } from 'react-icons/io5';
+import { RESULT_ADVICE, RESULT_LABELS, STATUS_LABELS } from '../../../../shared/resultWording';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
 import { CompanyPreview, type PreviewedCompany } from './CompanyPreview';
@@ -15,10 +16,10 @@ export function ResultPreview({ company }: { company: PreviewedCompany }): React
           <IoCheckmark size={36} />
         </div>
         <Text fz={28} fw={700}>
-          Active
+          {STATUS_LABELS.active}
         </Text>
         <Text fw={500} lineClamp={2}>
-          Authorized by <bdi>{company.name || 'your company'}</bdi>
+          {RESULT_LABELS.authorizedBy} <bdi>{company.name || 'your company'}</bdi>
         </Text>
       </div>
       <Stack gap="xs" className={classes.sheet}>
@@ -37,9 +38,7 @@ export function ResultPreview({ company }: { company: PreviewedCompany }): React
               </Text>
             </div>
           </Group>
-          <Notice icon={IoEyeOutline}>
-            Check that this photo matches the person in front of you.
-          </Notice>
+          <Notice icon={IoEyeOutline}>{RESULT_ADVICE.withPhoto}</Notice>
         </Card>
         <CompanyPreview company={company} />
       </Stack>

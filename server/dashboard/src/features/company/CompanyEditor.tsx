@@ -1,9 +1,9 @@
 import { Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { getWebsiteDomain } from '../../../../shared/website';
 import type { Company } from '../../api/types';
 import { ResultPreview } from '../../components/preview/ResultPreview';
 import { SectionCard } from '../../components/SectionCard';
-import { getDomain } from '../../lib/websites';
 import classes from './CompanyEditor.module.css';
 import { CompanyForm } from './CompanyForm';
 import { LogoField } from './LogoField';
@@ -19,7 +19,7 @@ interface CompanyEditorProps {
 
 export function CompanyEditor({ company, children }: CompanyEditorProps): ReactNode {
   const { form, submission } = useCompanyForm(company);
-  const domain = getDomain(form.values.website);
+  const domain = getWebsiteDomain(form.values.website);
 
   return (
     <div className={classes.editor}>

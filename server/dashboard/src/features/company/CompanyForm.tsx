@@ -1,12 +1,12 @@
 import { Button, Group, Stack, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoBusinessOutline, IoGlobeOutline } from 'react-icons/io5';
+import { getWebsiteDomain } from '../../../../shared/website';
 import { CountedTextarea } from '../../components/CountedTextarea';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import type { Company } from '../../api/types';
 import { MAX_DESCRIPTION_LENGTH } from '../../lib/fieldMessages';
-import { getDomain } from '../../lib/websites';
 import type { CompanyFormState } from './useCompanyForm';
 
 export function CompanyForm({
@@ -34,7 +34,7 @@ export function CompanyForm({
           leftSection={<IoGlobeOutline />}
           {...form.getInputProps('website')}
         />
-        {verifiedDomain && verifiedDomain !== getDomain(form.values.website) && (
+        {verifiedDomain && verifiedDomain !== getWebsiteDomain(form.values.website) && (
           <Notice tone="warning" role="status">
             Saving removes the confirmation of {verifiedDomain}. A new website has to be confirmed
             again.

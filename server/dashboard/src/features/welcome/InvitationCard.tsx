@@ -1,13 +1,13 @@
 import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { getWebsiteDomain } from '../../../../shared/website';
 import type { ReceivedInvitation } from '../../api/types';
 import { Card } from '../../components/Card';
 import { CompanyLogo } from '../../components/CompanyLogo';
 import { DomainBadge } from '../../components/DomainBadge';
 import { formatDate } from '../../lib/dates';
 import { showErrorToast, showSuccessToast } from '../../lib/toasts';
-import { getDomain } from '../../lib/websites';
 import { acceptInvitation, declineInvitation } from './invitationService';
 
 export function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): ReactNode {
@@ -27,7 +27,7 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
           <div>
             <Title order={2}>{company_name}</Title>
             <DomainBadge
-              domain={getDomain(invitation.company_website)}
+              domain={getWebsiteDomain(invitation.company_website)}
               isConfirmed={invitation.company_verified_domain !== null}
             />
           </div>

@@ -1,3 +1,4 @@
+import { getWebsiteDomain } from '../../../../shared/website.ts';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../../context.ts';
 import { runInTransaction, type Executor } from '../../../database/client.ts';
@@ -9,7 +10,6 @@ import { deleteImage, getMediaUrl, replaceImage } from '../../media/storage.ts';
 import { addAdmin } from '../admins/admins.ts';
 import { deleteCompany, findCompanyForUpdate, insertCompany, updateCompany } from './queries.ts';
 import type { Company, CompanyInput } from './schemas.ts';
-import { getWebsiteDomain } from './website.ts';
 
 export function formatCompany(context: Context, company: CompanyRow): Company {
   return {
@@ -36,7 +36,7 @@ export async function saveCompany(
   input: CompanyInput,
 ): Promise<Company> {
   const now = context.clock.now();
-  const profile = { ...input, domain: input.website && getWebsiteDomain(input.website) };
+  const profile = { ...input, domain: getWebsiteDomain(input.website) };
 
   const savedCompany = await runInTransaction(context.database, async (transaction) => {
     if (!caller.company) {

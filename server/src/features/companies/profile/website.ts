@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseWebsite } from '../../../../shared/website.ts';
 
 const MAX_WEBSITE_LENGTH = 200;
 // At least two labels, of which the last starts with a letter. This excludes IP addresses.
@@ -6,7 +7,7 @@ const HOST_NAME_PATTERN = /^([a-z\d-]{1,63}\.)+[a-z][a-z\d-]{1,62}$/;
 
 /** Returns an absolute URL with its host in punycode, or null when `text` is not a website. */
 function normalizeWebsite(text: string): string | null {
-  const url = URL.parse(/^[a-z]+:\/\//i.test(text) ? text : `https://${text}`);
+  const url = parseWebsite(text);
   const isWebsite =
     url &&
     ['http:', 'https:'].includes(url.protocol) &&
@@ -25,7 +26,3 @@ export const websiteField = z
   .refine((text) => text === '' || normalizeWebsite(text))
   .nullish()
   .transform((text) => (text ? normalizeWebsite(text) : null));
-
-export function getWebsiteDomain(website: string): string {
-  return new URL(website).hostname.replace(/^www\./, '');
-}

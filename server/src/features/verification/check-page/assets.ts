@@ -1,51 +1,33 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { resolveServerPath } from '../../../paths.ts';
 
-interface InlineAsset {
-  content: string;
-  /** Admits `content` in a Content-Security-Policy directive. */
-  hashSource: string;
+export interface PageAssets {
+  /** Inlined, so that on a weak signal one response shows the whole result. */
+  style: string;
+  /** Allows `style` in a Content-Security-Policy directive. */
+  styleHashSource: string;
+  scriptUrl: string;
+  logoUrl: string;
 }
 
-/** Drops indentation, and carriage returns, which a browser removes before it checks a hash. */
-function readPublicFile(fileName: string): string {
-  return readFileSync(resolveServerPath(`public/${fileName}`), 'utf8').replace(/\s*\n\s*/g, '\n');
+const BUILD_DIRECTORY = resolveServerPath('public/dist');
+
+export const ASSET_DIRECTORY = path.join(BUILD_DIRECTORY, 'assets');
+
+function readBuildFile(fileName: string): string {
+  return readFileSync(path.join(BUILD_DIRECTORY, fileName), 'utf8');
 }
 
-// Styles and scripts are inlined, so that on a weak signal one response is the whole page.
-function loadInlineAsset(...fileNames: string[]): InlineAsset {
-  const content = fileNames.map(readPublicFile).join('');
-  const hash = createHash('sha256').update(content).digest('base64');
-  return { content, hashSource: `'sha256-${hash}'` };
+/** Reads what Vite built from public/. */
+export function loadPageAssets(): PageAssets {
+  const manifest = JSON.parse(readBuildFile('.vite/manifest.json'));
+  const style = readBuildFile(manifest['styles/main.css'].file);
+  return {
+    style,
+    styleHashSource: `'sha256-${createHash('sha256').update(style).digest('base64')}'`,
+    scriptUrl: `/${manifest['scripts/main.ts'].file}`,
+    logoUrl: `/${manifest['logo.svg'].file}`,
+  };
 }
-
-const COMMON_STYLES = ['styles/base.css', 'styles/controls.css'];
-
-export const STYLES = {
-  home: loadInlineAsset(...COMMON_STYLES, 'styles/home.css'),
-  failure: loadInlineAsset(...COMMON_STYLES, 'styles/failure.css'),
-  result: loadInlineAsset(
-    ...COMMON_STYLES,
-    'styles/failure.css',
-    'styles/result.css',
-    'styles/cards.css',
-  ),
-};
-
-export const SCRIPT = loadInlineAsset(
-  'scripts/forms.js',
-  'scripts/outOfDate.js',
-  'scripts/localTimes.js',
-  'scripts/failedImages.js',
-);
-
-export const LOGO_URL = `data:image/svg+xml;base64,${btoa(readPublicFile('logo.svg'))}`;
-
-export const FONT_DIRECTORY = path.dirname(
-  createRequire(import.meta.url).resolve(
-    '@fontsource/poppins/files/poppins-latin-400-normal.woff2',
-  ),
-);

@@ -1,9 +1,8 @@
 import type { ErrorCode } from '../../../lib/errors.ts';
 import { normalizeTypedId } from '../../../lib/publicId.ts';
-import type { IconName } from './icons.ts';
 
 interface Failure {
-  icon: IconName;
+  icon: string;
   title: string;
   message: string;
   /** Without it, the page offers the ID for editing. */
@@ -13,20 +12,20 @@ interface Failure {
 const ID_BODY_LENGTH = 8;
 
 const NOT_FOUND: Failure = {
-  icon: 'searchOutline',
+  icon: 'search-outline',
   title: 'No authorization found with this ID',
   message: "Check each character. If it's right, treat this person as not authorized.",
 };
 
 const RATE_LIMITED: Failure = {
-  icon: 'hourglassOutline',
+  icon: 'hourglass-outline',
   title: 'Too many checks, try again shortly',
   message: "This person hasn't been checked. Ask them to wait a minute, then try again.",
   retryLabel: 'Try again',
 };
 
 const UNEXPECTED: Failure = {
-  icon: 'alertCircleOutline',
+  icon: 'alert-circle-outline',
   title: "The check didn't work",
   message:
     "This person hasn't been checked. Try again, or call the company on a number you already have.",
@@ -34,7 +33,7 @@ const UNEXPECTED: Failure = {
 };
 
 export const OUT_OF_DATE: Failure = {
-  icon: 'timerOutline',
+  icon: 'timer-outline',
   title: 'This check is out of date',
   message: 'An authorization can change at any time. Check again to see where it stands now.',
   retryLabel: 'Check again',

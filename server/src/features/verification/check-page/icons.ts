@@ -1,8 +1,14 @@
-import * as icons from 'ionicons/icons';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
 
-export type IconName = Exclude<keyof typeof icons, 'default'>;
+const ICON_DIRECTORY = path.join(createRequire(import.meta.url).resolve('ionicons'), '../svg');
 
-/** Returns decorative `<svg>` markup. Ionicons exports each icon as a data URL. */
-export function renderIcon(name: IconName): string {
-  return icons[name].replace('data:image/svg+xml;utf8,<svg', "<svg aria-hidden='true'");
+const svgByName = new Map<string, string>();
+
+/** Returns decorative markup for the Ionicon `name`, such as `eye-outline`. */
+export function renderIcon(name: string): string {
+  const svg = svgByName.get(name) ?? readFileSync(path.join(ICON_DIRECTORY, `${name}.svg`), 'utf8');
+  svgByName.set(name, svg);
+  return `<span class="icon" aria-hidden="true">${svg}</span>`;
 }

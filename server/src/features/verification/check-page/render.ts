@@ -1,18 +1,19 @@
 import { Eta } from 'eta';
 import { DateTime } from 'luxon';
+import { getInitials } from '../../../../shared/initials.ts';
+import { RESULT_ADVICE, RESULT_LABELS, STATUS_LABELS } from '../../../../shared/resultWording.ts';
+import { getWebsiteDomain } from '../../../../shared/website.ts';
 import type { ErrorCode } from '../../../lib/errors.ts';
 import { resolveServerPath } from '../../../paths.ts';
-import { getWebsiteDomain } from '../../companies/profile/website.ts';
 import type { Verification } from '../verify.ts';
-import { LOGO_URL, SCRIPT, STYLES } from './assets.ts';
+import type { PageAssets } from './assets.ts';
 import { describeInvalidId, getFailure, OUT_OF_DATE } from './failureContent.ts';
 import { renderIcon } from './icons.ts';
-import { getInitials } from './initials.ts';
 import { getAdvice, getNameSize, STATUS_APPEARANCES } from './resultContent.ts';
 
 const MAX_ECHOED_ID_LENGTH = 64;
 
-// public/scripts/localTimes.js has the same formats for the viewer's locale and time zone.
+// public/scripts/localTimes.ts has the same formats for the viewer's locale and time zone.
 const UTC_FORMATS = {
   date: "DD '(UTC)'",
   dateTime: "DD, t 'UTC'",
@@ -32,29 +33,29 @@ function renderTime(date: Date, format: keyof typeof UTC_FORMATS): string {
 }
 
 const HELPERS = { getAdvice, getInitials, getNameSize, getWebsiteDomain, renderIcon, renderTime };
+const WORDING = { RESULT_ADVICE, RESULT_LABELS, STATUS_LABELS };
 
-function renderPage(template: keyof typeof STYLES, values: object): string {
-  const assets = { style: STYLES[template].content, script: SCRIPT.content, logoUrl: LOGO_URL };
-  return eta.render(template, { ...HELPERS, ...assets, ...values });
+function renderPage(assets: PageAssets, template: string, values: object): string {
+  return eta.render(template, { ...HELPERS, ...WORDING, assets, ...values });
 }
 
-export function renderHomePage(): string {
-  return renderPage('home', { typedId: '' });
+export function renderHomePage(assets: PageAssets): string {
+  return renderPage(assets, 'home', { typedId: '' });
 }
 
-export function renderInvalidIdPage(typedId: string): string {
-  return renderPage('home', {
+export function renderInvalidIdPage(assets: PageAssets, typedId: string): string {
+  return renderPage(assets, 'home', {
     typedId: typedId.slice(0, MAX_ECHOED_ID_LENGTH),
     fieldError: describeInvalidId(typedId),
   });
 }
 
-export function renderFailurePage(code: ErrorCode, publicId: string): string {
-  return renderPage('failure', { publicId, failure: getFailure(code, publicId) });
+export function renderFailurePage(assets: PageAssets, code: ErrorCode, publicId: string): string {
+  return renderPage(assets, 'failure', { publicId, failure: getFailure(code, publicId) });
 }
 
-export function renderResultPage(result: Verification): string {
-  return renderPage('result', {
+export function renderResultPage(assets: PageAssets, result: Verification): string {
+  return renderPage(assets, 'result', {
     result,
     publicId: result.public_id,
     appearance: STATUS_APPEARANCES[result.effective_status],

@@ -1,21 +1,21 @@
+import { RESULT_ADVICE } from '../../../../shared/resultWording.ts';
 import type { VerifyResult } from '../schemas.ts';
-import type { IconName } from './icons.ts';
 
 type Status = VerifyResult['effective_status'];
 type Tone = 'primary' | 'success' | 'warning' | 'danger';
 
 interface Notice {
   tone: Tone;
-  icon: IconName;
+  icon: string;
   message: string;
 }
 
-export const STATUS_APPEARANCES: Record<Status, { label: string; tone: Tone; icon: IconName }> = {
-  active: { label: 'Active', tone: 'success', icon: 'checkmarkSharp' },
-  pending: { label: 'Pending', tone: 'warning', icon: 'timeOutline' },
-  revoked: { label: 'Revoked', tone: 'danger', icon: 'ban' },
-  rejected: { label: 'Rejected', tone: 'danger', icon: 'close' },
-  expired: { label: 'Expired', tone: 'danger', icon: 'calendar' },
+export const STATUS_APPEARANCES: Record<Status, { tone: Tone; icon: string }> = {
+  active: { tone: 'success', icon: 'checkmark-sharp' },
+  pending: { tone: 'warning', icon: 'time-outline' },
+  revoked: { tone: 'danger', icon: 'ban' },
+  rejected: { tone: 'danger', icon: 'close' },
+  expired: { tone: 'danger', icon: 'calendar' },
 };
 
 const LONG_NAME_LENGTH = 36;
@@ -29,18 +29,12 @@ export function getNameSize(name: string): 'small' | 'medium' | 'large' {
 }
 
 export function getAdvice(status: Status, hasPhoto: boolean): Notice {
-  if (status === 'active' && hasPhoto) {
-    const message = 'Check that this photo matches the person in front of you.';
-    return { tone: 'primary', icon: 'eyeOutline', message };
-  }
   if (status === 'active') {
-    const message = "There's no photo. Ask for photo ID and compare the name.";
-    return { tone: 'primary', icon: 'idCardOutline', message };
+    return hasPhoto
+      ? { tone: 'primary', icon: 'eye-outline', message: RESULT_ADVICE.withPhoto }
+      : { tone: 'primary', icon: 'id-card-outline', message: RESULT_ADVICE.withoutPhoto };
   }
-  if (status === 'pending') {
-    const message = "They haven't accepted this authorization. Ask them to, then check again.";
-    return { tone: 'warning', icon: 'alertCircleOutline', message };
-  }
-  const message = "Don't let them in or pay. Call the company on a number you already have.";
-  return { tone: 'danger', icon: 'handLeftOutline', message };
+  return status === 'pending'
+    ? { tone: 'warning', icon: 'alert-circle-outline', message: RESULT_ADVICE.pending }
+    : { tone: 'danger', icon: 'hand-left-outline', message: RESULT_ADVICE.notAuthorized };
 }

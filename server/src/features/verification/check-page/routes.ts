@@ -5,10 +5,9 @@ import { getClientNetwork } from '../../../http/clientNetwork.ts';
 import { createErrorHandler } from '../../../http/errorHandler.ts';
 import { createDocumentHeaders } from '../../../http/securityHeaders.ts';
 import { serveImmutableFiles } from '../../../http/staticFiles.ts';
-import type { ApiError } from '../../../lib/errors.ts';
 import { parsePublicId } from '../../../lib/publicId.ts';
 import { VERIFICATION_LIMIT, verifyAuthorization } from '../verify.ts';
-import { FONT_DIRECTORY, SCRIPT, STYLES } from './assets.ts';
+import { ASSET_DIRECTORY, loadPageAssets, type PageAssets } from './assets.ts';
 import {
   renderFailurePage,
   renderHomePage,
@@ -18,12 +17,13 @@ import {
 
 async function sendCheckPage(
   context: Context,
+  assets: PageAssets,
   request: Request,
   response: Response,
 ): Promise<void> {
   response.setHeader('X-Robots-Tag', 'noindex, nofollow');
   if (request.query.id === undefined) {
-    response.send(renderHomePage());
+    response.send(renderHomePage(assets));
     return;
   }
 
@@ -31,17 +31,13 @@ async function sendCheckPage(
   const publicId = parsePublicId(typedId);
   // A malformed ID is never looked up, so it does not count against the limit.
   if (!publicId) {
-    response.status(400).send(renderInvalidIdPage(typedId));
+    response.status(400).send(renderInvalidIdPage(assets, typedId));
     return;
   }
 
   response.locals.publicId = publicId;
   await context.rateLimiter.consumePoint(VERIFICATION_LIMIT, getClientNetwork(request));
-  response.send(renderResultPage(await verifyAuthorization(context, publicId)));
-}
-
-function sendFailurePage(response: Response, error: ApiError): void {
-  response.send(renderFailurePage(error.code, response.locals.publicId));
+  response.send(renderResultPage(assets, await verifyAuthorization(context, publicId)));
 }
 
 /** Only a browser navigation prefers HTML. Other clients get the API's `route_not_found`. */
@@ -52,11 +48,11 @@ function requireNavigation(request: Request, response: Response, next: NextFunct
 
 /** Serves verification as a web page, for people without the app. */
 export function createCheckPageRouter(context: Context): Router {
+  const assets = loadPageAssets();
   const documentHeaders = createDocumentHeaders({
     // Media URLs start with PUBLIC_URL, also when the page is opened under another host name.
-    imgSrc: [context.config.publicUrl, 'data:'],
-    scriptSrc: [SCRIPT.hashSource],
-    styleSrc: Object.values(STYLES).map((style) => style.hashSource),
+    imgSrc: ["'self'", context.config.publicUrl],
+    styleSrc: [assets.styleHashSource],
   });
 
   const router = Router();
@@ -65,13 +61,15 @@ export function createCheckPageRouter(context: Context): Router {
     '/check',
     compression(),
     documentHeaders,
-    (request: Request, response: Response) => sendCheckPage(context, request, response),
-    createErrorHandler(context.logger, sendFailurePage),
+    (request: Request, response: Response) => sendCheckPage(context, assets, request, response),
+    createErrorHandler(context.logger, (response, error) => {
+      response.send(renderFailurePage(assets, error.code, response.locals.publicId));
+    }),
   );
-  router.use('/check/fonts', serveImmutableFiles(FONT_DIRECTORY));
+  router.use('/assets', compression(), serveImmutableFiles(ASSET_DIRECTORY));
   // People copy this page's address from a card by hand, so a mistyped path also shows the form.
   router.use(requireNavigation, compression(), documentHeaders, (_request, response) => {
-    response.status(404).send(renderHomePage());
+    response.status(404).send(renderHomePage(assets));
   });
   return router;
 }

@@ -1,7 +1,7 @@
 const RESULT_LIFETIME_MS = 2 * 60 * 1000;
 
-function showOutOfDate() {
-  const template = /** @type {HTMLTemplateElement} */ (document.querySelector('#out-of-date'));
+function showOutOfDate(): void {
+  const template = document.querySelector('#out-of-date') as HTMLTemplateElement;
   document.querySelector('#result')?.replaceWith(template.content);
   document.querySelector('h1')?.focus();
 }

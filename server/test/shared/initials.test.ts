@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getInitials } from '../../src/features/verification/check-page/initials.ts';
+import { getInitials } from '../../shared/initials.ts';
 
 it.each([
   ['Maya Adaeze Okafor', 'MO'],

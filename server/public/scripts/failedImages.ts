@@ -1,5 +1,4 @@
-/** @type {(selector: string, onError: (image: Element) => void) => void} */
-function handleImageError(selector, onError) {
+function handleImageError(selector: string, onError: (image: Element) => void): void {
   const image = document.querySelector(selector)?.querySelector('img');
   if (image?.complete && image.naturalWidth === 0) onError(image);
   else image?.addEventListener('error', () => onError(image));
@@ -7,6 +6,6 @@ function handleImageError(selector, onError) {
 
 handleImageError('.logo', (image) => image.remove());
 handleImageError('.photo', () => {
-  const template = /** @type {HTMLTemplateElement} */ (document.querySelector('#without-photo'));
+  const template = document.querySelector('#without-photo') as HTMLTemplateElement;
   document.querySelector('#representative')?.replaceWith(template.content);
 });

@@ -1,8 +1,6 @@
-/** @type {Intl.DateTimeFormatOptions} */
-const DATE_FORMAT = { year: 'numeric', month: 'short', day: 'numeric' };
+const DATE_FORMAT: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'short', day: 'numeric' };
 
-/** @type {(date: Date, format?: string) => string} */
-function formatLocalTime(date, format) {
+function formatLocalTime(date: Date, format?: string): string {
   const day = date.toLocaleDateString([], DATE_FORMAT);
   if (format === 'date') return day;
   if (format === 'dateTime') {

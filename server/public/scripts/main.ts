@@ -1,0 +1,4 @@
+import './failedImages.ts';
+import './forms.ts';
+import './localTimes.ts';
+import './outOfDate.ts';
