@@ -6,7 +6,7 @@ import { fontAssets } from '@/constants/fonts';
 
 type SplashGateProps = PropsWithChildren<{ isReady: boolean }>;
 
-/** Keeps the splash screen up until the fonts have loaded and `isReady` is true. */
+/** Shows the splash screen until the fonts have loaded and `isReady` is true. */
 export function SplashGate({ isReady, children }: SplashGateProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const canRender = isReady && (areFontsLoaded || fontError !== null);

@@ -14,7 +14,9 @@ const MAX_BUNDLE_MB = 6.5;
 const MAX_ASSETS_MB = 2;
 const DEVELOPMENT_SOURCE = /^\/(dev|e2e|server|test)\//;
 
-function exportBundles(...flags: string[]): [platform: string, files: ExportedFiles][] {
+function exportBundles(): [platform: string, files: ExportedFiles][] {
+  // As in a release build, source maps move the debug information out of the bytecode.
+  const flags = ['--source-maps'];
   // React Native ships no Hermes compiler for Linux on Arm, so the JavaScript is measured there.
   if (process.platform === 'linux' && process.arch !== 'x64') flags.push('--no-bytecode');
   execSync(`expo export --output-dir ${OUTPUT_DIRECTORY} ${flags.join(' ')}`, {
@@ -55,6 +57,7 @@ function checkSources(platform: string, { bundle }: ExportedFiles): void {
   assert(developmentSources.length === 0, `The ${platform} bundle contains ${developmentSources}`);
 }
 
-// Source maps move the debug information out of the bytecode, so the size needs its own export.
-for (const [platform, files] of exportBundles()) checkSize(platform, files);
-for (const [platform, files] of exportBundles('--source-maps')) checkSources(platform, files);
+for (const [platform, files] of exportBundles()) {
+  checkSize(platform, files);
+  checkSources(platform, files);
+}

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { createApiClient, type ApiClient } from '@/lib/api/client';
-import { createQueryClient } from '@/lib/api/queryClient';
+import { createQueryClient, USER_KEY_PREFIX } from '@/lib/api/queryClient';
 import { showErrorToast } from '@/lib/common/toast';
 import type { Device } from '@/lib/device/types';
 import { createAuthenticatedApi } from '@/lib/session/authenticatedApi';
@@ -23,8 +23,7 @@ export function createDependencies(apiUrl: string, device: Device): Dependencies
   const queryClient = createQueryClient();
 
   async function clearUserData(): Promise<void> {
-    // Uncached queries are verifications, which belong to no user and may still be running.
-    queryClient.removeQueries({ predicate: (query) => query.gcTime > 0 });
+    queryClient.removeQueries({ queryKey: [USER_KEY_PREFIX] });
     await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
     await device.photoStorage.clear();
   }

@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import type { RootScreenProps } from '@/app/navigation/types';
 import { Screen } from '@/components/common/Screen';
 import { CheckingView } from '@/components/verification/CheckingView';
-import { VerificationAttempt } from '@/components/verification/VerificationAttempt';
-import { useIsForeground } from '@/hooks/common/useIsForeground';
-import { useVerificationAttempt } from '@/hooks/verification/useVerificationAttempt';
+import { FailureView } from '@/components/verification/FailureView';
+import { ResultView } from '@/components/verification/ResultView';
+import { useVerification } from '@/hooks/verification/useVerification';
 
 export function VerificationResultScreen({
   navigation,
   route,
 }: RootScreenProps<'VerificationResult'>): ReactElement {
   const { publicId } = route.params;
-  const isForeground = useIsForeground();
-  const { attemptNumber, startNextAttempt } = useVerificationAttempt();
+  const { verification, startAttempt } = useVerification(publicId);
 
   function returnToVerify(draftId: string): void {
     const draft = { key: route.key, publicId: draftId };
@@ -22,17 +21,26 @@ export function VerificationResultScreen({
 
   return (
     <Screen>
-      {isForeground ? (
-        <VerificationAttempt
-          key={`${publicId}:${attemptNumber}`}
+      {verification.state === 'checking' && (
+        <CheckingView publicId={publicId} onClose={navigation.goBack} />
+      )}
+      {verification.state === 'failed' && (
+        <FailureView
+          failure={verification.failure}
           publicId={publicId}
-          onRetry={startNextAttempt}
-          onClose={navigation.goBack}
+          onRetry={startAttempt}
           onEditId={() => returnToVerify(publicId)}
           onVerifyAnother={() => returnToVerify('')}
+          onClose={navigation.goBack}
         />
-      ) : (
-        <CheckingView publicId={publicId} onClose={navigation.goBack} />
+      )}
+      {verification.state === 'completed' && (
+        <ResultView
+          result={verification.result}
+          domainStatus={verification.domainStatus}
+          onRetry={startAttempt}
+          onVerifyAnother={() => returnToVerify('')}
+        />
       )}
     </Screen>
   );

@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     minHeight: 60,
     borderRadius: radii.tile,
   },
-  // iOS delivers no touches to a fully transparent view. The tiny text keeps a tap at its end.
+  // iOS delivers no touches to a fully transparent view. The small font keeps the cursor at the end.
   input: { opacity: 0.02, fontSize: 1 },
 });

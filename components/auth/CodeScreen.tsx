@@ -20,7 +20,7 @@ const MISSING_CODE_HELP = {
 
 type CodeScreenProps = PropsWithChildren<{
   email: string;
-  /** The screen that helps when no code arrives. */
+  /** The screen to open when no code is received. */
   fallback: keyof typeof MISSING_CODE_HELP;
   onFallback: () => void;
   onBack: () => void;

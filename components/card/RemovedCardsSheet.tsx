@@ -14,7 +14,7 @@ import { describeStatusChange } from '@/lib/authorization/authorizationMessages'
 
 type RemovedCardsSheetProps = { authorizations: RepresentativeAuthorization[] | undefined };
 
-/** Opens when one of `authorizations` stops being active, and says why its card is gone. */
+/** Opens when one of `authorizations` stops being active, and states why its card was removed. */
 export function RemovedCardsSheet({ authorizations }: RemovedCardsSheetProps): ReactElement {
   const { removedCards, clearRemovedCards } = useRemovedCards(
     groupAuthorizations(authorizations).active,

@@ -15,7 +15,7 @@ import type { VerificationFailure } from '@/hooks/verification/useVerification';
 
 import { getFailureContent } from './failureContent';
 
-export type FailureViewProps = {
+type FailureViewProps = {
   failure: VerificationFailure;
   publicId: string;
   onRetry: () => void;

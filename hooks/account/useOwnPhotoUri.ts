@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useDependencies } from '@/hooks/common/useDependencies';
+import { USER_KEY_PREFIX } from '@/lib/api/queryClient';
 
 import { useCurrentUser } from './useCurrentUser';
 
@@ -9,7 +10,7 @@ export function useOwnPhotoUri(): string | null {
   const { device } = useDependencies();
   const photoUrl = useCurrentUser()?.photo_url ?? null;
   const { data: savedUri } = useQuery({
-    queryKey: ['ownPhoto', photoUrl],
+    queryKey: [USER_KEY_PREFIX, 'ownPhoto', photoUrl],
     queryFn: photoUrl ? ({ signal }) => device.photoStorage.save(photoUrl, signal) : skipToken,
     staleTime: Infinity,
   });

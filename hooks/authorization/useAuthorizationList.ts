@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { USER_KEY_PREFIX } from '@/lib/api/queryClient';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
 import { loadSavedAuthorizations } from '@/lib/authorization/savedAuthorizations';
 
@@ -22,7 +23,7 @@ export function useAuthorizationList(refetchInterval?: number): AuthorizationLis
   const userId = useCurrentUser()?.id;
   const query = useAuthorizations({ enabled: useIsFocused(), refetchInterval });
   const savedQuery = useQuery({
-    queryKey: ['savedAuthorizations', userId],
+    queryKey: [USER_KEY_PREFIX, 'savedAuthorizations', userId],
     queryFn: userId ? () => loadSavedAuthorizations(userId) : skipToken,
     staleTime: Infinity,
   });

@@ -2,13 +2,14 @@ import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-qu
 
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useDependencies } from '@/hooks/common/useDependencies';
+import { USER_KEY_PREFIX } from '@/lib/api/queryClient';
 import type { RepresentativeAuthorization, User } from '@/lib/api/types';
 import { listAuthorizations } from '@/services/authorizationApi';
 
 type AuthorizationsOptions = { enabled?: boolean; refetchInterval?: number };
 
 export function getAuthorizationsKey(user: User | null): QueryKey {
-  return ['authorizations', user?.id];
+  return [USER_KEY_PREFIX, 'authorizations', user?.id];
 }
 
 export function useAuthorizations({

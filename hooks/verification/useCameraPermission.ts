@@ -5,7 +5,7 @@ import { useIsForeground } from '@/hooks/common/useIsForeground';
 import type { CameraPermission } from '@/lib/device/types';
 
 type CameraPermissionState = {
-  /** Null until the system has answered. */
+  /** Null until the permission query resolves. */
   permission: CameraPermission | null;
   requestPermission: () => Promise<void>;
 };

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useId, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
@@ -9,7 +10,6 @@ import { getDomainStatus, type DomainStatus } from '@/lib/common/companyDomain';
 import { fetchVerifiedDomain, fetchVerifyResult } from '@/services/verificationApi';
 
 const RESULT_LIFETIME_MS = 2 * 60 * 1000;
-const UNCACHED_QUERY_OPTIONS = { gcTime: 0, staleTime: Infinity, refetchOnWindowFocus: false };
 
 export type VerificationFailure =
   'not_found' | 'offline' | 'timeout' | 'rate_limited' | 'out_of_date' | 'unexpected';
@@ -18,6 +18,13 @@ type Verification =
   | { state: 'checking' }
   | { state: 'failed'; failure: VerificationFailure }
   | { state: 'completed'; result: VerifyResult; domainStatus: DomainStatus };
+
+let lastAttemptId = 0;
+
+function createAttemptId(): number {
+  lastAttemptId += 1;
+  return lastAttemptId;
+}
 
 function getFailure(error: Error): VerificationFailure {
   if (hasErrorCode(error, 'not_found')) return 'not_found';
@@ -36,36 +43,60 @@ function resolveDomainStatus(
   return domainQuery.isError ? 'unavailable' : getDomainStatus(website, domainQuery.data);
 }
 
-/** Verifies `publicId` once per mount. To verify again, remount the calling component. */
-export function useVerification(publicId: string): Verification {
+/**
+ * Verifies `publicId` once for each attempt. The attempt's ID is part of the query keys, so no
+ * attempt can read an earlier one's response.
+ */
+export function useVerification(publicId: string): {
+  verification: Verification;
+  startAttempt: () => void;
+} {
   const { publicApi } = useDependencies();
   const isOnline = useIsOnline();
-  const [isOutOfDate, setIsOutOfDate] = useState(false);
-  // Part of each query key, so that no mount can read an earlier mount's response.
-  const mountId = useId();
+  // Null while the app is in the background.
+  const [attemptId, setAttemptId] = useState<number | null>(createAttemptId);
+  const [outOfDateResult, setOutOfDateResult] = useState<VerifyResult | null>(null);
 
+  const queryOptions = {
+    enabled: attemptId !== null,
+    gcTime: 0,
+    staleTime: Infinity,
+    refetchOnWindowFocus: false,
+  };
   const resultQuery = useQuery({
-    ...UNCACHED_QUERY_OPTIONS,
-    queryKey: ['verifyResult', publicId, mountId],
+    ...queryOptions,
+    queryKey: ['verifyResult', publicId, attemptId],
     queryFn: () => fetchVerifyResult(publicApi, publicId),
     refetchOnReconnect: (query) => isConnectionError(query.state.error),
   });
   const domainQuery = useQuery({
-    ...UNCACHED_QUERY_OPTIONS,
-    queryKey: ['verifiedDomain', publicId, mountId],
+    ...queryOptions,
+    queryKey: ['verifiedDomain', publicId, attemptId],
     queryFn: () => fetchVerifiedDomain(publicApi, publicId),
   });
   const result = resultQuery.data;
 
   useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') setAttemptId(null);
+      else setAttemptId((currentId) => currentId ?? createAttemptId());
+    });
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
     if (!result) return;
-    const timer = setTimeout(() => setIsOutOfDate(true), RESULT_LIFETIME_MS);
+    const timer = setTimeout(() => setOutOfDateResult(result), RESULT_LIFETIME_MS);
     return () => clearTimeout(timer);
   }, [result]);
 
-  if (isOutOfDate) return { state: 'failed', failure: 'out_of_date' };
-  if (resultQuery.error) return { state: 'failed', failure: getFailure(resultQuery.error) };
-  if (!result) return isOnline ? { state: 'checking' } : { state: 'failed', failure: 'offline' };
-  const domainStatus = resolveDomainStatus(result.company_website, domainQuery);
-  return { state: 'completed', result, domainStatus };
+  function getVerification(): Verification {
+    if (resultQuery.error) return { state: 'failed', failure: getFailure(resultQuery.error) };
+    if (!result) return isOnline ? { state: 'checking' } : { state: 'failed', failure: 'offline' };
+    if (result === outOfDateResult) return { state: 'failed', failure: 'out_of_date' };
+    const domainStatus = resolveDomainStatus(result.company_website, domainQuery);
+    return { state: 'completed', result, domainStatus };
+  }
+
+  return { verification: getVerification(), startAttempt: () => setAttemptId(createAttemptId()) };
 }

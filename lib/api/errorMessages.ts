@@ -14,7 +14,7 @@ const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
     'You’re the last admin of a company. Remove the company in the Sentby dashboard first, or add another admin.',
 };
 
-/** Describes a failed request in the user's words, with the next step. */
+/** Returns the user-facing message for `error`, including the next step. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
   if (error.code === 'rate_limited') {

@@ -1,5 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 
+/** Starts the key of every query that holds the signed-in user's data. Sign-out removes them. */
+export const USER_KEY_PREFIX = 'user';
+
 export function createQueryClient(): QueryClient {
   // By default, React Query pauses while offline and retries. Screens show the failure instead.
   return new QueryClient({

@@ -6,7 +6,7 @@ export function getWebsiteDomain(website: string): string {
   return new URL(website).hostname.replace(/^www\./, '');
 }
 
-/** A confirmation counts only for the website that is displayed beside it. */
+/** Returns `confirmed` only when `verifiedDomain` is the domain of `website`. */
 export function getDomainStatus(
   website: string | null,
   verifiedDomain: string | null,

@@ -1,7 +1,7 @@
 import { ApiError, type ApiErrorCode } from '@/lib/api/apiError';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 
-/** Keyed by the API's field names and field error codes, so both validations use the same words. */
+/** Keyed by the API's field names and field error codes, so both validations use the same messages. */
 export const FIELD_MESSAGES = {
   email: {
     required: 'Enter your work email.',

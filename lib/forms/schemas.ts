@@ -7,7 +7,7 @@ import { FIELD_MESSAGES } from './fieldMessages';
 export const CODE_LENGTH = 6;
 export const DELETE_CONFIRMATION = 'DELETE';
 
-// Only catches typing mistakes early. The server decides which addresses are valid.
+// Detects typing errors before the request. The server performs the full validation.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 export function createResolver<Values extends FieldValues>(

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
+import { USER_KEY_PREFIX } from '@/lib/api/queryClient';
 import { createDependencies } from '@/lib/dependencies';
 import { listAuthorizations } from '@/services/authorizationApi';
 import { setUpApiServer } from '@/test/support/apiServer';
@@ -113,11 +114,11 @@ it("does not retry a previous user's request with the next user's token", async 
 
 it('removes cached responses on sign-out', async () => {
   const { session, queryClient } = startSession();
-  queryClient.setQueryData(['any key'], 'any value');
+  queryClient.setQueryData([USER_KEY_PREFIX, 'any key'], 'any value');
 
   await session.end();
 
-  expect(queryClient.getQueryData(['any key'])).toBeUndefined();
+  expect(queryClient.getQueryData([USER_KEY_PREFIX, 'any key'])).toBeUndefined();
 });
 
 it('starts signed out when secure storage is unreadable', async () => {
