@@ -13,6 +13,10 @@ const DEVELOPMENT_IMPORT = {
   regex: `^(@/|\\./|(\\.\\./)+)(${DEVELOPMENT_DIRECTORIES.join('|')})/`,
   message: 'Production code must not import development or test code.',
 };
+const E2E_IMPORT = {
+  regex: '^(@/|(\\.\\./)+)e2e/',
+  message: 'e2e/ imports dev/, never the reverse.',
+};
 
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -77,5 +81,6 @@ module.exports = defineConfig([
     DEVELOPMENT_DIRECTORIES.map((directory) => `${directory}/**`),
     [SERVER_IMPORT],
   ),
+  restrictImports(['dev/**'], [SERVER_IMPORT, E2E_IMPORT]),
   LAYERS.map(restrictLayerImports),
 ]);
