@@ -50,11 +50,12 @@ test('canceling an invitation removes it from the list', async ({ page }) => {
 });
 
 test('accepting an invitation opens the company', async ({ page }) => {
-  await signInToDashboard(page, await createInvitee(await createCompany()));
+  const company = await createCompany();
+  await signInToDashboard(page, await createInvitee(company));
 
   await clickButton(page, 'Accept invitation');
 
-  await expect(page.getByText('Everyone who can act for Northgate Energy')).toBeVisible();
+  await expect(page.getByText(`Everyone who can act for ${company.name}`)).toBeVisible();
 });
 
 test('declining an invitation leads to company setup', async ({ page }) => {

@@ -2,7 +2,7 @@ import { getLogoPath, type LogoName } from '@/dev/images';
 
 import { createUploadOptions, requireSuccess, type Schemas } from '../apiClient';
 import { setTxtRecords } from '../dns';
-import { generateDomain, generateEmail } from '../randomValues';
+import { generateCompanyName, generateDomain, generateEmail } from '../randomValues';
 import { createAccount, type Account } from './accounts';
 
 export type Company = Schemas['Company'] & { admin: Account };
@@ -28,7 +28,7 @@ async function publishDomainRecord(admin: Account): Promise<void> {
 export async function createCompany(options: CompanyOptions = {}): Promise<Company> {
   const {
     admin = await createAccount({ email: generateEmail('ops'), displayName: 'Helen Marsh' }),
-    name = 'Northgate Energy',
+    name = generateCompanyName(),
     website = generateDomain(),
     description = 'Gas and electricity for the north coast.',
     logo = 'northgate',
