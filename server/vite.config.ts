@@ -8,7 +8,7 @@ export default defineConfig({
     target: 'node20.19',
     sourcemap: true,
     rolldownOptions: {
-      input: ['src/main.ts', 'src/migrate.ts'],
+      input: ['src/main.ts', 'src/migrate.ts', 'src/operator.ts'],
       output: { preserveModules: true, preserveModulesRoot: 'src' },
     },
   },

@@ -36,6 +36,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     AUTH_SECRET: 'a secret for local development only',
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'Sentby <hello@sentby.example>',
+    SUPPORT_EMAIL: 'support@sentby.example',
     MEDIA_DIRECTORY: path.join(dataDirectory, 'media'),
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
     ...environment,

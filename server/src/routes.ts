@@ -12,6 +12,7 @@ import { companyRoutes } from './features/companies/profile/routes.ts';
 import { exportRoutes } from './features/import-export/export/routes.ts';
 import { importRoutes } from './features/import-export/import/routes.ts';
 import { healthRoutes } from './features/operations/routes.ts';
+import { reportRoutes } from './features/verification/reports/routes.ts';
 import { verificationRoutes } from './features/verification/routes.ts';
 import type { Route } from './http/route.ts';
 
@@ -32,4 +33,5 @@ export const routes: Route[] = [
   ...historyRoutes,
   ...importRoutes,
   ...exportRoutes,
+  ...reportRoutes,
 ];

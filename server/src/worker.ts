@@ -3,16 +3,25 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, type Job, type Task, type TaskList } from 'graphile-worker';
 import type { Context } from './context.ts';
 import { createPool, isDatabaseUnavailable } from './database/client.ts';
-import { signInMail, signUpMail } from './features/auth/mail.ts';
+import { reauthenticationMail, signInMail, signUpMail } from './features/auth/mail.ts';
 import { revokeMail } from './features/authorizations/change/mail.ts';
 import { issueMail } from './features/authorizations/issue/mail.ts';
 import { recheckDomains } from './features/companies/domain/confirmation.ts';
 import { invitationMail } from './features/companies/invitations/mail.ts';
+import { noticeMail } from './features/mail/notice.ts';
 import { deliverMail } from './features/mail/queue.ts';
 import { pruneExpiredRows, unlockAbandonedJobs } from './features/operations/maintenance.ts';
 import { describeErrorForLog } from './lib/errorDetails.ts';
 
-const MAIL_KINDS = [signUpMail, signInMail, issueMail, revokeMail, invitationMail];
+const MAIL_KINDS = [
+  signUpMail,
+  signInMail,
+  reauthenticationMail,
+  issueMail,
+  revokeMail,
+  invitationMail,
+  noticeMail,
+];
 
 const CRONTAB = `
 * * * * * unlock_abandoned_jobs

@@ -4,6 +4,7 @@ import type { Executor } from '../../src/database/client.ts';
 import { companies, companyAdmins, type CompanyRow } from '../../src/database/schema/companies.ts';
 import { LOGO } from '../../src/features/media/images.ts';
 import { saveImage } from '../../src/features/media/storage.ts';
+import { getCompanyNameKey } from '../../src/lib/companyName.ts';
 import { addDuration } from '../../src/lib/time.ts';
 import { readDevFile, type SampleCompany } from './files.ts';
 import type { UserIdsByEmail } from './users.ts';
@@ -19,6 +20,7 @@ export async function insertSampleCompany(
     .insert(companies)
     .values({
       name: sample.name,
+      nameKey: getCompanyNameKey(sample.name),
       website: `https://${sample.domain}`,
       domain: sample.domain,
       domainVerifiedAt: sample.is_domain_verified ? createdAt : null,

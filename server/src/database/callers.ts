@@ -7,7 +7,7 @@ import { companies, companyAdmins } from './schema/companies.ts';
 
 const getCallerStatement = memoizeByReference((database: Executor) =>
   database
-    .select({ user: users, company: companies })
+    .select({ user: users, session: sessions, company: companies })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(companyAdmins, eq(companyAdmins.userId, users.id))

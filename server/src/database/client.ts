@@ -11,7 +11,7 @@ const REQUEST_TIMEOUT_MS = 2500;
 const BULK_TIMEOUT_MS = 300_000;
 const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
 const DEADLOCK_DETECTED = '40P01';
-const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function createPool(databaseUrl: string, connectionCount: number): pg.Pool {
   const pool = new pg.Pool({

@@ -2,6 +2,7 @@
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users } from './schema/accounts.ts';
 import { authorizationEvents, authorizations } from './schema/authorizations.ts';
+import { companies } from './schema/companies.ts';
 
 export const EFFECTIVE_STATUSES = ['active', 'pending', 'revoked', 'rejected', 'expired'] as const;
 export type EffectiveStatus = (typeof EFFECTIVE_STATUSES)[number];
@@ -40,6 +41,11 @@ export function hasEffectiveStatus(expectedStatus: EffectiveStatus, now: Instant
 /** Null unless active. Otherwise anyone could obtain a photo by issuing to its owner's address. */
 export function getVisiblePhotoKey(now: Instant): SQL<string | null> {
   return sql`case when ${hasEffectiveStatus('active', now)} then ${users.photoKey} end`;
+}
+
+/** Joins an authorization to its company, and so hides it while the company is suspended. */
+export function isUnsuspendedIssuer(): SQL {
+  return sql`${companies.id} = ${authorizations.companyId} and ${companies.suspendedAt} is null`;
 }
 
 export function isVerificationOf(authorizationId: string | SQLWrapper): SQL {

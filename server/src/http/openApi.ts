@@ -5,7 +5,7 @@ import {
 } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 import { errorBodySchema, STATUS_BY_ERROR_CODE, type ErrorCode } from '../lib/errors.ts';
-import type { Route } from './route.ts';
+import { refusesSuspendedCompany, type Route } from './route.ts';
 
 type Responses = RouteConfig['responses'];
 
@@ -15,6 +15,7 @@ function listErrorCodes(route: Route): ErrorCode[] {
   if (route.body) codes.push('payload_too_large');
   if (route.access !== 'public') codes.push('unauthenticated');
   if (route.access === 'admin') codes.push('company_not_found');
+  if (refusesSuspendedCompany(route)) codes.push('company_suspended');
   if (route.rateLimit) codes.push('rate_limited');
   return codes;
 }
@@ -73,6 +74,6 @@ export function buildOpenApiDocument(routes: Route[]): object {
 
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Sentby API', version: '1.0.0' },
+    info: { title: 'Sentby API', version: '1.1.0' },
   });
 }

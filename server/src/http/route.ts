@@ -1,6 +1,7 @@
 import type { IRouter, Request, Response } from 'express';
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
+import { assertNotSuspended } from '../lib/caller.ts';
 import type { ErrorCode } from '../lib/errors.ts';
 import type { RateLimit } from '../lib/rateLimiter.ts';
 import { parseInput } from '../lib/validation.ts';
@@ -22,6 +23,8 @@ export interface Route<
   /** In Express syntax, such as `/verify/:publicId`. */
   path: string;
   access: RouteAccess;
+  /** Otherwise a suspended company's admins can call only its GET routes. */
+  allowsSuspendedCompany?: true;
   /** Counted per client network, before any other work. */
   rateLimit?: RateLimit;
   params?: Params;
@@ -58,6 +61,10 @@ export function defineRoute<
   return route;
 }
 
+export function refusesSuspendedCompany(route: Route): boolean {
+  return route.access === 'admin' && route.method !== 'get' && !route.allowsSuspendedCompany;
+}
+
 function readBody(route: Route, request: Request, response: Response): Promise<unknown> {
   return route.maxFileBytes
     ? readMultipartBody(request, response, route.maxFileBytes)
@@ -70,6 +77,7 @@ export function mountRoute(router: IRouter, context: Context, route: Route): voi
       await context.rateLimiter.consumePoint(route.rateLimit, getClientNetwork(request));
     }
     const caller = await authenticateRequest(context, request, route.access);
+    if (caller && refusesSuspendedCompany(route)) assertNotSuspended(caller);
     const params = route.params ? parseInput(route.params, request.params) : {};
     const query = route.query ? parseInput(route.query, request.query) : {};
     const body = route.body && parseInput(route.body, await readBody(route, request, response));

@@ -10,10 +10,17 @@ export const STATUS_BY_ERROR_CODE = {
   unauthenticated: 401,
   invalid_credentials: 401,
   invalid_refresh_token: 401,
+  reauthentication_required: 403,
+  company_suspended: 403,
+  domain_suspended: 403,
   not_found: 404,
   company_not_found: 404,
   route_not_found: 404,
   duplicate_authorization: 409,
+  authorization_limit: 409,
+  duplicate_company_name: 409,
+  version_conflict: 409,
+  photo_changed: 409,
   invalid_transition: 409,
   last_company_admin: 409,
   already_company_admin: 409,
@@ -31,6 +38,7 @@ export const STATUS_BY_ERROR_CODE = {
   internal_error: 500,
   database_unavailable: 503,
   media_unavailable: 503,
+  server_busy: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
@@ -62,6 +70,7 @@ export const errorBodySchema = z
         columns: z.array(z.string()),
         value: z.string(),
         row_number: z.int(),
+        support_email: z.string(),
       })
       .partial()
       .optional(),

@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
-type HashPurpose = 'code' | 'refresh-token' | 'rate-limit';
+type HashPurpose = 'code' | 'code-seed' | 'refresh-token' | 'rate-limit';
 
 /** `purpose` keeps a hash that was made for one use from being valid for another. */
 export function computeKeyedHash(secret: string, purpose: HashPurpose, value: string): string {

@@ -64,6 +64,7 @@ describe('a signed-out client', () => {
       'POST /auth/refresh',
       'POST /auth/reset-password',
       'POST /auth/signup',
+      'POST /verify/:publicId/reports',
     ]);
   });
 

@@ -7,6 +7,7 @@ const REQUIRED_VARIABLES = {
   AUTH_SECRET: 'x'.repeat(32),
   SMTP_URL: 'smtps://mail.test',
   MAIL_FROM: 'Sentby <no-reply@sentby.test>',
+  SUPPORT_EMAIL: 'support@sentby.test',
   MEDIA_DIRECTORY: '/var/lib/sentby',
 };
 
@@ -34,6 +35,7 @@ describe('loadConfig', () => {
     ['AUTH_SECRET', 'x'.repeat(31)],
     ['SMTP_URL', 'https://mail.test'],
     ['MAIL_FROM', 'Sentby'],
+    ['SUPPORT_EMAIL', 'support'],
     ['TRUST_PROXY', 'true'],
     ['LOG_LEVEL', 'verbose'],
     ['DNS_SERVER', 'dns.test:53'],

@@ -18,6 +18,7 @@ export const environment = {
   AUTH_SECRET: randomBytes(32).toString('hex'),
   SMTP_URL: smtpUrl,
   MAIL_FROM: 'Sentby <no-reply@sentby.test>',
+  SUPPORT_EMAIL: 'support@sentby.test',
   MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'sentby-media-')),
   TRUST_PROXY: '1',
 };

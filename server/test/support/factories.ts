@@ -8,6 +8,7 @@ import { authorizations } from '../../src/database/schema/authorizations.ts';
 import { companies, companyAdmins, type CompanyRow } from '../../src/database/schema/companies.ts';
 import { hashPassword } from '../../src/features/auth/passwords.ts';
 import { startSession } from '../../src/features/auth/sessions.ts';
+import { getCompanyNameKey } from '../../src/lib/companyName.ts';
 import { generatePublicId } from '../../src/lib/publicId.ts';
 import { clock, ONE_DAY_AGO, ONE_MINUTE_AGO } from './clock.ts';
 import { context, database } from './instance.ts';
@@ -29,8 +30,11 @@ export function generateEmail(): string {
 }
 
 /** Starts another session at the fake clock's time. An access token lasts 15 minutes of it. */
-export async function signIn(user: UserRow): Promise<TestUser> {
-  const session = await startSession(context, database, user);
+export async function signIn(
+  user: UserRow,
+  credential: 'code' | 'password' = 'code',
+): Promise<TestUser> {
+  const session = await startSession(context, database, user, credential);
   return { ...user, accessToken: session.access_token, refreshToken: session.refresh_token };
 }
 
@@ -52,7 +56,8 @@ export async function createAdmin(company: CompanyRow): Promise<TestUser> {
 }
 
 export async function createCompany(columns: Partial<CompanyRow> = {}): Promise<TestCompany> {
-  const values = { name: 'Cedar Energy', ...columns };
+  const name = columns.name ?? 'Cedar Energy';
+  const values = { name, nameKey: getCompanyNameKey(name), summarizedAt: ONE_DAY_AGO, ...columns };
   const company = getOnlyRow(await database.insert(companies).values(values).returning());
   return { ...company, admin: await createAdmin(company) };
 }

@@ -1,7 +1,7 @@
 import { isNotNull, sql } from 'drizzle-orm';
 import { bigint, check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts.ts';
-import { checkLength, checkLowerCase, timestamptz } from './columns.ts';
+import { checkLength, checkLowerCase, emailStatus, reportReason, timestamptz } from './columns.ts';
 import { companies } from './companies.ts';
 
 export const authorizationStatus = pgEnum('authorization_status', [
@@ -11,8 +11,6 @@ export const authorizationStatus = pgEnum('authorization_status', [
   'revoked',
 ]);
 
-export const emailStatus = pgEnum('email_status', ['pending', 'sent', 'failed']);
-
 export const eventKind = pgEnum('authorization_event_kind', [
   'issued',
   'claimed',
@@ -21,6 +19,7 @@ export const eventKind = pgEnum('authorization_event_kind', [
   'revoked',
   'expiry_changed',
   'viewed_by_verifier',
+  'reported',
 ]);
 
 // Drizzle cannot declare the duplicate rule's exclusion constraint; see the migration for it.
@@ -91,6 +90,7 @@ export const authorizationEvents = pgTable(
     actorUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** The new expiry of an `expiry_changed` event. */
     expiresAt: timestamptz(),
+    reportReason: reportReason(),
   },
   (table) => [
     index('authorization_events_history').on(table.authorizationId, table.kind, table.at, table.id),

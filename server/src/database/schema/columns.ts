@@ -1,11 +1,23 @@
 import { sql } from 'drizzle-orm';
 import {
   check,
+  pgEnum,
   timestamp,
   type CheckBuilder,
   type PgColumn,
   type PgTimestampBuilderInitial,
 } from 'drizzle-orm/pg-core';
+
+export const emailStatus = pgEnum('email_status', ['pending', 'sent', 'failed']);
+
+export const reportReason = pgEnum('report_reason', [
+  'identity_mismatch',
+  'misconduct',
+  'inactive_authorization',
+  'fake_company',
+  'impersonation',
+  'offensive_content',
+]);
 
 /** Has the precision of a JavaScript Date, so a value read into a cursor compares as equal. */
 export function timestamptz(): PgTimestampBuilderInitial<''> {

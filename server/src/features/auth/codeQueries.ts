@@ -1,21 +1,46 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import { oneTimeCodes } from '../../database/schema/accounts.ts';
+import { oneTimeCodes, users, type CodePurpose } from '../../database/schema/accounts.ts';
 
-export async function replaceCode(
+export interface CodeKey {
+  userId: string;
+  purpose: CodePurpose;
+}
+
+function hasKey({ userId, purpose }: CodeKey): SQL | undefined {
+  return and(eq(oneTimeCodes.userId, userId), eq(oneTimeCodes.purpose, purpose));
+}
+
+export async function findCodeSeed(executor: Executor, key: CodeKey): Promise<string | null> {
+  const [code] = await executor.select().from(oneTimeCodes).where(hasKey(key));
+  return code?.seed ?? null;
+}
+
+export async function upsertCode(
   executor: Executor,
   code: typeof oneTimeCodes.$inferInsert,
 ): Promise<void> {
   await executor
     .insert(oneTimeCodes)
     .values(code)
-    .onConflictDoUpdate({ target: oneTimeCodes.userId, set: { ...code, attemptCount: 0 } });
+    .onConflictDoUpdate({ target: [oneTimeCodes.userId, oneTimeCodes.purpose], set: code });
 }
 
-/** Counts one attempt. Returns false when the user has no unexpired code with attempts left. */
+export async function deleteCodeByEmail(
+  executor: Executor,
+  email: string,
+  purpose: CodePurpose,
+): Promise<void> {
+  const userIds = executor.select({ id: users.id }).from(users).where(eq(users.email, email));
+  await executor
+    .delete(oneTimeCodes)
+    .where(and(inArray(oneTimeCodes.userId, userIds), eq(oneTimeCodes.purpose, purpose)));
+}
+
+/** Counts one attempt. Returns false when there is no unexpired code with attempts left. */
 export async function countCodeAttempt(
   executor: Executor,
-  userId: string,
+  key: CodeKey,
   maxAttemptCount: number,
   now: Date,
 ): Promise<boolean> {
@@ -24,7 +49,7 @@ export async function countCodeAttempt(
     .set({ attemptCount: sql`${oneTimeCodes.attemptCount} + 1` })
     .where(
       and(
-        eq(oneTimeCodes.userId, userId),
+        hasKey(key),
         lt(oneTimeCodes.attemptCount, maxAttemptCount),
         gt(oneTimeCodes.expiresAt, now),
       ),
@@ -35,11 +60,11 @@ export async function countCodeAttempt(
 /** Returns whether the code matched. Of concurrent calls, only one can delete it. */
 export async function deleteMatchingCode(
   executor: Executor,
-  userId: string,
+  key: CodeKey,
   codeHash: string,
 ): Promise<boolean> {
   const { rowCount } = await executor
     .delete(oneTimeCodes)
-    .where(and(eq(oneTimeCodes.userId, userId), eq(oneTimeCodes.codeHash, codeHash)));
+    .where(and(hasKey(key), eq(oneTimeCodes.codeHash, codeHash)));
   return rowCount === 1;
 }

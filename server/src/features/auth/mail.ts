@@ -2,7 +2,8 @@
 import type { Context } from '../../context.ts';
 import type { MailKind } from '../mail/queue.ts';
 import type { MailContent } from '../mail/render.ts';
-import { CODE_LIFETIME, createCode } from './codes.ts';
+import type { CodeKey } from './codeQueries.ts';
+import { CODE_LIFETIME, prepareCode } from './codes.ts';
 import { findUserByEmail } from './userQueries.ts';
 
 const FOOTNOTE = 'If you didn’t ask for this, you can ignore this email. Nothing has changed.';
@@ -30,10 +31,10 @@ const NO_ACCOUNT_CONTENT: MailContent = {
 /** The code is generated here, at delivery, so that no queued job holds one. */
 async function composeCodeMail(
   context: Context,
-  userId: string,
+  key: CodeKey,
   heading: string,
 ): Promise<MailContent> {
-  const code = await createCode(context, userId);
+  const code = await prepareCode(context, key);
   return {
     subject: `${code} is your Sentby code`,
     heading,
@@ -52,7 +53,7 @@ export const signUpMail: MailKind = {
     const user = await findUserByEmail(context.database, recipient);
     if (!user) return null;
     if (user.emailVerified) return ACCOUNT_EXISTS_CONTENT;
-    return composeCodeMail(context, user.id, 'Confirm your email');
+    return composeCodeMail(context, { userId: user.id, purpose: 'sign_in' }, 'Confirm your email');
   },
 };
 
@@ -61,6 +62,22 @@ export const signInMail: MailKind = {
   priority: 'high',
   async composeMail(context, { recipient }) {
     const user = await findUserByEmail(context.database, recipient);
-    return user ? composeCodeMail(context, user.id, 'Here’s your code') : NO_ACCOUNT_CONTENT;
+    if (!user) return NO_ACCOUNT_CONTENT;
+    return composeCodeMail(context, { userId: user.id, purpose: 'sign_in' }, 'Here’s your code');
+  },
+};
+
+export const reauthenticationMail: MailKind = {
+  taskName: 'send_reauthentication_mail',
+  priority: 'high',
+  async composeMail(context, { recipient }) {
+    const user = await findUserByEmail(context.database, recipient);
+    if (!user) return null;
+    const key: CodeKey = { userId: user.id, purpose: 'reauthentication' };
+    return {
+      ...(await composeCodeMail(context, key, 'Confirm it’s you')),
+      footnote:
+        'This code lets someone signed in as you invite or remove admins, or remove your company. If you didn’t ask for it, change your password now: that signs them out.',
+    };
   },
 };

@@ -1,11 +1,13 @@
 import { getClientNetwork } from '../../http/clientNetwork.ts';
 import { defineRoute } from '../../http/route.ts';
 import { AUTH_REQUEST_LIMIT } from './limits.ts';
+import { requestReauthentication, verifyReauthentication } from './reauthentication.ts';
 import {
   codeLoginSchema,
   codeRequestSchema,
   confirmEmailSchema,
   loginSchema,
+  reauthenticationSchema,
   refreshTokenSchema,
   resetPasswordSchema,
   sessionSchema,
@@ -41,8 +43,10 @@ export const authRoutes = [
     body: confirmEmailSchema,
     response: sessionSchema,
     errors: ['invalid_code'],
-    handle: async ({ context, body, response }) =>
-      deliverSession(context, response, await signInWithCode(context, body)),
+    async handle({ context, body, request, response }) {
+      const session = await signInWithCode(context, body, getClientNetwork(request));
+      return deliverSession(context, response, session);
+    },
   }),
   defineRoute({
     ...SIGN_IN_STEP,
@@ -74,8 +78,10 @@ export const authRoutes = [
     body: codeLoginSchema,
     response: sessionSchema,
     errors: ['invalid_code'],
-    handle: async ({ context, body, response }) =>
-      deliverSession(context, response, await signInWithCode(context, body)),
+    async handle({ context, body, request, response }) {
+      const session = await signInWithCode(context, body, getClientNetwork(request));
+      return deliverSession(context, response, session);
+    },
   }),
   defineRoute({
     ...SIGN_IN_STEP,
@@ -85,8 +91,31 @@ export const authRoutes = [
     body: resetPasswordSchema,
     response: sessionSchema,
     errors: ['invalid_code'],
-    handle: async ({ context, body, response }) =>
-      deliverSession(context, response, await resetPassword(context, body)),
+    async handle({ context, body, request, response }) {
+      const session = await resetPassword(context, body, getClientNetwork(request));
+      return deliverSession(context, response, session);
+    },
+  }),
+  defineRoute({
+    operationId: 'requestReauthentication',
+    summary: 'Email the caller a code for an action that answered reauthentication_required',
+    method: 'post',
+    path: '/auth/reauthentication/request',
+    access: 'user',
+    status: 202,
+    errors: ['rate_limited'],
+    handle: ({ context, caller }) => requestReauthentication(context, caller),
+  }),
+  defineRoute({
+    operationId: 'verifyReauthentication',
+    summary: 'Enter that code, which allows those actions in this session for a short time',
+    method: 'post',
+    path: '/auth/reauthentication/verify',
+    access: 'user',
+    body: reauthenticationSchema,
+    status: 204,
+    errors: ['invalid_code', 'rate_limited'],
+    handle: ({ context, caller, body }) => verifyReauthentication(context, caller, body.code),
   }),
 
   // These two have no rate limit, so that a lockout never affects an existing session.

@@ -1,4 +1,5 @@
 import { dictionary } from '@zxcvbn-ts/language-common';
+import anyAscii from 'any-ascii';
 import { z } from 'zod';
 import { emailField } from '../../lib/fields.ts';
 import { userSchema } from '../account/schemas.ts';
@@ -14,14 +15,15 @@ const newPasswordField = passwordField
 
 const codeField = z
   .string()
-  .normalize('NFKC')
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  // Keyboards for Arabic, Persian and other scripts type their own digits.
+  .overwrite((code) => anyAscii(code).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/);
 
 export const codeRequestSchema = z.object({ email: emailField });
 export const signUpSchema = z.object({ email: emailField, password: newPasswordField.optional() });
 export const loginSchema = z.object({ email: emailField, password: passwordField });
 export const codeLoginSchema = z.object({ email: emailField, code: codeField });
+export const reauthenticationSchema = z.object({ code: codeField });
 export const confirmEmailSchema = codeLoginSchema.extend({ password: newPasswordField.optional() });
 export const resetPasswordSchema = codeLoginSchema.extend({ password: newPasswordField });
 

@@ -1,22 +1,27 @@
 import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { getOnlyRow } from '../../database/rows.ts';
-import { sessions, users, type UserRow } from '../../database/schema/accounts.ts';
-
-type SessionRow = typeof sessions.$inferSelect;
+import { sessions, users, type SessionRow, type UserRow } from '../../database/schema/accounts.ts';
 
 export async function insertSession(
   executor: Executor,
-  userId: string,
-  expiresAt: Date,
+  session: typeof sessions.$inferInsert,
 ): Promise<SessionRow> {
-  return getOnlyRow(await executor.insert(sessions).values({ userId, expiresAt }).returning());
+  return getOnlyRow(await executor.insert(sessions).values(session).returning());
+}
+
+export async function updateCodeEnteredAt(
+  executor: Executor,
+  sessionId: string,
+  codeEnteredAt: Date,
+): Promise<void> {
+  await executor.update(sessions).set({ codeEnteredAt }).where(eq(sessions.id, sessionId));
 }
 
 /** Returns the session's user, unless the session has ended or is past `generation` already. */
 export async function advanceSession(
   executor: Executor,
-  { id, generation, expiresAt }: Omit<SessionRow, 'userId'>,
+  { id, generation, expiresAt }: Pick<SessionRow, 'id' | 'generation' | 'expiresAt'>,
   now: Date,
 ): Promise<UserRow | undefined> {
   const [user] = await executor

@@ -29,13 +29,14 @@ export async function startSession(
   context: Context,
   transaction: Executor,
   user: UserRow,
+  credential: 'code' | 'password',
 ): Promise<Session> {
   const now = context.clock.now();
-  const session = await insertSession(
-    transaction,
-    user.id,
-    addDuration(now, SESSION_IDLE_LIFETIME),
-  );
+  const session = await insertSession(transaction, {
+    userId: user.id,
+    codeEnteredAt: credential === 'code' ? now : null,
+    expiresAt: addDuration(now, SESSION_IDLE_LIFETIME),
+  });
   await claimAuthorizations(transaction, user, now);
   return formatSession(context, user, { sessionId: session.id, generation: session.generation });
 }

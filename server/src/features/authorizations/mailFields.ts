@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import { isOpen } from '../../database/expressions.ts';
+import { isOpen, isUnsuspendedIssuer } from '../../database/expressions.ts';
 import { authorizations } from '../../database/schema/authorizations.ts';
 import { companies } from '../../database/schema/companies.ts';
 
@@ -28,7 +28,7 @@ export async function findMailFields(
       isOpen: isOpen(now).mapWith(Boolean),
     })
     .from(authorizations)
-    .innerJoin(companies, eq(companies.id, authorizations.companyId))
+    .innerJoin(companies, isUnsuspendedIssuer())
     .where(eq(authorizations.id, id));
   return fields;
 }

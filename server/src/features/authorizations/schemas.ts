@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createCursorSchema } from '../../database/paging.ts';
-import { emailStatus } from '../../database/schema/authorizations.ts';
+import { emailStatus } from '../../database/schema/columns.ts';
 import { createNoteField, effectiveStatusField } from '../../lib/fields.ts';
 
 export const MAX_SELECTION_COUNT = 10_000;

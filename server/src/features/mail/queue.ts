@@ -10,7 +10,11 @@ const MAX_ATTEMPT_COUNT = 25;
 // The queue runs lower numbers first.
 const PRIORITY_NUMBERS = { high: 0, normal: 10 };
 
-const mailJobSchema = z.object({ recipient: z.string(), resourceId: z.string().default('') });
+const mailJobSchema = z.object({
+  recipient: z.string(),
+  resourceId: z.string().default(''),
+  content: z.custom<MailContent>().optional(),
+});
 
 /** `resourceId` is the authorization or invitation that the mail is about; codes have none. */
 export type MailJob = z.output<typeof mailJobSchema>;

@@ -1,14 +1,19 @@
 import { and, eq, lt, notExists, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { oneTimeCodes, sessions, users } from '../../database/schema/accounts.ts';
-import { invitations } from '../../database/schema/companies.ts';
+import { accessLosses, invitations } from '../../database/schema/companies.ts';
 import { dailyEmailCounts, rateLimits } from '../../database/schema/limits.ts';
-import { getUtcDay } from '../../lib/time.ts';
+import { addDuration, getUtcDay } from '../../lib/time.ts';
+
+const ACCESS_LOSS_RETENTION_DAYS = 30;
 
 export async function deleteExpiredRows(executor: Executor, now: Date): Promise<void> {
   await executor.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, now));
   await executor.delete(sessions).where(lt(sessions.expiresAt, now));
   await executor.delete(invitations).where(lt(invitations.expiresAt, now));
+  await executor
+    .delete(accessLosses)
+    .where(lt(accessLosses.at, addDuration(now, { days: -ACCESS_LOSS_RETENTION_DAYS })));
   await executor.delete(dailyEmailCounts).where(lt(dailyEmailCounts.day, getUtcDay(now)));
   await executor.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
 }

@@ -1,6 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
-import { getEffectiveStatus, getVisiblePhotoKey } from '../../database/expressions.ts';
+import {
+  getEffectiveStatus,
+  getVisiblePhotoKey,
+  isUnsuspendedIssuer,
+} from '../../database/expressions.ts';
 import { users } from '../../database/schema/accounts.ts';
 import { authorizationEvents, authorizations } from '../../database/schema/authorizations.ts';
 import { companies } from '../../database/schema/companies.ts';
@@ -41,7 +45,7 @@ const getVerificationStatement = memoizeByReference((database: Executor) => {
       logoKey: companies.logoKey,
     })
     .from(authorizations)
-    .innerJoin(companies, eq(companies.id, authorizations.companyId))
+    .innerJoin(companies, isUnsuspendedIssuer())
     .leftJoin(users, eq(users.id, authorizations.repUserId))
     .where(hasPublicId)
     .prepare('record_verification');
@@ -61,7 +65,7 @@ const getConfirmationStatement = memoizeByReference((database: Executor) =>
   database
     .select({ verified_domain: companies.verifiedDomain })
     .from(authorizations)
-    .innerJoin(companies, eq(companies.id, authorizations.companyId))
+    .innerJoin(companies, isUnsuspendedIssuer())
     .where(eq(authorizations.publicId, sql.placeholder('publicId')))
     .prepare('find_company_confirmation'),
 );

@@ -14,7 +14,7 @@ export const VERIFICATION_LIMIT: RateLimit = {
   windowSeconds: 60,
 };
 
-function createUnknownIdError(): ApiError {
+export function createUnknownIdError(): ApiError {
   return new ApiError('not_found', 'No authorization has this publicId');
 }
 

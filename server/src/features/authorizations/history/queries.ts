@@ -14,13 +14,19 @@ import type { HistoryItem } from './schemas.ts';
 export async function recordEvents(
   executor: Executor,
   authorizations: { id: string }[],
-  { kind, at, actorUserId = null, expiresAt = null }: Omit<NewEventRow, 'authorizationId'>,
+  {
+    kind,
+    at,
+    actorUserId = null,
+    expiresAt = null,
+    reportReason = null,
+  }: Omit<NewEventRow, 'authorizationId'>,
 ): Promise<void> {
   if (authorizations.length === 0) return;
   const ids = sql.param(authorizations.map(({ id }) => id));
   await executor.execute(sql`
-    insert into ${events} (authorization_id, kind, at, actor_user_id, expires_at)
-    select unnest(${ids}::uuid[]), ${kind}, ${at}, ${actorUserId}, ${expiresAt}`);
+    insert into ${events} (authorization_id, kind, at, actor_user_id, expires_at, report_reason)
+    select unnest(${ids}::uuid[]), ${kind}, ${at}, ${actorUserId}, ${expiresAt}, ${reportReason}`);
 }
 
 /** Returns every kind of event except verifications, newest first. */

@@ -5,6 +5,7 @@ import {
   getEffectiveStatus,
   hasEffectiveStatus,
   isVerificationOf,
+  isUnsuspendedIssuer,
 } from '../../../database/expressions.ts';
 import type { UserRow } from '../../../database/schema/accounts.ts';
 import { authorizationEvents, authorizations } from '../../../database/schema/authorizations.ts';
@@ -36,7 +37,7 @@ export function findClaimedAuthorizations(
       logoKey: companies.logoKey,
     })
     .from(authorizations)
-    .innerJoin(companies, eq(companies.id, authorizations.companyId))
+    .innerJoin(companies, isUnsuspendedIssuer())
     .where(and(eq(authorizations.repUserId, userId), id ? eq(authorizations.id, id) : undefined))
     .orderBy(desc(authorizations.issuedAt), desc(authorizations.id));
 }

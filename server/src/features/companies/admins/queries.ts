@@ -1,8 +1,8 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
 import { users } from '../../../database/schema/accounts.ts';
-import { companyAdmins, invitations } from '../../../database/schema/companies.ts';
-import type { Admin, Invitation } from './schemas.ts';
+import { accessLosses, companyAdmins, invitations } from '../../../database/schema/companies.ts';
+import type { AccessLoss, Admin, Invitation } from './schemas.ts';
 
 export function findAdmins(executor: Executor, companyId: string): Promise<Admin[]> {
   return executor
@@ -29,6 +29,8 @@ export function findOpenInvitations(
       email: invitations.email,
       created_at: invitations.createdAt,
       expires_at: invitations.expiresAt,
+      email_status: invitations.emailStatus,
+      invited_by_user_id: invitations.invitedByUserId,
     })
     .from(invitations)
     .where(and(eq(invitations.companyId, companyId), gt(invitations.expiresAt, now)))
@@ -44,15 +46,18 @@ export async function insertAdmin(
   return rowCount === 1;
 }
 
-/** Returns the admins' user IDs. A concurrent removal waits, and then sees one admin fewer. */
-export async function lockAdmins(transaction: Executor, companyId: string): Promise<string[]> {
-  const rows = await transaction
-    .select()
+/** A concurrent removal waits, and then sees one admin fewer. */
+export function lockAdmins(
+  transaction: Executor,
+  companyId: string,
+): Promise<{ id: string; email: string }[]> {
+  return transaction
+    .select({ id: users.id, email: users.email })
     .from(companyAdmins)
+    .innerJoin(users, eq(users.id, companyAdmins.userId))
     .where(eq(companyAdmins.companyId, companyId))
     .orderBy(companyAdmins.userId)
-    .for('update');
-  return rows.map((row) => row.userId);
+    .for('update', { of: companyAdmins });
 }
 
 export async function deleteAdmin(
@@ -63,4 +68,34 @@ export async function deleteAdmin(
   await executor
     .delete(companyAdmins)
     .where(and(eq(companyAdmins.companyId, companyId), eq(companyAdmins.userId, userId)));
+}
+
+export async function insertAccessLosses(
+  executor: Executor,
+  userIds: string[],
+  loss: Omit<typeof accessLosses.$inferInsert, 'userId'>,
+): Promise<void> {
+  if (userIds.length === 0) return;
+  await executor.insert(accessLosses).values(userIds.map((userId) => ({ ...loss, userId })));
+}
+
+export async function findAccessLoss(
+  executor: Executor,
+  userId: string,
+): Promise<AccessLoss | null> {
+  const [loss] = await executor
+    .select({
+      reason: accessLosses.reason,
+      company_name: accessLosses.companyName,
+      actor_email: users.email,
+      at: accessLosses.at,
+    })
+    .from(accessLosses)
+    .leftJoin(users, eq(users.id, accessLosses.actorUserId))
+    .where(eq(accessLosses.userId, userId));
+  return loss ?? null;
+}
+
+export async function deleteAccessLoss(executor: Executor, userId: string): Promise<void> {
+  await executor.delete(accessLosses).where(eq(accessLosses.userId, userId));
 }

@@ -1,7 +1,8 @@
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../lib/fields.ts';
 import { listAdmins, removeAdmin } from './admins.ts';
-import { adminListSchema } from './schemas.ts';
+import { findAccessLoss } from './queries.ts';
+import { accessLossResponseSchema, adminListSchema } from './schemas.ts';
 
 export const adminRoutes = [
   defineRoute({
@@ -19,9 +20,21 @@ export const adminRoutes = [
     method: 'delete',
     path: '/company/admins/:id',
     access: 'admin',
+    allowsSuspendedCompany: true,
     params: idParamsSchema,
     status: 204,
-    errors: ['not_found', 'last_company_admin'],
-    handle: ({ context, caller, params }) => removeAdmin(context, caller.company.id, params.id),
+    errors: ['not_found', 'last_company_admin', 'reauthentication_required', 'company_suspended'],
+    handle: ({ context, caller, params }) => removeAdmin(context, caller, params.id),
+  }),
+  defineRoute({
+    operationId: 'getAccessLoss',
+    summary: 'Get why the caller no longer administers a company, if another admin caused it',
+    method: 'get',
+    path: '/me/access-loss',
+    access: 'user',
+    response: accessLossResponseSchema,
+    handle: async ({ context, caller }) => ({
+      access_loss: await findAccessLoss(context.database, caller.user.id),
+    }),
   }),
 ];

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { emailStatus } from '../../../database/schema/columns.ts';
+import { accessLossReason } from '../../../database/schema/companies.ts';
 
 const adminSchema = z
   .object({
@@ -10,7 +12,14 @@ const adminSchema = z
   .meta({ id: 'Admin' });
 
 export const invitationSchema = z
-  .object({ id: z.guid(), email: z.string(), created_at: z.date(), expires_at: z.date() })
+  .object({
+    id: z.guid(),
+    email: z.string(),
+    created_at: z.date(),
+    expires_at: z.date(),
+    email_status: z.enum(emailStatus.enumValues),
+    invited_by_user_id: z.guid(),
+  })
   .meta({ id: 'Invitation' });
 
 export const adminListSchema = z.object({
@@ -18,6 +27,20 @@ export const adminListSchema = z.object({
   invitations: z.array(invitationSchema),
 });
 
+const accessLossSchema = z
+  .object({
+    reason: z.enum(accessLossReason.enumValues),
+    company_name: z.string(),
+    actor_email: z.string().nullable().meta({ description: 'Null when that account is deleted.' }),
+    at: z.date(),
+  })
+  .meta({ id: 'AccessLoss' });
+
+export const accessLossResponseSchema = z.object({
+  access_loss: z.union([accessLossSchema, z.null()]),
+});
+
+export type AccessLoss = z.output<typeof accessLossSchema>;
 export type Admin = z.output<typeof adminSchema>;
 export type Invitation = z.output<typeof invitationSchema>;
 export type AdminList = z.output<typeof adminListSchema>;

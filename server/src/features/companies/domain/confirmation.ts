@@ -1,15 +1,18 @@
 import pLimit from 'p-limit';
 import type { Context } from '../../../context.ts';
+import { runInTransaction } from '../../../database/client.ts';
 import type { CompanyRow } from '../../../database/schema/companies.ts';
 import { ApiError } from '../../../lib/errors.ts';
-import { findVerifiedCompanies, updateVerifiedAt } from './queries.ts';
+import { notifyAdmins } from '../admins/notices.ts';
+import { reportMatchingNames } from '../profile/names.ts';
+import { findVerifiedCompanies, isDomainSuspended, updateVerifiedAt } from './queries.ts';
 import type { CompanyDomain } from './schemas.ts';
 
 const CONCURRENT_LOOKUP_COUNT = 20;
 
 const FAILURE_MESSAGES = {
   website_required: 'The company has no website',
-  dns_record_not_found: 'No TXT record exists at record_name',
+  dns_record_not_found: 'No TXT record at record_name is meant for Sentby',
   dns_record_mismatch: 'No TXT record at record_name equals record_value',
   dns_unavailable: 'The DNS lookup of record_name failed',
 };
@@ -35,21 +38,48 @@ async function findLookupFailure(
 
   const values = await context.dnsResolver.resolveTxtRecords(name).catch(() => null);
   if (!values) return 'dns_unavailable';
-  if (values.length === 0) return 'dns_record_not_found';
   // Some DNS control panels keep the quotes or spaces that were pasted around the value.
-  return values.some((value) => value.includes(expectedValue)) ? null : 'dns_record_mismatch';
+  if (values.some((value) => value.includes(expectedValue))) return null;
+  // A wildcard record, such as an SPF policy, answers for every name.
+  const hasOwnRecord = values.some(
+    (value) => /sentby/i.test(value) || value.includes(company.domainToken),
+  );
+  return hasOwnRecord ? 'dns_record_mismatch' : 'dns_record_not_found';
 }
 
 export async function verifyDomain(context: Context, company: CompanyRow): Promise<CompanyDomain> {
+  if (company.domain && (await isDomainSuspended(context.database, company.domain))) {
+    throw new ApiError('domain_suspended', 'A suspended company has confirmed this domain');
+  }
   const failure = await findLookupFailure(context, company);
   if (failure) throw new ApiError(failure, FAILURE_MESSAGES[failure]);
+  if (company.domainVerifiedAt) return formatDomain(company);
 
-  const verifiedAt = company.domainVerifiedAt ?? context.clock.now();
-  const verifiedCompany = await updateVerifiedAt(context.database, company, verifiedAt);
-  if (!verifiedCompany) {
-    throw new ApiError('dns_record_mismatch', 'The domain changed during the DNS lookup');
-  }
-  return formatDomain(verifiedCompany);
+  return runInTransaction(context.database, async (transaction) => {
+    const verifiedCompany = await updateVerifiedAt(transaction, company, context.clock.now());
+    if (!verifiedCompany) {
+      throw new ApiError('dns_record_mismatch', 'The domain changed during the DNS lookup');
+    }
+    await reportMatchingNames(context, transaction, verifiedCompany);
+    return formatDomain(verifiedCompany);
+  });
+}
+
+function dropConfirmation(context: Context, company: CompanyRow): Promise<void> {
+  return runInTransaction(context.database, async (transaction) => {
+    if (!(await updateVerifiedAt(transaction, company, null))) return;
+    await notifyAdmins(context, transaction, company.id, {
+      subject: `${company.name} is no longer confirmed`,
+      heading: 'Your company is no longer confirmed',
+      paragraphs: [
+        `We can’t find Sentby’s DNS record for ${company.domain} any more. Results now say “Company not confirmed”, and your own check page gives no results.`,
+        'Add the record again, then choose Check now in Company profile.',
+      ],
+      links: [
+        { label: 'Open Company profile', url: `${context.config.publicUrl}/dashboard/company` },
+      ],
+    });
+  });
 }
 
 /** Drops each confirmation whose record is gone. A failed lookup proves nothing, so it keeps it. */
@@ -57,8 +87,6 @@ export async function recheckDomains(context: Context): Promise<void> {
   const companies = await findVerifiedCompanies(context.bulkDatabase);
   await pLimit(CONCURRENT_LOOKUP_COUNT).map(companies, async (company) => {
     const failure = await findLookupFailure(context, company);
-    if (failure && failure !== 'dns_unavailable') {
-      await updateVerifiedAt(context.database, company, null);
-    }
+    if (failure && failure !== 'dns_unavailable') await dropConfirmation(context, company);
   });
 }

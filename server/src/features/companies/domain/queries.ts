@@ -1,4 +1,4 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
 import { companies, type CompanyRow } from '../../../database/schema/companies.ts';
 
@@ -16,6 +16,16 @@ export async function updateVerifiedAt(
   return updatedCompany;
 }
 
+/** Omits suspended companies, which keep their domain so that it stays blocked. */
 export function findVerifiedCompanies(executor: Executor): Promise<CompanyRow[]> {
-  return executor.select().from(companies).where(isNotNull(companies.domainVerifiedAt));
+  return executor
+    .select()
+    .from(companies)
+    .where(and(isNotNull(companies.verifiedDomain), isNull(companies.suspendedAt)));
+}
+
+/** Only a confirmed domain counts, because a fake company can enter the genuine one's website. */
+export async function isDomainSuspended(executor: Executor, domain: string): Promise<boolean> {
+  const condition = and(eq(companies.verifiedDomain, domain), isNotNull(companies.suspendedAt));
+  return (await executor.$count(companies, condition)) > 0;
 }

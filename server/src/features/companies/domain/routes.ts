@@ -20,7 +20,13 @@ export const domainRoutes = [
     access: 'admin',
     rateLimit: { name: 'domain_lookups', maxCount: 60, windowSeconds: 60 },
     response: companyDomainSchema,
-    errors: ['website_required', 'dns_record_not_found', 'dns_record_mismatch', 'dns_unavailable'],
+    errors: [
+      'website_required',
+      'domain_suspended',
+      'dns_record_not_found',
+      'dns_record_mismatch',
+      'dns_unavailable',
+    ],
     handle: ({ context, caller }) => verifyDomain(context, caller.company),
   }),
 ];

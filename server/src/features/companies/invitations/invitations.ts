@@ -4,10 +4,11 @@ import type { UserRow } from '../../../database/schema/accounts.ts';
 import type { AdminCaller } from '../../../lib/caller.ts';
 import { ApiError } from '../../../lib/errors.ts';
 import { addDuration } from '../../../lib/time.ts';
+import { assertReauthenticated } from '../../auth/reauthentication.ts';
 import { assertCooldownElapsed } from '../../mail/cooldown.ts';
 import { consumeDailyEmailLimit } from '../../mail/dailyLimit.ts';
 import { queueMail } from '../../mail/queue.ts';
-import { addAdmin, listAdmins } from '../admins/admins.ts';
+import { joinCompany, listAdmins } from '../admins/admins.ts';
 import type { Invitation } from '../admins/schemas.ts';
 import { formatCompany } from '../profile/profile.ts';
 import type { Company } from '../profile/schemas.ts';
@@ -36,6 +37,7 @@ export async function inviteAdmin(
     throw new ApiError('already_company_admin', 'email belongs to an admin of this company');
   }
   assertCooldownElapsed(invitations.find((sent) => sent.email === email)?.created_at, now);
+  assertReauthenticated(context, admin);
 
   const expiresAt = addDuration(now, INVITATION_LIFETIME);
   return runInTransaction(context.database, async (transaction) => {
@@ -45,10 +47,18 @@ export async function inviteAdmin(
       email,
       createdAt: now,
       expiresAt,
+      emailStatus: 'pending',
     });
     await queueMail(transaction, invitationMail, [{ recipient: email, resourceId: id }]);
     await consumeDailyEmailLimit(transaction, admin, 1, now);
-    return { id, email, created_at: now, expires_at: expiresAt };
+    return {
+      id,
+      email,
+      created_at: now,
+      expires_at: expiresAt,
+      email_status: 'pending',
+      invited_by_user_id: admin.user.id,
+    };
   });
 }
 
@@ -84,11 +94,12 @@ export function acceptInvitation(context: Context, user: UserRow, id: string): P
   const now = context.clock.now();
   return runInTransaction(context.database, async (transaction) => {
     const invitations = await findReceivedInvitations(transaction, user.email, now);
-    const company = invitations.find((invitation) => invitation.id === id)?.company;
-    if (!company) throw createNotFoundError(id);
+    const invitation = invitations.find((received) => received.id === id);
+    if (!invitation) throw createNotFoundError(id);
 
+    const { company, inviterEmail } = invitation;
     await removeInvitation(transaction, { email: user.email }, id);
-    await addAdmin(transaction, company.id, user.id, now);
+    await joinCompany(context, transaction, { company, user, addedBy: inviterEmail });
     return formatCompany(context, company);
   });
 }

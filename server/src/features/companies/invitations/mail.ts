@@ -1,6 +1,6 @@
 import type { MailKind } from '../../mail/queue.ts';
 import { describeWebsite } from '../../mail/render.ts';
-import { findReceivedInvitations } from './queries.ts';
+import { findReceivedInvitations, updateEmailStatus } from './queries.ts';
 
 export const INVITATION_LIFETIME = { days: 7 };
 
@@ -27,4 +27,6 @@ export const invitationMail: MailKind = {
       footnote: `The invitation lasts ${INVITATION_LIFETIME.days} days. If you didn’t expect it, you can ignore this email.`,
     };
   },
+  recordDelivery: ({ database }, { resourceId }, status) =>
+    updateEmailStatus(database, resourceId, status),
 };

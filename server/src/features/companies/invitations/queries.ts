@@ -1,4 +1,5 @@
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull } from 'drizzle-orm';
+import type { DeliveryStatus } from '../../../adapters/mailTransport.ts';
 import type { Executor } from '../../../database/client.ts';
 import { getOnlyRow } from '../../../database/rows.ts';
 import { users } from '../../../database/schema/accounts.ts';
@@ -39,8 +40,22 @@ export function findReceivedInvitations(
     .from(invitations)
     .innerJoin(companies, eq(companies.id, invitations.companyId))
     .innerJoin(users, eq(users.id, invitations.invitedByUserId))
-    .where(and(eq(invitations.email, email), gt(invitations.expiresAt, now)))
+    .where(
+      and(
+        eq(invitations.email, email),
+        gt(invitations.expiresAt, now),
+        isNull(companies.suspendedAt),
+      ),
+    )
     .orderBy(desc(invitations.createdAt));
+}
+
+export async function updateEmailStatus(
+  executor: Executor,
+  id: string,
+  emailStatus: DeliveryStatus,
+): Promise<void> {
+  await executor.update(invitations).set({ emailStatus }).where(eq(invitations.id, id));
 }
 
 export type InvitationOwner = { companyId: string } | { email: string };

@@ -20,7 +20,12 @@ export const invitationRoutes = [
     body: invitationInputSchema,
     status: 201,
     response: invitationSchema,
-    errors: ['already_company_admin', 'resend_cooldown', 'daily_email_limit'],
+    errors: [
+      'reauthentication_required',
+      'already_company_admin',
+      'resend_cooldown',
+      'daily_email_limit',
+    ],
     handle: ({ context, caller, body }) => inviteAdmin(context, caller, body.email),
   }),
   defineRoute({

@@ -1,17 +1,24 @@
-import { getWebsiteDomain } from '../../../../shared/website.ts';
 import { randomUUID } from 'node:crypto';
+import { getWebsiteDomain } from '../../../../shared/website.ts';
 import type { Context } from '../../../context.ts';
 import { runInTransaction, type Executor } from '../../../database/client.ts';
 import type { CompanyRow } from '../../../database/schema/companies.ts';
-import type { Caller } from '../../../lib/caller.ts';
+import { assertNotSuspended, type Caller } from '../../../lib/caller.ts';
+import { getCompanyNameKey } from '../../../lib/companyName.ts';
 import { ApiError } from '../../../lib/errors.ts';
-import { LOGO } from '../../media/images.ts';
-import { deleteImage, getMediaUrl, replaceImage } from '../../media/storage.ts';
+import { getMediaUrl } from '../../media/storage.ts';
 import { addAdmin } from '../admins/admins.ts';
-import { deleteCompany, findCompanyForUpdate, insertCompany, updateCompany } from './queries.ts';
+import { notifyAdmins } from '../admins/notices.ts';
+import { assertNameAvailable, reportMatchingNames } from './names.ts';
+import { findCompanyForUpdate, insertCompany, updateCompany } from './queries.ts';
 import type { Company, CompanyInput } from './schemas.ts';
 
+const PROFILE_FIELDS = ['name', 'website', 'description'] as const;
+
+type Profile = Pick<CompanyRow, (typeof PROFILE_FIELDS)[number] | 'nameKey' | 'domain'>;
+
 export function formatCompany(context: Context, company: CompanyRow): Company {
+  const reason = company.suspensionReason;
   return {
     id: company.id,
     name: company.name,
@@ -20,58 +27,94 @@ export function formatCompany(context: Context, company: CompanyRow): Company {
     logo_url: getMediaUrl(context, company.logoKey),
     verified_domain: company.verifiedDomain,
     created_at: company.createdAt,
+    version: company.version,
+    suspension: reason ? { reason, support_email: context.config.supportEmail } : null,
   };
 }
 
-async function lockCompany(transaction: Executor, id: string): Promise<CompanyRow> {
+export async function lockCompany(transaction: Executor, id: string): Promise<CompanyRow> {
   const company = await findCompanyForUpdate(transaction, id);
-  if (!company) throw new ApiError('company_not_found', `Company ${id} was removed`);
+  if (!company) throw new ApiError('company_not_found', `No company has id ${id}`);
   return company;
+}
+
+/** An undefined `expectedVersion` matches any state, and null matches only having no company. */
+export function assertVersion(company: CompanyRow | null, expectedVersion?: string | null): void {
+  if (expectedVersion !== undefined && expectedVersion !== (company?.version ?? null)) {
+    throw new ApiError(
+      'version_conflict',
+      "expected_version is not the version of the caller's company",
+    );
+  }
+}
+
+async function editProfile(
+  context: Context,
+  transaction: Executor,
+  { company, actorEmail }: { company: CompanyRow; actorEmail: string },
+  profile: Profile,
+): Promise<CompanyRow> {
+  const changedFields = PROFILE_FIELDS.filter((field) => profile[field] !== company[field]);
+  if (changedFields.length === 0) return company;
+
+  const savedCompany = await updateCompany(transaction, company.id, {
+    ...profile,
+    version: randomUUID(),
+    ...(profile.domain !== company.domain && { domainToken: randomUUID(), domainVerifiedAt: null }),
+  });
+  if (changedFields.includes('name')) await reportMatchingNames(context, transaction, savedCompany);
+
+  const identityFields = changedFields.filter((field) => field !== 'description');
+  if (identityFields.length === 0) return savedCompany;
+
+  const fieldNames = identityFields.join(' and ');
+  const paragraphs = [
+    `${actorEmail} changed the ${fieldNames} that people see when they check your representatives.`,
+  ];
+  if (company.verifiedDomain && !savedCompany.verifiedDomain) {
+    paragraphs.push(
+      'Your company is no longer confirmed. Results say “Company not confirmed” until you confirm a website in Company profile.',
+    );
+  }
+  await notifyAdmins(context, transaction, company.id, {
+    subject: `The ${fieldNames} of ${company.name} changed`,
+    heading: `Your company’s ${fieldNames} changed`,
+    paragraphs,
+    details: identityFields.flatMap((field) => [
+      { label: `Previous ${field}`, value: company[field] ?? 'None' },
+      { label: `New ${field}`, value: profile[field] ?? 'None' },
+    ]),
+  });
+  return savedCompany;
 }
 
 /** Updates the caller's company, or creates one with the caller as its first admin. */
 export async function saveCompany(
   context: Context,
   caller: Caller,
-  input: CompanyInput,
+  { expected_version: expectedVersion, ...input }: CompanyInput,
 ): Promise<Company> {
+  assertNotSuspended(caller);
   const now = context.clock.now();
-  const profile = { ...input, domain: getWebsiteDomain(input.website) };
+  const domain = getWebsiteDomain(input.website);
+  const profile = { ...input, domain, nameKey: getCompanyNameKey(input.name) };
 
   const savedCompany = await runInTransaction(context.database, async (transaction) => {
-    if (!caller.company) {
-      const company = await insertCompany(transaction, { ...profile, createdAt: now });
-      await addAdmin(transaction, company.id, caller.user.id, now);
-      return company;
+    const company = caller.company && (await lockCompany(transaction, caller.company.id));
+    assertVersion(company, expectedVersion);
+    if (profile.name !== company?.name) {
+      await assertNameAvailable(context, transaction, profile.nameKey, company?.id);
     }
-    const company = await lockCompany(transaction, caller.company.id);
-    if (company.domain === profile.domain) return updateCompany(transaction, company.id, profile);
+    if (company)
+      return editProfile(context, transaction, { company, actorEmail: caller.user.email }, profile);
 
-    const unverifiedDomain = { domainToken: randomUUID(), domainVerifiedAt: null };
-    return updateCompany(transaction, company.id, { ...profile, ...unverifiedDomain });
+    const newCompany = await insertCompany(transaction, {
+      ...profile,
+      createdAt: now,
+      summarizedAt: now,
+    });
+    await addAdmin(transaction, newCompany.id, caller.user.id, now);
+    return newCompany;
   });
   return formatCompany(context, savedCompany);
-}
-
-/** Removes the logo when `upload` is null. */
-export async function setLogo(
-  context: Context,
-  company: CompanyRow,
-  upload: Buffer | null,
-): Promise<Company> {
-  const logoKey = await replaceImage(context, LOGO, upload, async (transaction, key) => {
-    const lockedCompany = await lockCompany(transaction, company.id);
-    await updateCompany(transaction, company.id, { logoKey: key });
-    return lockedCompany.logoKey;
-  });
-  return formatCompany(context, { ...company, logoKey });
-}
-
-/** The foreign keys cascade to the company's authorizations, events, admins and invitations. */
-export function removeCompany(context: Context, companyId: string): Promise<void> {
-  return runInTransaction(context.bulkDatabase, async (transaction) => {
-    const company = await lockCompany(transaction, companyId);
-    await deleteCompany(transaction, companyId);
-    await deleteImage(context, company.logoKey);
-  });
 }

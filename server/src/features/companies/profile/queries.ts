@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
 import { getOnlyRow } from '../../../database/rows.ts';
 import { companies, type CompanyRow } from '../../../database/schema/companies.ts';
@@ -20,6 +20,15 @@ export async function findCompanyForUpdate(
     .where(eq(companies.id, id))
     .for('no key update');
   return company;
+}
+
+/** Omits suspended companies, whose names are free for others. */
+export function findCompaniesByNameKey(executor: Executor, nameKey: string): Promise<CompanyRow[]> {
+  return executor
+    .select()
+    .from(companies)
+    .where(and(eq(companies.nameKey, nameKey), isNull(companies.suspendedAt)))
+    .orderBy(companies.createdAt);
 }
 
 export async function updateCompany(

@@ -1,8 +1,10 @@
 import { defineRoute } from '../../../http/route.ts';
 import { uploadSchema } from '../../../lib/fields.ts';
 import { MAX_IMAGE_BYTES } from '../../media/storage.ts';
-import { formatCompany, removeCompany, saveCompany, setLogo } from './profile.ts';
-import { companyInputSchema, companySchema } from './schemas.ts';
+import { setLogo } from './logo.ts';
+import { formatCompany, saveCompany } from './profile.ts';
+import { removeCompany } from './removal.ts';
+import { companyInputSchema, companySchema, removalQuerySchema } from './schemas.ts';
 
 export const companyRoutes = [
   defineRoute({
@@ -22,7 +24,12 @@ export const companyRoutes = [
     access: 'user',
     body: companyInputSchema,
     response: companySchema,
-    errors: ['already_company_admin'],
+    errors: [
+      'already_company_admin',
+      'version_conflict',
+      'duplicate_company_name',
+      'company_suspended',
+    ],
     handle: ({ context, caller, body }) => saveCompany(context, caller, body),
   }),
   defineRoute({
@@ -31,9 +38,10 @@ export const companyRoutes = [
     method: 'delete',
     path: '/company',
     access: 'admin',
+    query: removalQuerySchema,
     status: 204,
-    errors: ['media_unavailable'],
-    handle: ({ context, caller }) => removeCompany(context, caller.company.id),
+    errors: ['version_conflict', 'reauthentication_required', 'media_unavailable'],
+    handle: ({ context, caller, query }) => removeCompany(context, caller, query.expected_version),
   }),
   defineRoute({
     operationId: 'uploadLogo',

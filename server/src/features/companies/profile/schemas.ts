@@ -6,7 +6,12 @@ export const companyInputSchema = z.object({
   name: createNameField(2, 100),
   website: websiteField,
   description: createNoteField(500),
+  expected_version: z.string().nullish().meta({
+    description: 'The `version` that the caller last saw, or null for "I have no company".',
+  }),
 });
+
+export const removalQuerySchema = z.object({ expected_version: z.string().optional() });
 
 export const companySchema = z
   .object({
@@ -17,6 +22,8 @@ export const companySchema = z
     logo_url: z.string().nullable(),
     verified_domain: z.string().nullable(),
     created_at: z.date(),
+    version: z.string().meta({ description: 'Changes with the name, website or description.' }),
+    suspension: z.object({ reason: z.string(), support_email: z.string() }).nullable(),
   })
   .meta({ id: 'Company' });
 
