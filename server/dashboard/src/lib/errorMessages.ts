@@ -1,6 +1,7 @@
 import { ApiError, type ApiErrorCode } from '../api/apiError';
 import { formatCount } from './counts';
 
+const PIXELS_PER_MEGAPIXEL = 1_000_000;
 const FALLBACK_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
 
 export const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
@@ -18,6 +19,13 @@ export const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   last_company_admin:
     'You’re the company’s only admin. Add another admin or remove the company first.',
   already_company_admin: 'This account is already an admin.',
+  version_conflict: 'The company has changed since you opened this page. Check it and try again.',
+  photo_changed: 'They’ve just changed their photo. Look at the new one before you decide.',
+  reauthentication_required: 'Your confirmation has expired. Send a new code and try again.',
+  company_suspended: 'That isn’t possible while the company is suspended.',
+  domain_suspended:
+    'This website belongs to a suspended company, so it can’t be confirmed. The privacy page says how to contact Sentby.',
+  server_busy: 'Sentby is busy right now, so nothing has changed. Try again in a moment.',
   website_required: 'Add your website and save it first.',
   payload_too_large: 'That file is over 1 MB. Choose a smaller one.',
   unsupported_image: 'That file isn’t a PNG or JPEG we can read. Choose another image.',
@@ -39,8 +47,9 @@ function formatRetryDelay(seconds: number | undefined): string {
 
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
+  const staticMessage = ERROR_MESSAGES[error.code] ?? FALLBACK_MESSAGE;
   const retryDelay = formatRetryDelay(error.retryAfterSeconds);
-  const { limit = 0, remaining = 0 } = error.details;
+  const { limit = 0, remaining = 0, support_email } = error.details;
 
   switch (error.code) {
     case 'rate_limited':
@@ -49,7 +58,15 @@ export function getErrorMessage(error: unknown): string {
       return `That email was requested a moment ago. You can resend it ${retryDelay}.`;
     case 'daily_email_limit':
       return `You can send ${formatCount(limit, 'email')} a day and have ${formatCount(remaining, 'email')} left. Try again ${retryDelay}. Companies with a confirmed website get the highest limit.`;
+    case 'authorization_limit':
+      return `This person already has ${limit} pending or active authorizations from your company, which is the limit. Revoke one first.`;
+    case 'duplicate_company_name':
+      return `This name matches a confirmed company’s. If you work there, ask its admins for an invitation. Otherwise, write to ${support_email}.`;
+    case 'unsupported_image':
+      return limit
+        ? `That image is over ${formatCount(limit / PIXELS_PER_MEGAPIXEL, 'megapixel')}. Reduce its width and height, and try again.`
+        : staticMessage;
     default:
-      return ERROR_MESSAGES[error.code] ?? FALLBACK_MESSAGE;
+      return staticMessage;
   }
 }

@@ -38,7 +38,11 @@ const FIELD_MESSAGES: Record<string, Messages> = {
   role: { required: 'Enter their role.', too_long: describeMaxLength(60) },
   expires_at: { required: 'Choose a date.', invalid: 'Enter a complete, real date.' },
   reason: { too_long: describeMaxLength(MAX_REASON_LENGTH) },
-  name: { required: 'Enter your company’s name.', too_long: describeMaxLength(100) },
+  name: {
+    required: 'Enter your company’s name.',
+    invalid: 'Use at least one letter or digit.',
+    too_long: describeMaxLength(100),
+  },
   website: { invalid: 'Enter a web address like company.com.' },
   description: { too_long: describeMaxLength(MAX_DESCRIPTION_LENGTH) },
 };
@@ -47,6 +51,7 @@ const FIELD_MESSAGES: Record<string, Messages> = {
 const FIELDS_BY_ERROR_CODE: Partial<Record<ApiErrorCode, string>> = {
   invalid_code: 'code',
   already_company_admin: 'email',
+  duplicate_company_name: 'name',
 };
 
 export function getFieldMessage(field: string, code: FieldErrorCode): string {
