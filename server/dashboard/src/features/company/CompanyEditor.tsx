@@ -4,10 +4,10 @@ import { getWebsiteDomain } from '../../../../shared/website';
 import type { Company } from '../../api/types';
 import { ResultPreview } from '../../components/preview/ResultPreview';
 import { SectionCard } from '../../components/SectionCard';
+import { UnsavedChangesDialog } from '../../components/UnsavedChangesDialog';
 import classes from './CompanyEditor.module.css';
 import { CompanyForm } from './CompanyForm';
 import { LogoField } from './LogoField';
-import { UnsavedChangesDialog } from './UnsavedChangesDialog';
 import { useCompanyForm } from './useCompanyForm';
 
 interface CompanyEditorProps {
@@ -40,7 +40,13 @@ export function CompanyEditor({ company, children }: CompanyEditorProps): ReactN
         />
       </figure>
       <Stack gap="1.25rem">{children}</Stack>
-      <UnsavedChangesDialog hasChanges={form.isDirty()} />
+      <UnsavedChangesDialog
+        hasChanges={form.isDirty()}
+        title="Leave without saving?"
+        stayLabel="Keep editing"
+      >
+        The company details that you entered haven’t been saved.
+      </UnsavedChangesDialog>
     </div>
   );
 }

@@ -2,10 +2,23 @@ import { Button, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCreateOutline } from 'react-icons/io5';
 import { useBeforeUnload, useBlocker } from 'react-router';
-import { Dialog } from '../../components/Dialog';
-import { DialogActions } from '../../components/DialogActions';
+import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 
-export function UnsavedChangesDialog({ hasChanges }: { hasChanges: boolean }): ReactNode {
+interface UnsavedChangesDialogProps {
+  hasChanges: boolean;
+  title: string;
+  stayLabel: string;
+  /** Says what leaving would discard. */
+  children: ReactNode;
+}
+
+export function UnsavedChangesDialog({
+  hasChanges,
+  title,
+  stayLabel,
+  children,
+}: UnsavedChangesDialogProps): ReactNode {
   const blocker = useBlocker(
     ({ currentLocation, nextLocation }) =>
       hasChanges && currentLocation.pathname !== nextLocation.pathname,
@@ -18,17 +31,17 @@ export function UnsavedChangesDialog({ hasChanges }: { hasChanges: boolean }): R
     <Dialog
       isOpen={blocker.state === 'blocked'}
       onClose={() => blocker.reset?.()}
-      title="Leave without saving?"
+      title={title}
       icon={IoCreateOutline}
     >
       <Stack>
-        <Text c="dimmed">The company details that you entered haven’t been saved.</Text>
+        <Text c="dimmed">{children}</Text>
         <DialogActions>
           <Button variant="default" onClick={blocker.proceed}>
             Leave
           </Button>
           <Button data-autofocus onClick={blocker.reset}>
-            Keep editing
+            {stayLabel}
           </Button>
         </DialogActions>
       </Stack>
