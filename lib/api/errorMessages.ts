@@ -8,6 +8,7 @@ const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   timeout: CONNECTION_MESSAGE,
   invalid_credentials: 'Wrong email or password. Try again, or sign in with a code.',
   invalid_code: 'That code is wrong or has expired. Check the latest email, or send a new code.',
+  server_busy: 'Sentby is very busy right now. Try again in a moment.',
   payload_too_large: 'That photo is too large. Choose another one.',
   unsupported_image: 'That photo couldn’t be read. Choose another one.',
   last_company_admin:
@@ -31,7 +32,7 @@ export function getPasswordErrorMessage(error: unknown): string {
     : message;
 }
 
-function formatRetryDelay(seconds = 0): string {
+export function formatRetryDelay(seconds = 0): string {
   const minutes = Math.ceil(seconds / 60);
   if (minutes <= 1) return 'in a minute';
   return minutes <= 60 ? `in ${minutes} minutes` : `in ${Math.ceil(minutes / 60)} hours`;
