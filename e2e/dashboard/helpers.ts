@@ -1,3 +1,5 @@
+import { EventEmitter, once } from 'node:events';
+
 import type { Locator, Page } from '@playwright/test';
 
 import { createAuthorization, type Company } from '@/e2e/support';
@@ -41,4 +43,12 @@ export async function createPendingAuthorizations(company: Company, count: numbe
   for (let index = 1; index <= count; index += 1) {
     await createAuthorization({ company, status: 'pending', name: `Person ${index}` });
   }
+}
+
+/** Delays every request that matches `url` until the returned function is called. */
+export async function holdRequests(page: Page, url: string): Promise<() => void> {
+  const emitter = new EventEmitter();
+  const released = once(emitter, 'release');
+  await page.route(url, (route) => released.then(() => route.continue()));
+  return () => emitter.emit('release');
 }

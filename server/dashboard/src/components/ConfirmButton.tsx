@@ -33,12 +33,7 @@ export function ConfirmButton({
         {label}
       </Button>
       <Dialog isOpen={isOpen} onClose={close} title={title} icon={icon} tone="danger">
-        <ConfirmForm
-          submitLabel={label}
-          phrase={phrase}
-          onConfirm={() => onConfirm().then(close)}
-          onCancel={close}
-        >
+        <ConfirmForm submitLabel={label} phrase={phrase} onConfirm={() => onConfirm().then(close)}>
           {children}
         </ConfirmForm>
       </Dialog>

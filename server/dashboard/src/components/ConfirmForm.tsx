@@ -10,7 +10,6 @@ interface ConfirmFormProps {
   /** Text that the user must type before the action runs. */
   phrase?: string;
   onConfirm: () => Promise<unknown>;
-  onCancel: () => void;
   children: ReactNode;
 }
 
@@ -18,7 +17,6 @@ export function ConfirmForm({
   submitLabel,
   phrase = '',
   onConfirm,
-  onCancel,
   children,
 }: ConfirmFormProps): ReactNode {
   const form = useForm({
@@ -31,7 +29,7 @@ export function ConfirmForm({
   const submission = useFormSubmission(form, onConfirm);
 
   return (
-    <DialogForm submission={submission} submitLabel={submitLabel} tone="danger" onCancel={onCancel}>
+    <DialogForm submission={submission} submitLabel={submitLabel} tone="danger">
       <Text c="dimmed">{children}</Text>
       {phrase && (
         <TextInput

@@ -14,8 +14,11 @@
   margin: 0 -0.5rem 1rem 0;
 }
 
-.title {
+.heading {
   align-self: center;
+}
+
+.title {
   font-size: var(--mantine-font-size-lg);
   font-weight: 600;
   line-height: var(--mantine-line-height-lg);

@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import type { FormSubmission } from '../hooks/useFormSubmission';
 import type { Tone } from '../theme/colors';
 import { DialogActions } from './DialogActions';
-import { ErrorNotice } from './ErrorNotice';
+import { useDialogGuard } from './dialogContext';
 
 interface DialogFormProps {
   submission: FormSubmission;
   submitLabel: string;
   tone?: Tone;
-  onCancel: () => void;
   children: ReactNode;
 }
 
@@ -17,16 +16,15 @@ export function DialogForm({
   submission,
   submitLabel,
   tone,
-  onCancel,
   children,
 }: DialogFormProps): ReactNode {
+  const requestClose = useDialogGuard(submission);
   return (
     <form onSubmit={submission.submit}>
       <Stack>
         {children}
-        <ErrorNotice error={submission.error} />
-        <DialogActions>
-          <Button variant="default" onClick={onCancel}>
+        <DialogActions error={submission.error}>
+          <Button variant="default" disabled={submission.isPending} onClick={requestClose}>
             Cancel
           </Button>
           <Button type="submit" color={tone} loading={submission.isPending}>

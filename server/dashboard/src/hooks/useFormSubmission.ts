@@ -1,11 +1,13 @@
 import type { FormErrors, UseFormReturnType } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
 import type { SyntheticEvent } from 'react';
+import { flushSync } from 'react-dom';
 import { getFieldMessages } from '../lib/fieldMessages';
 
 export interface FormSubmission {
   submit: (event?: SyntheticEvent<HTMLFormElement>) => void;
   isPending: boolean;
+  isDirty: boolean;
   /** The last failure, unless it is already shown at a field. */
   error: Error | null;
 }
@@ -21,9 +23,12 @@ export function useFormSubmission<Values extends object>(
   }
 
   function showFieldErrors(errors: FormErrors): void {
-    form.setErrors(errors);
+    // The messages are rendered first, since they move the field that is scrolled into view.
+    flushSync(() => form.setErrors(errors));
     const field = findInvalidField(errors);
-    if (field) form.getInputNode(field)?.focus();
+    const input = field ? form.getInputNode(field) : null;
+    input?.focus({ preventScroll: true });
+    input?.scrollIntoView({ block: 'center' });
   }
 
   const { mutate, isPending, error } = useMutation({
@@ -36,6 +41,7 @@ export function useFormSubmission<Values extends object>(
       if (!isPending) mutate(values);
     }, showFieldErrors),
     isPending,
+    isDirty: form.isDirty(),
     error: findInvalidField(getFieldErrors(error)) ? null : error,
   };
 }

@@ -16,7 +16,7 @@ export function RevokeForm({ onRevoke, onClose }: RevokeFormProps): ReactNode {
   const submission = useFormSubmission(form, ({ reason }) => onRevoke(reason).then(onClose));
 
   return (
-    <DialogForm submission={submission} submitLabel="Revoke" tone="danger" onCancel={onClose}>
+    <DialogForm submission={submission} submitLabel="Revoke" tone="danger">
       <Text c="dimmed">
         Every check will show Revoked from now on, and we’ll email whoever loses their
         authorization. This can’t be undone.

@@ -26,7 +26,7 @@ export function ExpiryForm({ currentExpiry = null, onSave, onClose }: ExpiryForm
   );
 
   return (
-    <DialogForm submission={submission} submitLabel="Save expiry" onCancel={onClose}>
+    <DialogForm submission={submission} submitLabel="Save expiry">
       <Text c="dimmed">IDs and cards stay the same, and nobody has to accept again.</Text>
       {!form.values.hasNoExpiry && (
         <ExpiryInput label="Expiry date" {...form.getInputProps('expires_at')} />

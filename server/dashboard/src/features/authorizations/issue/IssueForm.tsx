@@ -68,7 +68,7 @@ export function IssueForm({ initialValues, onIssued, onClose }: IssueFormProps):
   );
 
   return (
-    <DialogForm submission={submission} submitLabel="Issue and email" onCancel={onClose}>
+    <DialogForm submission={submission} submitLabel="Issue and email">
       <TextInput
         label="Full name"
         description="As on their photo ID. People who check will see this name."
