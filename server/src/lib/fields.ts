@@ -1,4 +1,5 @@
 // Request and response fields that several features share.
+import { domainToASCII } from 'node:url';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { EFFECTIVE_STATUSES } from '../database/expressions.ts';
@@ -7,6 +8,10 @@ import { EFFECTIVE_STATUSES } from '../database/expressions.ts';
 // replacement character that a wrong decoding leaves.
 const FORBIDDEN_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\u2028-\u202E\u2066-\u2069\uFFFD]/u;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
+const MAX_EMAIL_LENGTH = 254;
+const MISPLACED_DOT_PATTERN = /^\.|\.[.@]/;
+const NUMERIC_TOP_LEVEL_DOMAIN_PATTERN = /\.\d+$/;
 
 export function createNameField(minLength: number, maxLength: number): z.ZodString {
   return z
@@ -38,16 +43,33 @@ export function createNoteField(
     .transform((note) => note || null);
 }
 
-export const emailField = z
+/** An ASCII domain stays as it is, since `domainToASCII` would rewrite a numeric one as an IP. */
+function convertDomainToPunycode(email: string): string {
+  return email.replace(/(?<=@)[\p{L}\p{M}\p{N}.-]+$/u, (domain) =>
+    /\P{ASCII}/u.test(domain) ? domainToASCII(domain) : domain,
+  );
+}
+
+/** For signing in: an existing account can have an address that `emailField` refuses. */
+export const existingEmailField = z
   .string()
+  .overwrite((email) => email.replace(/\p{Default_Ignorable_Code_Point}/gu, ''))
   .trim()
-  .toLowerCase()
   // Smart punctuation changes the apostrophe of an address such as o'neil@example.com.
   .overwrite((email) => email.replaceAll('’', "'"))
-  .max(254, { abort: true })
+  .max(MAX_EMAIL_LENGTH, { abort: true })
   // Mail clients copy an address as `Name <address>` or as a mailto: link.
-  .overwrite((email) => email.replace(/^[^<>@]*<([^<>]+)>$/, '$1').replace(/^mailto:/, ''))
+  .overwrite((email) => email.replace(/^[^<>@]*<([^<>]+)>$/, '$1').replace(/^mailto:/i, ''))
+  .overwrite(convertDomainToPunycode)
+  .toLowerCase()
+  // Punycode is longer than the domain that it encodes.
+  .max(MAX_EMAIL_LENGTH)
   .refine((email) => z.regexes.html5Email.test(email) && /@.+\./.test(email))
+  .meta({ format: 'email' });
+
+export const emailField = existingEmailField
+  .refine((email) => !MISPLACED_DOT_PATTERN.test(email))
+  .refine((email) => !NUMERIC_TOP_LEVEL_DOMAIN_PATTERN.test(email))
   .meta({ format: 'email' });
 
 export const timeZoneField = z
