@@ -99,3 +99,22 @@ export async function findAccessLoss(
 export async function deleteAccessLoss(executor: Executor, userId: string): Promise<void> {
   await executor.delete(accessLosses).where(eq(accessLosses.userId, userId));
 }
+
+export async function isSummaryEnabled(executor: Executor, userId: string): Promise<boolean> {
+  const [admin] = await executor
+    .select()
+    .from(companyAdmins)
+    .where(eq(companyAdmins.userId, userId));
+  return admin?.isSummaryEnabled ?? false;
+}
+
+export async function updateSummaryEnabled(
+  executor: Executor,
+  userId: string,
+  isEnabled: boolean,
+): Promise<void> {
+  await executor
+    .update(companyAdmins)
+    .set({ isSummaryEnabled: isEnabled })
+    .where(eq(companyAdmins.userId, userId));
+}

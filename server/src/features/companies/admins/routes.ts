@@ -1,8 +1,8 @@
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../lib/fields.ts';
 import { listAdmins, removeAdmin } from './admins.ts';
-import { findAccessLoss } from './queries.ts';
-import { accessLossResponseSchema, adminListSchema } from './schemas.ts';
+import { findAccessLoss, isSummaryEnabled, updateSummaryEnabled } from './queries.ts';
+import { accessLossResponseSchema, adminListSchema, summarySettingSchema } from './schemas.ts';
 
 export const adminRoutes = [
   defineRoute({
@@ -36,5 +36,30 @@ export const adminRoutes = [
     handle: async ({ context, caller }) => ({
       access_loss: await findAccessLoss(context.database, caller.user.id),
     }),
+  }),
+  defineRoute({
+    operationId: 'getSummarySetting',
+    summary: 'Get whether the caller receives the daily summary',
+    method: 'get',
+    path: '/company/daily-summary',
+    access: 'admin',
+    response: summarySettingSchema,
+    handle: async ({ context, caller }) => ({
+      is_enabled: await isSummaryEnabled(context.database, caller.user.id),
+    }),
+  }),
+  defineRoute({
+    operationId: 'setSummarySetting',
+    summary: 'Turn the daily summary on or off for the caller',
+    method: 'put',
+    path: '/company/daily-summary',
+    access: 'admin',
+    allowsSuspendedCompany: true,
+    body: summarySettingSchema,
+    response: summarySettingSchema,
+    async handle({ context, caller, body }) {
+      await updateSummaryEnabled(context.database, caller.user.id, body.is_enabled);
+      return body;
+    },
   }),
 ];

@@ -40,6 +40,8 @@ export const accessLossResponseSchema = z.object({
   access_loss: z.union([accessLossSchema, z.null()]),
 });
 
+export const summarySettingSchema = z.object({ is_enabled: z.boolean() });
+
 export type AccessLoss = z.output<typeof accessLossSchema>;
 export type Admin = z.output<typeof adminSchema>;
 export type Invitation = z.output<typeof invitationSchema>;
