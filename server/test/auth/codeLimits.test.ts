@@ -16,8 +16,8 @@ import {
   signInWithCode,
 } from '../support/index.ts';
 
-function sendWrongCodes(attemptCount, email, code = '') {
-  return runConcurrently(attemptCount, () => signInWithCode(email, getWrongCode(code)));
+function sendWrongCodes(attemptCount, email, code = '', clientIp = undefined) {
+  return runConcurrently(attemptCount, () => signInWithCode(email, getWrongCode(code), clientIp));
 }
 
 function requestCodeFromNewIp(path, email) {
@@ -97,6 +97,24 @@ describe('failed attempts for one address', () => {
       expect(response.status).toBe(expectedStatus);
     },
   );
+
+  it('does not let one network lock the owner out', async () => {
+    const { email } = await createUser();
+
+    await sendWrongCodes(70, email, '', generateClientIp());
+
+    expect((await signInWithCode(email, await requestSignInCode(email))).status).toBe(200);
+  });
+
+  it('refuses every network after 60 failures', async () => {
+    const { email } = await createUser();
+
+    for (let networkIndex = 0; networkIndex < 3; networkIndex++) {
+      await sendWrongCodes(20, email, '', generateClientIp());
+    }
+
+    expect((await signInWithCode(email, await requestSignInCode(email))).status).toBe(429);
+  });
 
   it('keeps existing sessions during a lockout', async () => {
     const user = await createUser();

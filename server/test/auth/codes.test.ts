@@ -1,6 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   clock,
+  context,
   countStatuses,
   createUser,
   dumpDatabase,
@@ -11,6 +12,7 @@ import {
   requestSignInCode,
   runConcurrently,
   signInWithCode,
+  skipRetryDelay,
   startInstance,
 } from '../support/index.ts';
 
@@ -84,6 +86,31 @@ describe('a one-time code', () => {
 
     expectError(await signInWithCode(email, code), 400, 'invalid_code');
   });
+
+  it('is the same when its job runs again', async () => {
+    const { mailTransport } = context;
+    const { sendMail } = mailTransport;
+    vi.spyOn(mailTransport, 'sendMail').mockImplementationOnce(async (message) => {
+      await sendMail(message);
+      throw new Error('The acknowledgement was lost');
+    });
+    const { email, code } = await createUserWithCode();
+
+    await skipRetryDelay();
+    await readCode(email);
+
+    expect(listMail(email).map(({ subject }) => subject.slice(0, 6))).toEqual([code, code]);
+  });
+
+  it.each(['ar-EG', 'fa-IR', 'ja-JP-u-nu-fullwide'])(
+    'is accepted in the digits of %s',
+    async (locale) => {
+      const { email, code } = await createUserWithCode();
+      const typedCode = code.replace(/\d/g, (digit) => Number(digit).toLocaleString(locale));
+
+      expect((await signInWithCode(email, typedCode)).status).toBe(200);
+    },
+  );
 
   it('is refused for another address', async () => {
     const { code } = await createUserWithCode();

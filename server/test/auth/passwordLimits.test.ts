@@ -13,6 +13,7 @@ import {
   PASSWORD,
   refreshSession,
   request,
+  requestSignInCode,
   runConcurrently,
   signInWithPassword,
 } from '../support/index.ts';
@@ -76,14 +77,27 @@ describe('password failures for one address and IP', () => {
   });
 });
 
-describe('password failures for one address', () => {
-  it('refuses every IP after 100 failures', async () => {
+describe('100 password failures for one address', () => {
+  async function createLockedOutUser() {
     const { email } = await createUser({ password: PASSWORD });
-    for (let ipIndex = 0; ipIndex < 10; ipIndex++) {
-      await sendWrongPasswords(10, email, generateClientIp());
-    }
+    const clientIps = Array.from({ length: 10 }, generateClientIp);
+    for (const clientIp of clientIps) await sendWrongPasswords(10, email, clientIp);
+    return { email, clientIps };
+  }
+
+  it('lock every IP out', async () => {
+    const { email } = await createLockedOutUser();
 
     expectError(await signInWithPassword(email, PASSWORD), 429, 'rate_limited');
+  });
+
+  it('do not count against the password that a reset has set', async () => {
+    const { email, clientIps } = await createLockedOutUser();
+    const body = { email, code: await requestSignInCode(email), password: 'amber-lantern-57' };
+
+    await request().post('/auth/reset-password').send(body).expect(200);
+
+    expect((await signInWithPassword(email, body.password, clientIps[0])).status).toBe(200);
   });
 });
 

@@ -13,7 +13,10 @@ import {
 const RECORD_NAME = '_sentby.cedar.example';
 
 function saveWebsite(admin, website) {
-  return requestAs(admin).put('/company').send({ name: 'Cedar Energy', website }).expect(200);
+  return requestAs(admin)
+    .put('/company')
+    .send({ name: `Cedar ${admin.id}`, website })
+    .expect(200);
 }
 
 async function createAdminWithWebsite(website = 'https://cedar.example') {
@@ -70,9 +73,10 @@ describe('POST /company/domain/verify', () => {
 
   it.each([
     ['dns_record_not_found', []],
+    ['dns_record_not_found', ['v=spf1 -all']],
     ['dns_record_mismatch', ['sentby-verification=wrong']],
     ['dns_unavailable', new Error('Timeout')],
-  ])('reports %s', async (expectedCode, records) => {
+  ])('reports %s for %j', async (expectedCode, records) => {
     const admin = await createAdminWithWebsite();
     txtRecords.set(RECORD_NAME, records);
 

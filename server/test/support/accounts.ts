@@ -28,8 +28,8 @@ export function getWrongCode(code: string): string {
   return code === '000000' ? '000001' : '000000';
 }
 
-export function signInWithCode(email: string, code: string): Test {
-  return request().post('/auth/otp/verify').send({ email, code });
+export function signInWithCode(email: string, code: string, clientIp?: string): Test {
+  return request({ clientIp }).post('/auth/otp/verify').send({ email, code });
 }
 
 export function signInWithPassword(email: string, password: string, clientIp?: string): Test {

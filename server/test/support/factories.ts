@@ -62,6 +62,19 @@ export async function createCompany(columns: Partial<CompanyRow> = {}): Promise<
   return { ...company, admin: await createAdmin(company) };
 }
 
+/** Its name and domain are unique, because a confirmed name is refused for every other company. */
+export function createVerifiedCompany(columns: Partial<CompanyRow> = {}): Promise<TestCompany> {
+  const label = randomUUID().slice(0, 8);
+  const domain = columns.domain ?? `cedar-${label}.example`;
+  return createCompany({
+    name: `Cedar ${label} Energy`,
+    website: `https://${domain}`,
+    domain,
+    domainVerifiedAt: ONE_DAY_AGO,
+    ...columns,
+  });
+}
+
 export async function createAuthorizations(
   rowCount: number,
   { status = 'pending', company, representative, ...columns }: AuthorizationOptions = {},
