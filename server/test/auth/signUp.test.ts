@@ -113,3 +113,19 @@ describe('sign-up', () => {
     expect((await signInWithPassword(email, PASSWORD)).status).toBe(200);
   });
 });
+
+describe('an address with misplaced dots', () => {
+  it('cannot sign up', async () => {
+    const response = await request()
+      .post('/auth/signup')
+      .send({ email: 'tom..ashby@larch.example' });
+
+    expect(response.body.field_errors).toEqual({ email: 'invalid' });
+  });
+
+  it('still signs in to an account that exists', async () => {
+    const { email } = await createUser({ email: 'nora..quill@larch.example', password: PASSWORD });
+
+    expect((await signInWithPassword(email, PASSWORD)).status).toBe(200);
+  });
+});

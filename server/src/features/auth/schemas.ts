@@ -1,7 +1,7 @@
 import { dictionary } from '@zxcvbn-ts/language-common';
 import anyAscii from 'any-ascii';
 import { z } from 'zod';
-import { emailField } from '../../lib/fields.ts';
+import { emailField, existingEmailField } from '../../lib/fields.ts';
 import { userSchema } from '../account/schemas.ts';
 
 const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
@@ -19,10 +19,10 @@ const codeField = z
   .overwrite((code) => anyAscii(code).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/);
 
-export const codeRequestSchema = z.object({ email: emailField });
+export const codeRequestSchema = z.object({ email: existingEmailField });
 export const signUpSchema = z.object({ email: emailField, password: newPasswordField.optional() });
-export const loginSchema = z.object({ email: emailField, password: passwordField });
-export const codeLoginSchema = z.object({ email: emailField, code: codeField });
+export const loginSchema = z.object({ email: existingEmailField, password: passwordField });
+export const codeLoginSchema = z.object({ email: existingEmailField, code: codeField });
 export const reauthenticationSchema = z.object({ code: codeField });
 export const confirmEmailSchema = codeLoginSchema.extend({ password: newPasswordField.optional() });
 export const resetPasswordSchema = codeLoginSchema.extend({ password: newPasswordField });
