@@ -4,7 +4,8 @@ import { createDnsResolver, type DnsResolver } from './adapters/dnsResolver.ts';
 import { createSmtpTransport, type MailTransport } from './adapters/mailTransport.ts';
 import { createDiskStorage, type MediaStorage } from './adapters/mediaStorage.ts';
 import type { Config } from './config.ts';
-import { connectBulkDatabase, connectDatabase, type Database } from './database/client.ts';
+import { connectDatabase, type Database } from './database/client.ts';
+import { createConcurrencyLimiter, type ConcurrencyLimiter } from './lib/concurrencyLimiter.ts';
 import { generatePublicId } from './lib/publicId.ts';
 import { createRateLimiter, type RateLimiter } from './lib/rateLimiter.ts';
 
@@ -19,21 +20,29 @@ export interface Adapters {
 
 export interface Context extends Adapters {
   config: Config;
-  /** For requests. It fails fast when PostgreSQL does not answer. */
+  /** For verification and the rate limiter, whose statements are short and wait for no row. */
+  verificationDatabase: Database;
+  /** For other requests. It fails fast when PostgreSQL does not answer. */
   database: Database;
-  /** For work on thousands of rows, which would exceed the request pool's timeout. */
+  /** For revoking many rows, which must not wait behind the work of `bulkDatabase`. */
+  revocationDatabase: Database;
+  /** For other work on thousands of rows, which would exceed the timeouts of `database`. */
   bulkDatabase: Database;
   rateLimiter: RateLimiter;
+  concurrencyLimiter: ConcurrencyLimiter;
 }
 
 /** Builds every dependency. The development entry and the tests pass stand-ins as `overrides`. */
 export function createContext(config: Config, overrides: Partial<Adapters> = {}): Context {
-  const database = connectDatabase(config.databaseUrl);
+  const verificationDatabase = connectDatabase(config.databaseUrl, 'verification');
   return {
     config,
-    database,
-    bulkDatabase: connectBulkDatabase(config.databaseUrl),
-    rateLimiter: createRateLimiter(database.$client, config.authSecret),
+    verificationDatabase,
+    database: connectDatabase(config.databaseUrl, 'request'),
+    revocationDatabase: connectDatabase(config.databaseUrl, 'revocation'),
+    bulkDatabase: connectDatabase(config.databaseUrl, 'bulk'),
+    rateLimiter: createRateLimiter(verificationDatabase.$client, config.authSecret),
+    concurrencyLimiter: createConcurrencyLimiter(),
     clock: systemClock,
     mailTransport: createSmtpTransport(config.smtpUrl, config.mailFrom),
     mediaStorage: createDiskStorage(config.mediaDirectory),
@@ -45,5 +54,7 @@ export function createContext(config: Config, overrides: Partial<Adapters> = {})
 }
 
 export async function closeContext(context: Context): Promise<void> {
-  await Promise.all([context.database.$client.end(), context.bulkDatabase.$client.end()]);
+  const { verificationDatabase, database, revocationDatabase, bulkDatabase } = context;
+  const databases = [verificationDatabase, database, revocationDatabase, bulkDatabase];
+  await Promise.all(databases.map(({ $client }) => $client.end()));
 }

@@ -1,52 +1,17 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run, type Job, type Task, type TaskList } from 'graphile-worker';
+import { Logger, run, type Job } from 'graphile-worker';
 import type { Context } from './context.ts';
-import { createPool, isDatabaseUnavailable } from './database/client.ts';
-import { reauthenticationMail, signInMail, signUpMail } from './features/auth/mail.ts';
-import { revokeMail } from './features/authorizations/change/mail.ts';
-import { issueMail } from './features/authorizations/issue/mail.ts';
-import { recheckDomains } from './features/companies/domain/confirmation.ts';
-import { invitationMail } from './features/companies/invitations/mail.ts';
-import { noticeMail } from './features/mail/notice.ts';
-import { deliverMail } from './features/mail/queue.ts';
-import { pruneExpiredRows, unlockAbandonedJobs } from './features/operations/maintenance.ts';
+import { isDatabaseUnavailable } from './database/client.ts';
+import { createPool } from './database/pools.ts';
+import { createTaskList, CRONTAB } from './jobs.ts';
 import { describeErrorForLog } from './lib/errorDetails.ts';
-
-const MAIL_KINDS = [
-  signUpMail,
-  signInMail,
-  reauthenticationMail,
-  issueMail,
-  revokeMail,
-  invitationMail,
-  noticeMail,
-];
-
-const CRONTAB = `
-* * * * * unlock_abandoned_jobs
-*/10 * * * * prune_expired_rows
-17 3 * * * recheck_domains ?fill=1d
-`;
 
 const CONCURRENT_JOB_COUNT = 6;
 const RESTART_DELAY_MS = 1000;
 
 interface Worker {
   stop(): Promise<void>;
-}
-
-export function createTaskList(context: Context): TaskList {
-  const mailTasks = MAIL_KINDS.map((kind): [string, Task] => [
-    kind.taskName,
-    (payload, { job }) => deliverMail(context, kind, payload, job.attempts),
-  ]);
-  return {
-    ...Object.fromEntries(mailTasks),
-    unlock_abandoned_jobs: () => unlockAbandonedJobs(context),
-    prune_expired_rows: () => pruneExpiredRows(context),
-    recheck_domains: () => recheckDomains(context),
-  };
 }
 
 /** Drops the queue's own messages, because they quote the messages of errors. */
@@ -60,7 +25,7 @@ function createQueueLogger({ logger }: Context): Logger {
 }
 
 export function startWorker(context: Context): Worker {
-  const pgPool = createPool(context.config.databaseUrl, CONCURRENT_JOB_COUNT);
+  const pgPool = createPool(context.config.databaseUrl, 'queue');
   const stopController = new AbortController();
   const stopRequested = once(stopController.signal, 'abort');
 

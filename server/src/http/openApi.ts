@@ -16,7 +16,8 @@ function listErrorCodes(route: Route): ErrorCode[] {
   if (route.access !== 'public') codes.push('unauthenticated');
   if (route.access === 'admin') codes.push('company_not_found');
   if (refusesSuspendedCompany(route)) codes.push('company_suspended');
-  if (route.rateLimit) codes.push('rate_limited');
+  if (route.rateLimit || route.userLimits?.rate) codes.push('rate_limited');
+  if (route.userLimits) codes.push('server_busy');
   return codes;
 }
 

@@ -18,7 +18,8 @@ export async function readMultipartBody(
   response: Response,
   maxFileBytes: number,
 ): Promise<unknown> {
-  const limits = { fileSize: maxFileBytes, files: 1, fields: 10, fieldSize: 1024 };
+  // The largest field is an import's list of row numbers.
+  const limits = { fileSize: maxFileBytes, files: 1, fields: 16, fieldSize: 128 * 1024 };
   try {
     await promisify(multer({ limits }).single('file'))(request, response);
   } catch (error) {

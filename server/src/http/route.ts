@@ -1,13 +1,14 @@
 import type { IRouter, Request, Response } from 'express';
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
-import { assertNotSuspended } from '../lib/caller.ts';
+import { assertNotSuspended, type Caller } from '../lib/caller.ts';
 import type { ErrorCode } from '../lib/errors.ts';
 import type { RateLimit } from '../lib/rateLimiter.ts';
 import { parseInput } from '../lib/validation.ts';
 import { authenticateRequest, type Access, type CallerByAccess } from './authentication.ts';
 import { getClientNetwork } from './clientNetwork.ts';
 import { readJsonBody, readMultipartBody } from './requestBody.ts';
+import { runWithinUserLimits, type UserLimits } from './userLimits.ts';
 
 /** One declaration yields a route's validation, its handler's types and its OpenAPI operation. */
 export interface Route<
@@ -27,6 +28,8 @@ export interface Route<
   allowsSuspendedCompany?: true;
   /** Counted per client network, before any other work. */
   rateLimit?: RateLimit;
+  /** Checked after authentication, before the body is read. */
+  userLimits?: UserLimits;
   params?: Params;
   query?: Query;
   body?: Body;
@@ -71,6 +74,23 @@ function readBody(route: Route, request: Request, response: Response): Promise<u
     : readJsonBody(request, response);
 }
 
+async function sendResult(
+  context: Context,
+  route: Route,
+  { caller, request, response }: { caller?: Caller; request: Request; response: Response },
+): Promise<void> {
+  const params = route.params ? parseInput(route.params, request.params) : {};
+  const query = route.query ? parseInput(route.query, request.query) : {};
+  const body = route.body && parseInput(route.body, await readBody(route, request, response));
+
+  const result = await route.handle({ context, caller, params, query, body, request, response });
+
+  if (route.streamedContentType) return;
+  response.status(route.status ?? 200);
+  if (route.response) response.json(route.response.parse(result));
+  else response.end();
+}
+
 export function mountRoute(router: IRouter, context: Context, route: Route): void {
   router[route.method](route.path, async (request, response) => {
     if (route.rateLimit) {
@@ -78,15 +98,10 @@ export function mountRoute(router: IRouter, context: Context, route: Route): voi
     }
     const caller = await authenticateRequest(context, request, route.access);
     if (caller && refusesSuspendedCompany(route)) assertNotSuspended(caller);
-    const params = route.params ? parseInput(route.params, request.params) : {};
-    const query = route.query ? parseInput(route.query, request.query) : {};
-    const body = route.body && parseInput(route.body, await readBody(route, request, response));
 
-    const result = await route.handle({ context, caller, params, query, body, request, response });
-
-    if (route.streamedContentType) return;
-    response.status(route.status ?? 200);
-    if (route.response) response.json(route.response.parse(result));
-    else response.end();
+    const respond = (): Promise<void> => sendResult(context, route, { caller, request, response });
+    if (!route.userLimits || !caller) return respond();
+    const usage = { limits: route.userLimits, userId: caller.user.id, response };
+    return runWithinUserLimits(context, usage, respond);
   });
 }

@@ -1,7 +1,7 @@
 import { Logger, runOnce, type DbJob } from 'graphile-worker';
 import { beforeEach, expect } from 'vitest';
 import type { Context } from '../../src/context.ts';
-import { createTaskList } from '../../src/worker.ts';
+import { createTaskList } from '../../src/jobs.ts';
 import { context } from './instance.ts';
 
 const pgPool = context.bulkDatabase.$client;

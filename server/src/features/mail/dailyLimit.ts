@@ -9,14 +9,21 @@ import { findEmailCount, increaseEmailCount } from './queries.ts';
 const DAILY_LIMIT = 500;
 const VERIFIED_DOMAIN_DAILY_LIMIT = 50_000;
 
-function assertWithinLimit(
-  { company }: AdminCaller,
-  now: Date,
-  usedCount: number,
-  emailCount: number,
-): void {
+interface EmailAllowance {
+  limit: number;
+  remaining: number;
+}
+
+function computeAllowance({ company }: AdminCaller, usedCount: number): EmailAllowance {
   const limit = company.verifiedDomain ? VERIFIED_DOMAIN_DAILY_LIMIT : DAILY_LIMIT;
-  const remaining = Math.max(0, limit - usedCount);
+  return { limit, remaining: Math.max(0, limit - usedCount) };
+}
+
+function assertWithinAllowance(
+  { limit, remaining }: EmailAllowance,
+  emailCount: number,
+  now: Date,
+): void {
   if (emailCount <= remaining) return;
 
   const nextDay = addDuration(new Date(getUtcDay(now)), { days: 1 });
@@ -27,15 +34,22 @@ function assertWithinLimit(
   );
 }
 
+export async function getDailyEmailAllowance(
+  { database, clock }: Context,
+  admin: AdminCaller,
+): Promise<EmailAllowance> {
+  const usedCount = await findEmailCount(database, admin.user.id, getUtcDay(clock.now()));
+  return computeAllowance(admin, usedCount);
+}
+
 /** Throws `daily_email_limit` when `emailCount` more emails would exceed the limit. */
 export async function checkDailyEmailLimit(
   context: Context,
   admin: AdminCaller,
   emailCount: number,
 ): Promise<void> {
-  const now = context.clock.now();
-  const usedCount = await findEmailCount(context.database, admin.user.id, getUtcDay(now));
-  assertWithinLimit(admin, now, usedCount, emailCount);
+  const allowance = await getDailyEmailAllowance(context, admin);
+  assertWithinAllowance(allowance, emailCount, context.clock.now());
 }
 
 /** Counts the emails in `transaction`, which a `daily_email_limit` error then rolls back. */
@@ -51,5 +65,5 @@ export async function consumeDailyEmailLimit(
     getUtcDay(now),
     emailCount,
   );
-  assertWithinLimit(admin, now, totalCount - emailCount, emailCount);
+  assertWithinAllowance(computeAllowance(admin, totalCount - emailCount), emailCount, now);
 }

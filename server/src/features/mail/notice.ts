@@ -12,13 +12,15 @@ export const noticeMail: MailKind = {
 };
 
 /** Counts against no daily limit, because a limit would let its cause suppress the notice. */
-export function queueNotice(
+export async function queueNotice(
   transaction: Executor,
   recipients: string[],
   content: MailContent,
 ): Promise<void> {
-  const jobs = recipients.map((recipient) => ({ recipient, resourceId: randomUUID(), content }));
-  return queueMail(transaction, noticeMail, jobs);
+  // One at a time, so that a notice to many admins is not ranked as bulk mail.
+  for (const recipient of recipients) {
+    await queueMail(transaction, noticeMail, [{ recipient, resourceId: randomUUID(), content }]);
+  }
 }
 
 export function notifyOperator(

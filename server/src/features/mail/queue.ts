@@ -7,8 +7,6 @@ import { renderMail, type MailContent } from './render.ts';
 
 // With the queue's exponential backoff, the last attempt is about four days after the first.
 const MAX_ATTEMPT_COUNT = 25;
-// The queue runs lower numbers first.
-const PRIORITY_NUMBERS = { high: 0, normal: 10 };
 
 const mailJobSchema = z.object({
   recipient: z.string(),
@@ -22,7 +20,8 @@ export type MailJob = z.output<typeof mailJobSchema>;
 export interface MailKind {
   /** Queued jobs store it, so renaming it needs a migration. */
   taskName: `send_${string}_mail`;
-  priority: keyof typeof PRIORITY_NUMBERS;
+  /** `high` is for codes, for which someone is waiting. */
+  priority: 'high' | 'normal';
   /** Runs before each delivery attempt. Returns null when the mail no longer applies. */
   composeMail(context: Context, job: MailJob): Promise<MailContent | null>;
   recordDelivery?(context: Context, job: MailJob, status: DeliveryStatus): Promise<void>;
@@ -30,6 +29,11 @@ export interface MailKind {
 
 function getJobKeyPrefix(recipient: string): string {
   return `${recipient} `;
+}
+
+/** The queue runs lower numbers first: codes, single mail, then bulk mail by its batch's size. */
+function getPriorityNumber(kind: MailKind, batchSize: number): number {
+  return kind.priority === 'high' ? 0 : batchSize;
 }
 
 /** Pass the transaction of the change that causes the mail, so that both commit or neither. */
@@ -42,7 +46,7 @@ export async function queueMail(
     identifier: kind.taskName,
     payload: job,
     job_key: `${getJobKeyPrefix(job.recipient)}${kind.taskName} ${job.resourceId ?? ''}`,
-    priority: PRIORITY_NUMBERS[kind.priority],
+    priority: getPriorityNumber(kind, jobs.length),
     max_attempts: MAX_ATTEMPT_COUNT,
   }));
   await insertJobs(transaction, jobSpecs);

@@ -1,0 +1,40 @@
+// Every job that the worker runs: the kinds of mail, the other tasks and their schedule.
+import type { Task, TaskList } from 'graphile-worker';
+import type { Context } from './context.ts';
+import { reauthenticationMail, signInMail, signUpMail } from './features/auth/mail.ts';
+import { revokeMail } from './features/authorizations/change/mail.ts';
+import { issueMail } from './features/authorizations/issue/mail.ts';
+import { recheckDomains } from './features/companies/domain/confirmation.ts';
+import { invitationMail } from './features/companies/invitations/mail.ts';
+import { noticeMail } from './features/mail/notice.ts';
+import { deliverMail } from './features/mail/queue.ts';
+import { pruneExpiredRows, unlockAbandonedJobs } from './features/operations/maintenance.ts';
+
+const MAIL_KINDS = [
+  signUpMail,
+  signInMail,
+  reauthenticationMail,
+  issueMail,
+  revokeMail,
+  invitationMail,
+  noticeMail,
+];
+
+export const CRONTAB = `
+* * * * * unlock_abandoned_jobs
+*/10 * * * * prune_expired_rows
+17 3 * * * recheck_domains ?fill=1d
+`;
+
+export function createTaskList(context: Context): TaskList {
+  const mailTasks = MAIL_KINDS.map((kind): [string, Task] => [
+    kind.taskName,
+    (payload, { job }) => deliverMail(context, kind, payload, job.attempts),
+  ]);
+  return {
+    ...Object.fromEntries(mailTasks),
+    unlock_abandoned_jobs: () => unlockAbandonedJobs(context),
+    prune_expired_rows: () => pruneExpiredRows(context),
+    recheck_domains: () => recheckDomains(context),
+  };
+}
