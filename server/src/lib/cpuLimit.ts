@@ -1,7 +1,7 @@
+// Separate queues, so that uploads cannot delay a sign-in. Together they leave one of libuv's four
+// threads free, which token checks and file reads need.
 import pLimit from 'p-limit';
 
-/**
- * Queues password hashing and image encoding. Otherwise a burst of either would occupy every core
- * and the whole libuv thread pool, which token checks and file reads also need.
- */
-export const runCpuIntensiveTask = pLimit(2);
+export const runHashingTask = pLimit(2);
+/** One at a time, because a large image needs much memory while it is decoded. */
+export const runImageTask = pLimit(1);

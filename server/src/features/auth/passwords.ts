@@ -1,11 +1,11 @@
 import { hash, verify } from '@node-rs/argon2';
-import { runCpuIntensiveTask } from '../../lib/cpuLimit.ts';
+import { runHashingTask } from '../../lib/cpuLimit.ts';
 
 // The library's default algorithm is Argon2id. `memoryCost` is in KiB.
 const ARGON2_OPTIONS = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
 export function hashPassword(password: string): Promise<string> {
-  return runCpuIntensiveTask(() => hash(password, ARGON2_OPTIONS));
+  return runHashingTask(() => hash(password, ARGON2_OPTIONS));
 }
 
 /** Takes as long without a `passwordHash`, so the response time reveals no account. */
@@ -13,7 +13,7 @@ export async function verifyPassword(
   passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
-  if (passwordHash) return runCpuIntensiveTask(() => verify(passwordHash, password));
+  if (passwordHash) return runHashingTask(() => verify(passwordHash, password));
   await hashPassword(password);
   return false;
 }

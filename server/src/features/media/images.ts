@@ -1,6 +1,6 @@
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
-import { runCpuIntensiveTask } from '../../lib/cpuLimit.ts';
+import { runImageTask } from '../../lib/cpuLimit.ts';
 import { ApiError } from '../../lib/errors.ts';
 
 const MAX_PIXEL_COUNT = 25_000_000;
@@ -30,12 +30,23 @@ export const LOGO: ImageKind = {
   setOutputFormat: (image) => image.png(),
 };
 
+/** Reads only the header. */
+async function assertWithinPixelLimit(upload: Buffer): Promise<void> {
+  const { width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
+  if (width * height > MAX_PIXEL_COUNT) {
+    throw new ApiError('unsupported_image', `file has more than ${MAX_PIXEL_COUNT} pixels`, {
+      details: { limit: MAX_PIXEL_COUNT },
+    });
+  }
+}
+
 async function convertImage(kind: ImageKind, upload: Buffer): Promise<Buffer> {
   // Checked first, so that an upload never reaches the decoder of another format.
   const { mime = 'unknown' } = (await fileTypeFromBuffer(upload)) ?? {};
   if (!ACCEPTED_TYPES.includes(mime)) throw new Error(`Unsupported content type: ${mime}`);
+  await assertWithinPixelLimit(upload);
 
-  const image = sharp(upload, { autoOrient: true, limitInputPixels: MAX_PIXEL_COUNT }).resize({
+  const image = sharp(upload, { autoOrient: true }).resize({
     width: kind.maxSidePixels,
     height: kind.maxSidePixels,
     fit: 'inside',
@@ -47,9 +58,9 @@ async function convertImage(kind: ImageKind, upload: Buffer): Promise<Buffer> {
 /** Returns the image upright, scaled down to fit and without its metadata. */
 export async function encodeImage(kind: ImageKind, upload: Buffer): Promise<Buffer> {
   try {
-    return await runCpuIntensiveTask(() => convertImage(kind, upload));
+    return await runImageTask(() => convertImage(kind, upload));
   } catch (cause) {
-    const message = `file must be an intact JPEG or PNG of at most ${MAX_PIXEL_COUNT} pixels`;
-    throw new ApiError('unsupported_image', message, { cause });
+    if (cause instanceof ApiError) throw cause;
+    throw new ApiError('unsupported_image', 'file must be an intact JPEG or PNG', { cause });
   }
 }
