@@ -38,7 +38,7 @@ export function RootNavigator(): ReactElement {
   useOpenAuthorizationsOnSignIn(hasProfile);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
       {user && !hasProfile ? (
         <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       ) : (

@@ -24,7 +24,10 @@ export function TabBar({
 
   return (
     <View
-      // iOS has no trait for `tablist` or `tab`. It announces the children of a `tabbar` as tabs.
+      testID="tab-bar"
+      // A flattened view is not its children's parent, so its role would not apply to them.
+      collapsable={false}
+      // iOS has no trait for `tablist` or `tab`. It announces the buttons in a `tabbar` as tabs.
       accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
@@ -49,7 +52,7 @@ export function TabBar({
         return (
           <AppPressable
             key={route.key}
-            role="tab"
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={title}
             aria-selected={focused}
             accessibilityShowsLargeContentViewer

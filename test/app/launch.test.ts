@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { createFakeDevice, SAVED_PHOTO_URI } from '@/test/support/fakeDevice';
-import { findSelectedTab, openTab, renderApp } from '@/test/support/renderApp';
+import { findSelectedTab, getTabs, openTab, renderApp } from '@/test/support/renderApp';
 
 const server = setUpApiServer();
 
@@ -30,7 +30,7 @@ it('tells the user when the server has ended the session', async () => {
   await renderApp(server, { user: server.addUser() });
 
   expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
-  expect(screen.getAllByRole('tab')).toHaveLength(2);
+  expect(getTabs()).toHaveLength(2);
 });
 
 it('verifies without a token while the refresh is still pending', async () => {

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
-import { openTab, renderApp } from '@/test/support/renderApp';
+import { getTabs, openTab, renderApp } from '@/test/support/renderApp';
 
 const server = setUpApiServer();
 
 function expectTabs(names) {
-  const tabs = screen.getAllByRole('tab');
+  const tabs = getTabs();
   expect(tabs).toHaveLength(names.length);
   names.forEach((name, index) => expect(tabs[index]).toHaveAccessibleName(name));
 }
@@ -29,4 +29,10 @@ it('tells a signed-out user who an account is for', async () => {
   await openTab('Account');
 
   expect(screen.getByRole('heading', { name: 'Do you represent a company?' })).toBeOnTheScreen();
+});
+
+it('keeps the tab bar as a native view, so that its role applies to the tabs', async () => {
+  await renderApp(server);
+
+  expect(screen.getByTestId('tab-bar')).toHaveProp('collapsable', false);
 });

@@ -1,4 +1,5 @@
 import { act, render, screen, userEvent, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
@@ -8,6 +9,7 @@ import { createSessionStore } from '@/lib/session/sessionStore';
 import type { ApiServer } from './apiServer';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
@@ -44,7 +46,7 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function openTab(name: string) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
+  await userEvent.press(await screen.findByRole(TAB_ROLE, { name }));
 }
 
 /** Replaces the field's text in one change, as paste and autofill do. */
@@ -58,5 +60,9 @@ export async function confirmInSheet(title: string, name: string) {
 }
 
 export function findSelectedTab(name: string) {
-  return screen.findByRole('tab', { name, selected: true });
+  return screen.findByRole(TAB_ROLE, { name, selected: true });
+}
+
+export function getTabs() {
+  return within(screen.getByTestId('tab-bar')).getAllByRole(TAB_ROLE);
 }
