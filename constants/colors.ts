@@ -6,6 +6,8 @@ const sharedColors = {
   onHeader: '#FFFFFF',
   onHeaderSecondary: '#C9D0EE',
   onHeaderTint: 'rgba(255, 255, 255, 0.16)',
+  onHeaderShade: 'rgba(0, 0, 0, 0.22)',
+  amber: '#FBBF24',
   onAmber: '#3B1F02',
   halo: 'rgba(255, 255, 255, 0.26)',
   backdrop: 'rgba(11, 16, 32, 0.64)',
@@ -62,7 +64,7 @@ export const palettes = { light: lightColors, dark: darkColors };
 export const gradients = {
   navy: [sharedColors.navy, '#24347F'],
   green: ['#15803D', '#166534'],
-  amber: ['#FBBF24', '#F59E0B'],
+  amber: [sharedColors.amber, '#F59E0B'],
   red: ['#C81E1E', '#991B1B'],
 } as const;
 

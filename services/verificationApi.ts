@@ -2,7 +2,7 @@ import { enums, is, nullable, pattern, refine, string, type, type Struct } from 
 
 import { ApiError } from '@/lib/api/apiError';
 import type { ApiClient } from '@/lib/api/client';
-import type { VerifyResult } from '@/lib/api/types';
+import type { ReportReason, VerifyResult } from '@/lib/api/types';
 
 const timestampSchema = refine(string(), 'timestamp', (value) => !Number.isNaN(Date.parse(value)));
 const httpUrlSchema = refine(pattern(string(), /^https?:/), 'url', (value) => URL.canParse(value));
@@ -46,4 +46,18 @@ export async function fetchVerifiedDomain(
     throw new ApiError('unexpected_response', 'The body is not a CompanyConfirmation');
   }
   return body.verified_domain;
+}
+
+export async function sendReport(
+  api: ApiClient,
+  publicId: string,
+  reason: ReportReason,
+): Promise<void> {
+  await api.request((client, init) =>
+    client.POST('/verify/{publicId}/reports', {
+      ...init,
+      params: { path: { publicId } },
+      body: { reason },
+    }),
+  );
 }

@@ -1,15 +1,14 @@
-import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
 import { useDependencies } from '@/hooks/common/useDependencies';
+import { setConnected } from '@/lib/api/connection';
 
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const { device, queryClient } = useDependencies();
 
-  useEffect(() => {
-    return device.network.subscribe((isConnected) => onlineManager.setOnline(isConnected));
-  }, [device]);
+  useEffect(() => device.network.subscribe(setConnected), [device]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>

@@ -12,7 +12,6 @@ type AvatarProps = {
   shape?: 'circle' | 'square';
   /** Defaults to `none`, so that another person's photo is never stored on the phone. */
   cachePolicy?: ImageProps['cachePolicy'];
-  onError?: () => void;
 };
 
 export function Avatar({

@@ -1,7 +1,8 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useImageLoad } from '@/hooks/common/useImageLoad';
 import { useTheme } from '@/hooks/common/useTheme';
 import { getInitials } from '@/lib/common/getInitials';
 
@@ -15,7 +16,6 @@ type InitialsImageProps = Pick<ImageProps, 'contentFit' | 'cachePolicy'> & {
   borderRadius: number;
   /** Applied to the frame only while it contains the image. */
   imageFrameStyle?: StyleProp<ViewStyle>;
-  onError?: () => void;
 };
 
 /** A square image. It shows the initials of `name` when `url` is null or fails to load. */
@@ -26,12 +26,11 @@ export function InitialsImage({
   size,
   borderRadius,
   imageFrameStyle,
-  onError,
   ...imageProps
 }: InitialsImageProps): ReactElement {
   const { colors } = useTheme();
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const hasImage = url !== null && url !== failedUrl;
+  const { status, onError } = useImageLoad(url);
+  const hasImage = url !== null && status !== 'failed';
 
   return (
     <View
@@ -47,10 +46,7 @@ export function InitialsImage({
           accessibilityLabel={label}
           source={{ uri: url }}
           style={styles.image}
-          onError={() => {
-            setFailedUrl(url);
-            onError?.();
-          }}
+          onError={onError}
           {...imageProps}
         />
       ) : (

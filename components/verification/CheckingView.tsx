@@ -6,7 +6,7 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { spacing } from '@/constants/spacing';
 
 import { useResultPhotoSize } from './RepresentativePhoto';
-import { ResultLayout } from './ResultLayout';
+import { ResultLayout, SummaryText } from './ResultLayout';
 import { StatusEmblem } from './StatusEmblem';
 
 type CheckingViewProps = { publicId: string; onClose: () => void };
@@ -34,7 +34,7 @@ export function CheckingView({ publicId, onClose }: CheckingViewProps): ReactEle
       gradient="navy"
       emblem={<StatusEmblem />}
       title="Checking…"
-      summary={publicId}
+      summary={<SummaryText gradient="navy">{publicId}</SummaryText>}
       onClose={onClose}
     >
       <SkeletonCard imageSize={photoSize} />

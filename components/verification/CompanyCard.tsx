@@ -13,6 +13,8 @@ import type { VerifyResult } from '@/lib/api/types';
 import type { DomainStatus } from '@/lib/common/companyDomain';
 import { formatDate, formatExpiry } from '@/lib/common/formatDate';
 
+import { EXPIRY_LABELS } from './resultContent';
+
 const LONG_NAME_LENGTH = 50;
 
 type CompanyCardProps = { result: VerifyResult; domainStatus: DomainStatus };
@@ -42,7 +44,7 @@ export function CompanyCard({ result, domainStatus }: CompanyCardProps): ReactEl
       <View>
         <DetailRow label="Issued" value={formatDate(result.issued_at)} isCompact />
         <DetailRow
-          label={result.effective_status === 'expired' ? 'Ended' : 'Expires'}
+          label={EXPIRY_LABELS[result.effective_status]}
           value={formatExpiry(result.expires_at)}
           isCompact
         />

@@ -14,6 +14,7 @@ import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import type { VerificationFailure } from '@/hooks/verification/useVerification';
 
 import { getFailureContent } from './failureContent';
+import { ResultActions } from './ResultActions';
 
 type FailureViewProps = {
   failure: VerificationFailure;
@@ -21,6 +22,7 @@ type FailureViewProps = {
   onRetry: () => void;
   onEditId: () => void;
   onVerifyAnother: () => void;
+  onReport?: () => void;
   onClose: () => void;
 };
 
@@ -30,6 +32,7 @@ export function FailureView({
   onRetry,
   onEditId,
   onVerifyAnother,
+  onReport,
   onClose,
 }: FailureViewProps): ReactElement {
   const { actionLabel, ...content } = getFailureContent(failure, publicId);
@@ -54,7 +57,7 @@ export function FailureView({
       </Animated.View>
       <ScreenFooter>
         <Button label={actionLabel} onPress={failure === 'not_found' ? onEditId : onRetry} />
-        <Button label="Verify another" variant="secondary" onPress={onVerifyAnother} />
+        <ResultActions variant="secondary" onVerifyAnother={onVerifyAnother} onReport={onReport} />
       </ScreenFooter>
     </>
   );

@@ -74,8 +74,10 @@ export function PublicIdForm({ draft, onSubmit }: PublicIdFormProps): ReactEleme
             value={field.value}
             onChangeText={(text) => {
               clearErrors();
-              field.onChange(formatTypedId(text, field.value));
+              // Rewriting the text moves the cursor, so any edit but an append waits for the blur.
+              field.onChange(text.startsWith(field.value) ? formatTypedId(text) : text);
             }}
+            onBlur={() => field.onChange(formatTypedId(getValues('typedId')))}
             onSubmitEditing={submitTypedId}
             action={<VerifyButton onPress={submitTypedId} />}
             autoCapitalize="characters"

@@ -1,26 +1,33 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Notice } from '@/components/common/Notice';
 import { PublicIdText } from '@/components/common/PublicIdText';
 import { spacing } from '@/constants/spacing';
+import { useImageLoad } from '@/hooks/common/useImageLoad';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/client';
 import type { VerifyResult } from '@/lib/api/types';
 
+import { AdviceNotice } from './AdviceNotice';
 import { RepresentativePhoto } from './RepresentativePhoto';
-import { getAdvice } from './resultContent';
+import { PHOTO_ADVICE, STATUS_ADVICE } from './resultContent';
 
 const LONG_TEXT_LENGTH = 30;
 const LONG_WORD_PATTERN = /[^\s-]{12}/;
 const LARGE_FONT_SCALE = 1.3;
 
-export function RepresentativeCard({ result }: { result: VerifyResult }): ReactElement {
+type RepresentativeCardProps = { result: VerifyResult; onCheckAgain: () => void };
+
+export function RepresentativeCard({
+  result,
+  onCheckAgain,
+}: RepresentativeCardProps): ReactElement {
   const isSmallScreen = useIsSmallScreen();
   const { fontScale } = useWindowDimensions();
-  const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
-  const photoUrl = hasPhotoFailed ? null : result.rep_photo_url;
+  const photoLoad = useImageLoad(result.rep_photo_url, REQUEST_TIMEOUT_MS);
+  const status = result.effective_status;
 
   const isNameLong = result.rep_name.length > LONG_TEXT_LENGTH;
   const shortNameSize = isSmallScreen ? 'subtitle' : 'title';
@@ -40,8 +47,8 @@ export function RepresentativeCard({ result }: { result: VerifyResult }): ReactE
       <View style={styles.row}>
         <RepresentativePhoto
           name={result.rep_name}
-          photoUrl={photoUrl}
-          onError={() => setHasPhotoFailed(true)}
+          photoUrl={result.rep_photo_url}
+          photoLoad={photoLoad}
         />
         <View style={styles.identity}>
           {!isNameAbovePhoto && name}
@@ -54,7 +61,11 @@ export function RepresentativeCard({ result }: { result: VerifyResult }): ReactE
           />
         </View>
       </View>
-      <Notice {...getAdvice(result.effective_status, photoUrl !== null)} />
+      {status === 'active' ? (
+        <AdviceNotice advice={PHOTO_ADVICE[photoLoad.status]} onRetry={photoLoad.retry} />
+      ) : (
+        <AdviceNotice advice={STATUS_ADVICE[status]} onRetry={onCheckAgain} />
+      )}
     </Card>
   );
 }

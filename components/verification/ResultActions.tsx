@@ -4,37 +4,41 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { spacing } from '@/constants/spacing';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
-import type { EffectiveStatus } from '@/lib/api/types';
 
 type ResultActionsProps = {
-  status: EffectiveStatus;
-  onRetry: () => void;
+  /** The variant of the Verify another button. */
+  variant: 'primary' | 'secondary';
   onVerifyAnother: () => void;
+  /** Omitted when there is no authorization to report. */
+  onReport?: () => void;
 };
 
 export function ResultActions({
-  status,
-  onRetry,
+  variant,
   onVerifyAnother,
+  onReport,
 }: ResultActionsProps): ReactElement {
   const isSmallScreen = useIsSmallScreen();
 
-  if (status !== 'pending') {
-    return <Button label="Verify another" icon="scan-outline" onPress={onVerifyAnother} />;
-  }
   return (
     <View style={styles.row}>
+      {onReport && (
+        <Button
+          label="Report"
+          accessibilityLabel="Report this visit"
+          icon="flag-outline"
+          variant="secondary"
+          isCompact={isSmallScreen}
+          onPress={onReport}
+          style={styles.button}
+        />
+      )}
       <Button
         label="Verify another"
-        variant="secondary"
+        icon="scan-outline"
+        variant={variant}
         isCompact={isSmallScreen}
         onPress={onVerifyAnother}
-        style={styles.button}
-      />
-      <Button
-        label="Check again"
-        isCompact={isSmallScreen}
-        onPress={onRetry}
         style={styles.button}
       />
     </View>

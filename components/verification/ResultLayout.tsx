@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { DividedScrollView } from '@/components/common/DividedScrollView';
 import { Gradient } from '@/components/common/Gradient';
 import { IconButton } from '@/components/common/IconButton';
-import type { GradientName } from '@/constants/colors';
+import type { ColorName, GradientName } from '@/constants/colors';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/spacing';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
@@ -16,10 +16,34 @@ type ResultLayoutProps = {
   gradient: GradientName;
   emblem: ReactNode;
   title: string;
-  summary: string;
+  summary: ReactNode;
   onClose: () => void;
   children: ReactNode;
 };
+
+type SummaryTextProps = { gradient: GradientName; children: string };
+
+function getTextColor(gradient: GradientName): ColorName {
+  return gradient === 'amber' ? 'onAmber' : 'onHeader';
+}
+
+/** The line under the title of a `ResultLayout`. */
+export function SummaryText({ gradient, children }: SummaryTextProps): ReactElement {
+  const isSmallScreen = useIsSmallScreen();
+
+  return (
+    <AppText
+      size={isSmallScreen ? 'small' : 'body'}
+      weight="medium"
+      color={getTextColor(gradient)}
+      align={isSmallScreen ? 'left' : 'center'}
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+    >
+      {children}
+    </AppText>
+  );
+}
 
 /** A fixed header, so that the status stays in view, above the scrolling `children`. */
 export function ResultLayout({
@@ -33,7 +57,7 @@ export function ResultLayout({
   const { colors } = useTheme();
   const isSmallScreen = useIsSmallScreen();
   const top = useSafeAreaInsets().top + spacing.sm;
-  const color = gradient === 'amber' ? 'onAmber' : 'onHeader';
+  const color = getTextColor(gradient);
 
   return (
     <>
@@ -50,16 +74,9 @@ export function ResultLayout({
             {title}
           </AppText>
         </View>
-        <AppText
-          size={isSmallScreen ? 'small' : 'body'}
-          weight="medium"
-          color={color}
-          align={isSmallScreen ? 'left' : 'center'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        >
+        <View style={[styles.summary, { alignItems: isSmallScreen ? 'flex-start' : 'center' }]}>
           {summary}
-        </AppText>
+        </View>
         <View style={[styles.closeButton, { top, [isSmallScreen ? 'right' : 'left']: spacing.lg }]}>
           <IconButton icon="close" label="Close" color={color} onPress={onClose} />
         </View>
@@ -80,6 +97,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginBottom: spacing.xs,
   },
+  summary: { gap: spacing.xs },
   closeButton: { position: 'absolute' },
   sheet: {
     flex: 1,

@@ -5,23 +5,23 @@ import { AppText } from '@/components/common/AppText';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { statusAppearances } from '@/constants/statuses';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
-import type { VerifyResult } from '@/lib/api/types';
-import type { DomainStatus } from '@/lib/common/companyDomain';
+import type { VerificationOutcome } from '@/hooks/verification/useVerification';
 import { formatCheckTime } from '@/lib/common/formatDate';
 import { playStatusHaptic } from '@/lib/common/statusHaptics';
 
+import { AdviceNotice } from './AdviceNotice';
 import { CompanyCard } from './CompanyCard';
-import { CompanyWarning, getCompanyWarning } from './CompanyWarning';
+import { CompanyProof } from './CompanyProof';
 import { RepresentativeCard } from './RepresentativeCard';
 import { ResultActions } from './ResultActions';
-import { getStatusHeadline } from './resultContent';
-import { ResultLayout } from './ResultLayout';
+import { COMPANY_ADVICE, getStatusHeadline } from './resultContent';
+import { ResultLayout, SummaryText } from './ResultLayout';
 import { StatusEmblem } from './StatusEmblem';
 
-type ResultViewProps = {
-  result: VerifyResult;
-  domainStatus: DomainStatus;
+type ResultViewProps = VerificationOutcome & {
   onRetry: () => void;
+  onRetryCompany: () => void;
+  onReport: () => void;
   onVerifyAnother: () => void;
 };
 
@@ -29,16 +29,19 @@ export function ResultView({
   result,
   domainStatus,
   onRetry,
+  onRetryCompany,
+  onReport,
   onVerifyAnother,
 }: ResultViewProps): ReactElement {
   const status = result.effective_status;
   const { label, tone } = statusAppearances[status];
-  const { gradient, icon, summary } = getStatusHeadline(result);
-  const warning = status === 'active' ? getCompanyWarning(domainStatus) : '';
+  const { gradient, icon, summary } = getStatusHeadline(result, domainStatus);
+  const companyAdvice = status === 'active' ? COMPANY_ADVICE[domainStatus] : undefined;
 
   // One message, because a second announcement would interrupt the status.
+  const identity = `${result.rep_name}, ${result.role}`;
   useAnnouncement(
-    `${label}. ${summary}. ${result.rep_name}, ${result.role}. ${warning}`.trim(),
+    `${label}. ${summary}. ${identity}. ${companyAdvice?.message ?? ''}`.trim(),
     'high',
   );
   useEffect(() => {
@@ -51,19 +54,28 @@ export function ResultView({
         gradient={gradient}
         emblem={<StatusEmblem icon={icon} tone={tone} />}
         title={label}
-        summary={summary}
+        summary={
+          status === 'active' ? (
+            <CompanyProof
+              summary={summary}
+              website={result.company_website}
+              domainStatus={domainStatus}
+            />
+          ) : (
+            <SummaryText gradient={gradient}>{summary}</SummaryText>
+          )
+        }
         onClose={onVerifyAnother}
       >
-        <RepresentativeCard result={result} />
+        {companyAdvice && <AdviceNotice advice={companyAdvice} onRetry={onRetryCompany} />}
+        <RepresentativeCard result={result} onCheckAgain={onRetry} />
         <CompanyCard result={result} domainStatus={domainStatus} />
         <AppText size="small" color="textSecondary" align="center" style={styles.checkTime}>
           Checked {formatCheckTime(result.checked_at)}
         </AppText>
       </ResultLayout>
       <ScreenFooter>
-        {/* In the footer, no long name or description can push the warning out of view. */}
-        {status === 'active' && <CompanyWarning domainStatus={domainStatus} />}
-        <ResultActions status={status} onRetry={onRetry} onVerifyAnother={onVerifyAnother} />
+        <ResultActions variant="primary" onVerifyAnother={onVerifyAnother} onReport={onReport} />
       </ScreenFooter>
     </>
   );

@@ -4,30 +4,38 @@ import { isPossiblyIncomplete } from '@/lib/verification/publicId';
 
 type FailureContent = { icon: IconName; title: string; message: string; actionLabel: string };
 
+const CONNECTION_TITLE = 'Verification needs a connection';
+const CALL_ADVICE = 'call the company on a number you already have';
+
 const FAILURE_CONTENTS: Record<VerificationFailure, FailureContent> = {
   not_found: {
     icon: 'search-outline',
     title: 'No authorization found with this ID',
-    message: 'Check each character. If it’s right, treat this person as not authorized.',
+    message: `This person hasn’t been checked. If the ID is right, don’t let them in or pay, and ${CALL_ADVICE}.`,
     actionLabel: 'Edit ID',
   },
   offline: {
     icon: 'cloud-offline-outline',
-    title: 'Verification needs a connection',
-    message: 'This person hasn’t been checked. Connect to Wi-Fi or mobile data, then try again.',
+    title: CONNECTION_TITLE,
+    message: `This person hasn’t been checked. Connect to Wi-Fi or mobile data, or ${CALL_ADVICE}.`,
+    actionLabel: 'Try again',
+  },
+  unreachable: {
+    icon: 'cloud-offline-outline',
+    title: CONNECTION_TITLE,
+    message: `Sentby can’t be reached, so this person hasn’t been checked. Try again, or ${CALL_ADVICE}.`,
     actionLabel: 'Try again',
   },
   timeout: {
     icon: 'cloud-offline-outline',
-    title: 'Verification needs a connection',
-    message:
-      'No answer came in time, so this person hasn’t been checked. Find a better signal, then try again.',
+    title: CONNECTION_TITLE,
+    message: `No answer came in time, so this person hasn’t been checked. Try again, or ${CALL_ADVICE}.`,
     actionLabel: 'Try again',
   },
   rate_limited: {
     icon: 'hourglass-outline',
     title: 'Too many checks, try again shortly',
-    message: 'This person hasn’t been checked. Ask them to wait a minute, then try again.',
+    message: `This person hasn’t been checked. Try again in a minute, or ${CALL_ADVICE}.`,
     actionLabel: 'Try again',
   },
   out_of_date: {
@@ -39,8 +47,7 @@ const FAILURE_CONTENTS: Record<VerificationFailure, FailureContent> = {
   unexpected: {
     icon: 'alert-circle-outline',
     title: 'The check didn’t work',
-    message:
-      'This person hasn’t been checked. Try again, and if you’re on public Wi-Fi, switch to mobile data.',
+    message: `This person hasn’t been checked. Try again, or ${CALL_ADVICE}.`,
     actionLabel: 'Try again',
   },
 };

@@ -95,3 +95,27 @@ test('Edit ID returns to the field with the cursor in it', async ({ page }) => {
 
   await expect(page.getByLabel('Enter ID')).toBeFocused();
 });
+
+test('replacing characters inside an ID keeps the cursor position', async ({ page }) => {
+  await openApp(page);
+  const field = page.getByLabel('Enter ID');
+  await field.pressSequentially('AU-7X5M-Q9TX');
+  await field.evaluate((input: HTMLInputElement) => input.setSelectionRange(6, 6));
+
+  for (const key of ['Backspace', 'Backspace', 'K', '4']) await page.keyboard.press(key);
+
+  await expect(field).toHaveValue('AU-7K4M-Q9TX');
+});
+
+test('a photo that failed loads on Try again', async ({ page }) => {
+  await page.route(getUrl('server', '/media/**'), (route) => route.abort());
+  await openApp(page);
+  await scanQrCode(page, SAMPLE_IDS.active);
+  await expect(page.getByText('Authorized by')).toBeVisible();
+  await expect(page.getByText("The photo didn't load.")).toBeVisible();
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('button', { name: 'Enlarge photo of Maya Okafor' })).toBeVisible();
+});

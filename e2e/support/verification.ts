@@ -9,3 +9,9 @@ export async function submitTypedId(page: Page, text: string): Promise<void> {
 export function getHeading(page: Page, name: string): Locator {
   return page.getByRole('heading', { name, exact: true });
 }
+
+/** Selects `reasonLabel` in the open report sheet and sends it. */
+export async function sendReport(page: Page, reasonLabel: string): Promise<void> {
+  await page.getByRole('radio', { name: reasonLabel }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+}

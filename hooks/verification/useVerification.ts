@@ -12,12 +12,27 @@ import { fetchVerifiedDomain, fetchVerifyResult } from '@/services/verificationA
 const RESULT_LIFETIME_MS = 2 * 60 * 1000;
 
 export type VerificationFailure =
-  'not_found' | 'offline' | 'timeout' | 'rate_limited' | 'out_of_date' | 'unexpected';
+  | 'not_found'
+  | 'offline'
+  | 'unreachable'
+  | 'timeout'
+  | 'rate_limited'
+  | 'out_of_date'
+  | 'unexpected';
+
+export type VerificationOutcome = { result: VerifyResult; domainStatus: DomainStatus };
 
 type Verification =
   | { state: 'checking' }
   | { state: 'failed'; failure: VerificationFailure }
-  | { state: 'completed'; result: VerifyResult; domainStatus: DomainStatus };
+  | ({ state: 'completed' | 'out_of_date' } & VerificationOutcome);
+
+type VerificationControls = {
+  verification: Verification;
+  startAttempt: () => void;
+  /** Repeats only the company request, so the result stays on screen. */
+  retryCompany: () => void;
+};
 
 let lastAttemptId = 0;
 
@@ -26,9 +41,10 @@ function createAttemptId(): number {
   return lastAttemptId;
 }
 
-function getFailure(error: Error): VerificationFailure {
+function getFailure(error: Error, isOnline: boolean): VerificationFailure {
   if (hasErrorCode(error, 'not_found')) return 'not_found';
-  if (hasErrorCode(error, 'network_error')) return 'offline';
+  if (isConnectionError(error) && !isOnline) return 'offline';
+  if (hasErrorCode(error, 'network_error')) return 'unreachable';
   if (hasErrorCode(error, 'timeout')) return 'timeout';
   if (hasErrorCode(error, 'rate_limited')) return 'rate_limited';
   return 'unexpected';
@@ -47,10 +63,7 @@ function resolveDomainStatus(
  * Verifies `publicId` once for each attempt. The attempt's ID is part of the query keys, so no
  * attempt can read an earlier one's response.
  */
-export function useVerification(publicId: string): {
-  verification: Verification;
-  startAttempt: () => void;
-} {
+export function useVerification(publicId: string): VerificationControls {
   const { publicApi } = useDependencies();
   const isOnline = useIsOnline();
   // Null while the app is in the background.
@@ -63,7 +76,7 @@ export function useVerification(publicId: string): {
     staleTime: Infinity,
     refetchOnWindowFocus: false,
   };
-  const resultQuery = useQuery({
+  const { data: result, error } = useQuery({
     ...queryOptions,
     queryKey: ['verifyResult', publicId, attemptId],
     queryFn: () => fetchVerifyResult(publicApi, publicId),
@@ -74,7 +87,6 @@ export function useVerification(publicId: string): {
     queryKey: ['verifiedDomain', publicId, attemptId],
     queryFn: () => fetchVerifiedDomain(publicApi, publicId),
   });
-  const result = resultQuery.data;
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
@@ -91,12 +103,19 @@ export function useVerification(publicId: string): {
   }, [result]);
 
   function getVerification(): Verification {
-    if (resultQuery.error) return { state: 'failed', failure: getFailure(resultQuery.error) };
-    if (!result) return isOnline ? { state: 'checking' } : { state: 'failed', failure: 'offline' };
-    if (result === outOfDateResult) return { state: 'failed', failure: 'out_of_date' };
+    if (error) return { state: 'failed', failure: getFailure(error, isOnline) };
+    if (!result) return { state: 'checking' };
     const domainStatus = resolveDomainStatus(result.company_website, domainQuery);
-    return { state: 'completed', result, domainStatus };
+    return {
+      state: result === outOfDateResult ? 'out_of_date' : 'completed',
+      result,
+      domainStatus,
+    };
   }
 
-  return { verification: getVerification(), startAttempt: () => setAttemptId(createAttemptId()) };
+  return {
+    verification: getVerification(),
+    startAttempt: () => setAttemptId(createAttemptId()),
+    retryCompany: () => void domainQuery.refetch(),
+  };
 }

@@ -1,10 +1,11 @@
 import createClient, { type Client } from 'openapi-fetch';
 
 import { ApiError } from './apiError';
+import { setConnected } from './connection';
 import type { paths } from './schema';
 import type { ErrorBody } from './types';
 
-const REQUEST_TIMEOUT_MS = 8000;
+export const REQUEST_TIMEOUT_MS = 8000;
 
 type CallInit = {
   signal: AbortSignal;
@@ -32,6 +33,8 @@ export type ApiClient = {
 
 export function createApiClient(baseUrl: string): ApiClient {
   const client = createClient<paths>({ baseUrl, credentials: 'omit' });
+  // Any response proves a connection, even while NetInfo reports none.
+  client.use({ onResponse: () => setConnected(true) });
 
   async function request<Data>(
     call: ApiCall<Data>,

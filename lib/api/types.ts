@@ -8,3 +8,4 @@ export type SessionResponse = Schemas['Session'];
 export type EffectiveStatus = Schemas['EffectiveStatus'];
 export type VerifyResult = Schemas['VerifyResult'];
 export type RepresentativeAuthorization = Schemas['RepresentativeAuthorization'];
+export type ReportReason = Schemas['ReportReason'];

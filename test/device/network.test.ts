@@ -1,10 +1,12 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 
 import { createNetwork } from '@/lib/device/native/network';
+import { setAppState } from '@/test/support/appState';
 
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
   configure: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 it('disables polling of a third-party host', () => {
@@ -12,6 +14,15 @@ it('disables polling of a third-party host', () => {
 
   const [{ reachabilityShouldRun }] = jest.mocked(configure).mock.lastCall;
   expect(reachabilityShouldRun()).toBe(false);
+});
+
+it('reads the state again on return from the background', async () => {
+  createNetwork();
+  await setAppState('background');
+
+  await setAppState('active');
+
+  expect(refresh).toHaveBeenCalled();
 });
 
 it.each([

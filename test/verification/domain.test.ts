@@ -3,10 +3,17 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 import { setUpApiServer } from '@/test/support/apiServer';
 import { pressButton } from '@/test/support/renderApp';
 
-import { COMPANY_ROUTE, findHeading, getResultAnnouncements, scanAuthorization } from './steps';
+import {
+  COMPANY_ROUTE,
+  findConfirmedSummary,
+  findHeading,
+  getResultAnnouncements,
+  scanAuthorization,
+  VERIFY_ROUTE,
+} from './steps';
 
 const WARNING =
-  "Sentby hasn't confirmed who runs this company. Call them on a number you already have.";
+  'Anyone could have registered this company name. Call them on a number you already have.';
 
 const server = setUpApiServer();
 
@@ -24,6 +31,13 @@ it.each([null, 'other.example'])('warns when the verified domain is %s', async (
   expect(screen.getByText(WARNING)).toBeOnTheScreen();
 });
 
+it('does not say that an unconfirmed company authorized the representative', async () => {
+  await scanAuthorization(server, { company_verified_domain: null });
+
+  expect(await screen.findByText('Company not confirmed')).toBeOnTheScreen();
+  expect(screen.queryByText(/Authorized by/)).not.toBeOnTheScreen();
+});
+
 it('warns about a company without a website', async () => {
   await scanAuthorization(server, { company_website: null, company_verified_domain: null });
 
@@ -34,14 +48,26 @@ it.each([
   { status: 500, body: { code: 'internal_error', message: 'Internal error' } },
   { status: 200, body: { verified_domain: true } },
   'disconnect' as const,
-])('stays Active and warns when the confirmation request yields %j', async (fault) => {
+])('says that the company could not be checked when its request yields %j', async (fault) => {
   server.injectFault(COMPANY_ROUTE, fault);
 
   await scanAuthorization(server);
 
-  expect(await screen.findByText('northgate.example · could not be checked')).toBeOnTheScreen();
+  expect(await screen.findByText("Company couldn't be checked")).toBeOnTheScreen();
   expect(screen.getByText('Active')).toBeOnTheScreen();
-  expect(screen.getByText(WARNING)).toBeOnTheScreen();
+  expect(screen.queryByText(WARNING)).not.toBeOnTheScreen();
+});
+
+it('repeats only the failed company request on Check again', async () => {
+  server.injectFault(COMPANY_ROUTE, 'disconnect');
+  await scanAuthorization(server);
+  await screen.findByText("Company couldn't be checked");
+  server.clearFaults();
+
+  await pressButton('Check again');
+
+  expect(await findConfirmedSummary()).toBeOnTheScreen();
+  expect(server.getRequests(VERIFY_ROUTE)).toHaveLength(1);
 });
 
 it('shows the status while the confirmation request is pending', async () => {
@@ -50,7 +76,7 @@ it('shows the status while the confirmation request is pending', async () => {
   await scanAuthorization(server);
 
   expect(await findHeading('Active')).toBeOnTheScreen();
-  expect(screen.getByText('Checking who runs this company…')).toBeOnTheScreen();
+  expect(screen.getByText('Checking company…')).toBeOnTheScreen();
 });
 
 it('announces the warning with the status', async () => {
@@ -59,7 +85,7 @@ it('announces the warning with the status', async () => {
   await screen.findByText(WARNING);
 
   expect(getResultAnnouncements()).toContain(
-    `Active. Authorized by Northgate Energy. Maya Okafor, Field Technician. ${WARNING}`,
+    `Active. Company not confirmed. Maya Okafor, Field Technician. ${WARNING}`,
   );
 });
 

@@ -27,15 +27,13 @@ it('never renders the earlier answer when an ID is checked again', async () => {
   const { device, publicId } = await showActiveResultThenRevoke();
   await pressButton('Verify another');
   await advanceTime(3000);
+  jest.clearAllMocks();
 
   await device.scanner.scan(publicId);
   await findHeading('Revoked');
 
   // Every rendered result is announced, however briefly it is on screen.
-  expect(getResultAnnouncements()).toEqual([
-    expect.stringMatching(/^Active/),
-    expect.stringMatching(/^Revoked/),
-  ]);
+  expect(getResultAnnouncements()).toEqual([expect.stringMatching(/^Revoked/)]);
 });
 
 it('writes no result to storage', async () => {

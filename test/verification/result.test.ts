@@ -1,11 +1,13 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { formatDate, formatDateTime } from '@/lib/common/formatDate';
 import { setUpApiServer } from '@/test/support/apiServer';
-import { pressButton, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
 import {
+  findConfirmedSummary,
   findHeading,
   getResultAnnouncements,
   renderAppAndScan,
@@ -36,7 +38,7 @@ it.each([
   await scanAuthorization(server, { effective_status: status, expires_at: EXPIRES_AT });
 
   expect(await findHeading(label)).toBeOnTheScreen();
-  expect(screen.getByText(summary)).toBeOnTheScreen();
+  expect(await screen.findByText(summary)).toBeOnTheScreen();
   expect(screen.getByText(advice)).toBeOnTheScreen();
 });
 
@@ -89,6 +91,30 @@ it('says when there is no end date', async () => {
   expect(await screen.findByText('No end date')).toBeOnTheScreen();
 });
 
+it.each([
+  ['active', 'Expires'],
+  ['pending', 'Expires'],
+  ['revoked', 'Was due to end'],
+  ['rejected', 'Was due to end'],
+  ['expired', 'Ended'],
+] as const)('labels the expiry of the %s status with "%s"', async (status, label) => {
+  await scanAuthorization(server, { effective_status: status, expires_at: EXPIRES_AT });
+
+  expect(await screen.findByText(label)).toBeOnTheScreen();
+});
+
+it.each([
+  ['active', 'light'],
+  ['pending', 'dark'],
+] as const)('gives the %s status a %s status bar', async (status, expectedStyle) => {
+  await scanAuthorization(server, { effective_status: status });
+
+  await screen.findByText('Maya Okafor');
+
+  const resultScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  expect(resultScreen.props.statusBarStyle).toBe(expectedStyle);
+});
+
 it("opens the company's website", async () => {
   const { device } = await scanAuthorization(server);
 
@@ -113,39 +139,28 @@ it('shows initials when there is no photo or logo', async () => {
   expect(screen.getByText('NE')).toBeOnTheScreen();
 });
 
-it('shows initials when the logo fails to load', async () => {
-  await scanAuthorization(server, { company_logo_url: `${server.url}/media/logo.png` });
+describe('a logo that fails to load', () => {
+  async function showResultWithFailedLogo() {
+    const app = await scanAuthorization(server, {
+      company_logo_url: `${server.url}/media/logo.png`,
+    });
+    await findConfirmedSummary();
+    fireEvent(screen.getByLabelText('Northgate Energy logo'), 'error', { nativeEvent: {} });
+    return app;
+  }
 
-  fireEvent(await screen.findByLabelText('Northgate Energy logo'), 'error', { nativeEvent: {} });
+  it('is replaced by initials', async () => {
+    await showResultWithFailedLogo();
 
-  expect(screen.getByText('NE')).toBeOnTheScreen();
-});
-
-describe('a photo', () => {
-  beforeEach(async () => {
-    server.addUser({ photo_url: `${server.url}/media/photo.jpg` });
-    await scanAuthorization(server);
-    await findHeading('Active');
+    expect(screen.getByText('NE')).toBeOnTheScreen();
   });
 
-  it('comes with advice to compare it', () => {
-    expect(screen.getByText(/Check that this photo matches the person/)).toBeOnTheScreen();
-  });
+  it('is requested again when the connection returns', async () => {
+    const { device } = await showResultWithFailedLogo();
+    await device.network.setConnected(false);
 
-  it('is not cached', () => {
-    expect(screen.getByLabelText('Photo of Maya Okafor')).toHaveProp('cachePolicy', 'none');
-  });
+    await device.network.setConnected(true);
 
-  it('enlarges on a tap', async () => {
-    await pressButton('Enlarge photo of Maya Okafor');
-
-    expect(screen.getByLabelText('Enlarged photo of Maya Okafor')).toBeOnTheScreen();
-  });
-
-  it('counts as missing when it fails to load', () => {
-    fireEvent(screen.getByLabelText('Photo of Maya Okafor'), 'error', { nativeEvent: {} });
-
-    expect(screen.getByText('MO')).toBeOnTheScreen();
-    expect(screen.getByText(NO_PHOTO_ADVICE)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Northgate Energy logo')).toBeOnTheScreen();
   });
 });

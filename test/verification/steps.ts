@@ -26,6 +26,10 @@ export function findHeading(name: string) {
   return screen.findByRole('heading', { name });
 }
 
+export function findConfirmedSummary() {
+  return screen.findByText('Authorized by Northgate Energy');
+}
+
 export function getIdField() {
   return screen.getByLabelText('Enter ID');
 }

@@ -9,9 +9,14 @@ import { findHeading, getIdField, renderAppAndScan } from './steps';
 
 const server = setUpApiServer();
 
+// On iOS, the selected Verify tab is a button too.
+async function pressVerifyButton() {
+  await userEvent.press(screen.getByRole('button', { name: 'Verify', selected: false }));
+}
+
 async function submitId(text: string) {
   await userEvent.type(getIdField(), text);
-  await pressButton('Verify');
+  await pressVerifyButton();
 }
 
 it.each(['au 7k4m q9tx', '7K4MQ9TX', 'AU–7K4M—Q9TX'])('verifies %s', async (text) => {
@@ -72,10 +77,10 @@ it('shows no error for an unfinished ID while typing', async () => {
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
-it('reports an unfinished ID on submit', async () => {
+it.each(['AU7K', 'au-7k4m-q9', 'au7k4mq9'])('reports %s as too short on submit', async (text) => {
   await renderApp(server);
 
-  await submitId('AU7K');
+  await submitId(text);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Too short/);
 });
@@ -99,21 +104,44 @@ it.each([
   expect(getIdField()).toHaveProp('autoFocus', expected);
 });
 
-it('keeps an incomplete ID as it was typed on Edit ID', async () => {
+it('keeps an unknown ID as it was typed on Edit ID', async () => {
   await renderApp(server);
-  await submitId('AU-7K4M-Q9');
+  await submitId('ZZZZ-ZZZZ');
 
   await pressButton('Edit ID');
 
-  expect(getIdField()).toHaveDisplayValue('AU-7K4M-Q9');
+  expect(getIdField()).toHaveDisplayValue('ZZZZ-ZZZZ');
 });
 
-it('says that characters may be missing when AU and six more match nothing', async () => {
+it('says that characters may be missing when a pasted AU and six more match nothing', async () => {
   await renderApp(server);
+  await userEvent.paste(getIdField(), 'AU7K4MQ9');
 
-  await submitId('AU-7K4M-Q9');
+  await pressVerifyButton();
 
   expect(await screen.findByText(/Two characters may be missing/)).toBeOnTheScreen();
+});
+
+it.each(['AU-7M-Q9TX', 'AU-7X5MQ9TX', 'AU-7kX5M-Q9TX'])(
+  'keeps %s unchanged after an edit inside the ID',
+  async (editedText) => {
+    await renderApp(server);
+    fireEvent.changeText(getIdField(), 'AU-7X5M-Q9TX');
+
+    fireEvent.changeText(getIdField(), editedText);
+
+    expect(getIdField()).toHaveDisplayValue(editedText);
+  },
+);
+
+it('regroups an edited ID when the field loses focus', async () => {
+  await renderApp(server);
+  fireEvent.changeText(getIdField(), 'AU-74MQ-9TX');
+  fireEvent.changeText(getIdField(), 'AU-7k4MQ-9TX');
+
+  fireEvent(getIdField(), 'blur');
+
+  expect(getIdField()).toHaveDisplayValue('AU-7K4M-Q9TX');
 });
 
 it('keeps the text when a failed check is closed', async () => {

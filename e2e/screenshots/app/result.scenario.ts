@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import {
   createAuthorization,
   createCompany,
+  generateCompanyName,
+  generateDomain,
   getUrl,
   openApp,
   SAMPLE_IDS,
@@ -10,7 +12,7 @@ import {
   test,
 } from '@/e2e/support';
 import { getHeading } from '@/e2e/support/verification';
-import { EXTREME_CASES } from '@/e2e/support/extremeValues';
+import { EXTREME_CASES, LONGEST } from '@/e2e/support/extremeValues';
 
 import { captureScreen } from '../captureScreen';
 
@@ -24,7 +26,7 @@ const PUBLIC_IDS = {
   expired: SAMPLE_IDS.expired,
 };
 
-async function openResult(page: Page, publicId: string, domainText = /confirmed$|^No website/) {
+async function openResult(page: Page, publicId: string, domainText = /· .*confirmed$|^No website/) {
   await openApp(page);
   await scanQrCode(page, publicId);
   await page.getByText(domainText).waitFor();
@@ -71,6 +73,25 @@ test('domain checking', async ({ page }) => {
 
 test('domain unavailable', async ({ page }) => {
   await page.route(getUrl('server', '/verify/*/company'), (route) => route.abort());
-  await openResult(page, SAMPLE_IDS.active, /checked$/);
+  await openResult(page, SAMPLE_IDS.active, /· .*checked$/);
   await captureScreen(page, 'result-domain-unavailable');
+});
+
+test('longest confirmed company', async ({ page }) => {
+  const company = await createCompany({
+    name: `${generateCompanyName()} ${LONGEST.companyName}`.slice(0, LONGEST.companyName.length),
+    website: `customer-services.atlantic-intercontinental.${generateDomain()}`,
+    isDomainVerified: true,
+  });
+  await openResult(page, (await createAuthorization({ company })).public_id);
+  await captureScreen(page, 'result-longest-confirmed');
+});
+
+test('photo loading, then timeout', async ({ page }) => {
+  await page.route(getUrl('server', '/media/**'), () => {});
+  await openResult(page, SAMPLE_IDS.active);
+  await captureScreen(page, 'result-photo-loading');
+
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'result-photo-failed');
 });

@@ -6,7 +6,7 @@ import { getHeading } from '@/e2e/support/verification';
 import { captureScreen } from '../captureScreen';
 
 const FAULTS = {
-  offline: (route: Route) => route.abort(),
+  unreachable: (route: Route) => route.abort(),
   'rate-limited': (route: Route) => route.fulfill({ status: 429 }),
   error: (route: Route) => route.fulfill({ status: 500 }),
 };

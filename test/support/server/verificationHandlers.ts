@@ -31,5 +31,6 @@ export function createVerificationHandlers(state: ServerState): Handlers {
     'GET /verify/{publicId}/company': ({ params }) => ({
       verified_domain: getAuthorization(params.publicId).company_verified_domain,
     }),
+    'POST /verify/{publicId}/reports': ({ params }) => void getAuthorization(params.publicId),
   };
 }
