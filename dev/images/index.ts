@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 export type LogoName = 'northgate' | 'cedar' | 'harbor' | 'wide' | 'tall' | 'transparent';
-export type PhotoName = 'maya' | 'daniel' | 'priya' | 'amara';
+export type PhotoName = 'maya' | 'daniel' | 'priya' | 'priya-new' | 'amara';
 
 export function getLogoPath(name: LogoName): string {
   return path.join(__dirname, 'logos', `${name}.png`);

@@ -3,6 +3,7 @@ import { authRoutes } from './features/auth/routes.ts';
 import { lifecycleRoutes } from './features/authorizations/change/routes.ts';
 import { historyRoutes } from './features/authorizations/history/routes.ts';
 import { issuingRoutes } from './features/authorizations/issue/routes.ts';
+import { photoRoutes } from './features/authorizations/photos/routes.ts';
 import { representativeRoutes } from './features/authorizations/representative/routes.ts';
 import { authorizationRoutes } from './features/authorizations/table/routes.ts';
 import { adminRoutes } from './features/companies/admins/routes.ts';
@@ -19,10 +20,10 @@ import type { Route } from './http/route.ts';
 // Express tries routes in order, so the busiest come first.
 export const routes: Route[] = [
   ...verificationRoutes,
+  ...representativeRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...accountRoutes,
-  ...representativeRoutes,
   ...companyRoutes,
   ...domainRoutes,
   ...adminRoutes,
@@ -30,6 +31,7 @@ export const routes: Route[] = [
   ...authorizationRoutes,
   ...issuingRoutes,
   ...lifecycleRoutes,
+  ...photoRoutes,
   ...historyRoutes,
   ...importRoutes,
   ...exportRoutes,

@@ -1,31 +1,33 @@
 import { randomUUID } from 'node:crypto';
 import type { Executor } from '../../src/database/client.ts';
 import { addDerivedColumns } from '../../src/database/derivedColumns.ts';
+import type { UserRow } from '../../src/database/schema/accounts.ts';
 import {
   authorizationEvents,
   authorizations,
   type NewEventRow,
 } from '../../src/database/schema/authorizations.ts';
+import { attachCardPhoto } from '../../src/features/authorizations/photos/cardPhotos.ts';
 import type { SampleAuthorization } from './files.ts';
 import { buildTimeline, type Timeline } from './timeline.ts';
 
-interface RelatedIds {
+interface Relations {
   companyId: string;
   adminUserId: string | undefined;
-  repUserId: string | undefined;
+  representative: UserRow | undefined;
 }
 
 function buildEvents(
   authorizationId: string,
   { status }: SampleAuthorization,
   timeline: Timeline,
-  { adminUserId, repUserId }: RelatedIds,
+  { adminUserId, representative }: Relations,
 ): NewEventRow[] {
   const responseKind = status === 'rejected' ? 'rejected' : 'accepted';
   const events = [
     { kind: 'issued', at: timeline.issuedAt, actorUserId: adminUserId },
-    { kind: 'claimed', at: timeline.claimedAt, actorUserId: repUserId },
-    { kind: responseKind, at: timeline.respondedAt, actorUserId: repUserId },
+    { kind: 'claimed', at: timeline.claimedAt, actorUserId: representative?.id },
+    { kind: responseKind, at: timeline.respondedAt, actorUserId: representative?.id },
     ...timeline.checkTimes.map((at) => ({ kind: 'viewed_by_verifier', at }) as const),
     { kind: 'revoked', at: timeline.revokedAt, actorUserId: adminUserId },
   ] as const;
@@ -35,19 +37,20 @@ function buildEvents(
 export async function insertSampleAuthorization(
   transaction: Executor,
   sample: SampleAuthorization,
-  relatedIds: RelatedIds,
+  relations: Relations,
 ): Promise<void> {
   const id = randomUUID();
+  const { companyId, representative } = relations;
   const timeline = buildTimeline(sample, new Date());
 
   await transaction.insert(authorizations).values(
     addDerivedColumns({
       id,
       publicId: sample.public_id,
-      companyId: relatedIds.companyId,
+      companyId,
       repName: sample.rep_name,
       repEmail: sample.rep_email,
-      repUserId: timeline.claimedAt && relatedIds.repUserId,
+      repUserId: timeline.claimedAt && representative?.id,
       role: sample.role,
       status: sample.status === 'expired' ? 'active' : sample.status,
       issuedAt: timeline.issuedAt,
@@ -60,5 +63,8 @@ export async function insertSampleAuthorization(
   );
   await transaction
     .insert(authorizationEvents)
-    .values(buildEvents(id, sample, timeline, relatedIds));
+    .values(buildEvents(id, sample, timeline, relations));
+  if (representative && timeline.respondedAt && sample.status !== 'rejected') {
+    await attachCardPhoto(transaction, { id, companyId }, representative, timeline.respondedAt);
+  }
 }

@@ -7,13 +7,13 @@ import { saveImage } from '../../src/features/media/storage.ts';
 import { getCompanyNameKey } from '../../src/lib/companyName.ts';
 import { addDuration } from '../../src/lib/time.ts';
 import { readDevFile, type SampleCompany } from './files.ts';
-import type { UserIdsByEmail } from './users.ts';
+import type { UsersByEmail } from './users.ts';
 
 export async function insertSampleCompany(
   context: Context,
   transaction: Executor,
   sample: SampleCompany,
-  userIds: UserIdsByEmail,
+  usersByEmail: UsersByEmail,
 ): Promise<CompanyRow> {
   const createdAt = addDuration(new Date(), { days: -420 });
   const [company] = await transaction
@@ -32,7 +32,7 @@ export async function insertSampleCompany(
   assert(company);
 
   for (const email of sample.admin_emails) {
-    const userId = userIds.get(email);
+    const userId = usersByEmail.get(email)?.id;
     assert(userId, `Admin ${email} is missing from accounts.json`);
     await transaction
       .insert(companyAdmins)

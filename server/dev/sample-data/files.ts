@@ -9,6 +9,7 @@ const accountSchema = z.object({
   email: z.email(),
   display_name: z.string(),
   photo: z.string().optional(),
+  pending_photo: z.string().optional(),
 });
 
 const companySchema = z.object({

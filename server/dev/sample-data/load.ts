@@ -6,16 +6,16 @@ import type { DnsFile } from '../dnsFile.ts';
 import { insertSampleAuthorization } from './authorizations.ts';
 import { insertSampleCompany } from './companies.ts';
 import { sampleAuthorizations, sampleCompanies } from './files.ts';
-import { insertSampleUsers } from './users.ts';
+import { insertSampleUsers, submitPendingPhotos } from './users.ts';
 
 /** Does nothing when the database has a user, so a restart keeps the developer's data. */
 export function loadSampleData(context: Context, dnsFile: DnsFile): Promise<void> {
   return runInTransaction(context.bulkDatabase, async (transaction) => {
     if ((await transaction.$count(users)) > 0) return;
-    const userIds = await insertSampleUsers(context, transaction);
+    const usersByEmail = await insertSampleUsers(context, transaction);
 
     for (const sampleCompany of sampleCompanies) {
-      const company = await insertSampleCompany(context, transaction, sampleCompany, userIds);
+      const company = await insertSampleCompany(context, transaction, sampleCompany, usersByEmail);
 
       const { record_name, record_value, verified_at } = formatDomain(company);
       if (verified_at && record_name && record_value) {
@@ -26,10 +26,11 @@ export function loadSampleData(context: Context, dnsFile: DnsFile): Promise<void
       for (const sample of samples) {
         await insertSampleAuthorization(transaction, sample, {
           companyId: company.id,
-          adminUserId: userIds.get(sampleCompany.admin_emails[0]),
-          repUserId: userIds.get(sample.rep_email),
+          adminUserId: usersByEmail.get(sampleCompany.admin_emails[0])?.id,
+          representative: usersByEmail.get(sample.rep_email),
         });
       }
     }
+    await submitPendingPhotos(context, transaction, usersByEmail);
   });
 }

@@ -1,4 +1,7 @@
+import anyAscii from 'any-ascii';
 import type { NewAuthorizationRow } from './schema/authorizations.ts';
+
+type SearchedFields = Pick<NewAuthorizationRow, 'repName' | 'role' | 'repEmail' | 'publicId'>;
 
 /** Roles that differ only in case are the same role for the duplicate rule. */
 export function getRoleKey(role: string): string {
@@ -6,24 +9,30 @@ export function getRoleKey(role: string): string {
 }
 
 /**
- * Applied to stored text and to search terms, so that "zoe o'neil" finds "Zoë O’Neil". Upper case
- * also folds ı, ς and ß, which lower case does not.
+ * Applied to stored text and to search terms, so that "lukasz oneil" finds "Łukasz O’Neil". Other
+ * scripts are not transliterated, or 李 would find Oliver. Upper case, unlike lower, also folds ς.
  */
 export function normalizeSearchText(text: string): string {
   return text
+    .replace(/['`´‘’ʻʼ]/g, '')
     .normalize('NFKD')
-    .toUpperCase()
-    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/[\u0300-\u036F\p{Default_Ignorable_Code_Point}]/gu, '')
+    .replace(/\p{Script=Latin}+/gu, (letters) => anyAscii(letters))
     .replace(/\p{Dash}/gu, '-')
-    .replaceAll('’', "'");
+    .toUpperCase();
+}
+
+/**
+ * It is also the key for sorting by name: the name comes first, and a tab sorts before a space.
+ * The email's domain is left out, since a whole team shares it.
+ */
+export function getSearchText({ repName, role, repEmail, publicId }: SearchedFields): string {
+  const [localPart] = repEmail.split('@');
+  return normalizeSearchText([repName, role, localPart, publicId].join('\t'));
 }
 
 export function addDerivedColumns(
   row: Omit<NewAuthorizationRow, 'roleKey' | 'searchText'>,
 ): NewAuthorizationRow {
-  return {
-    ...row,
-    roleKey: getRoleKey(row.role),
-    searchText: normalizeSearchText(`${row.repName} ${row.repEmail} ${row.publicId}`),
-  };
+  return { ...row, roleKey: getRoleKey(row.role), searchText: getSearchText(row) };
 }

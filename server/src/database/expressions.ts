@@ -1,8 +1,8 @@
 // The rules that several features read, each written once as an SQL expression.
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { users } from './schema/accounts.ts';
 import { authorizationEvents, authorizations } from './schema/authorizations.ts';
 import { companies } from './schema/companies.ts';
+import { cardPhotos, type PhotoStatus } from './schema/media.ts';
 
 export const EFFECTIVE_STATUSES = ['active', 'pending', 'revoked', 'rejected', 'expired'] as const;
 export type EffectiveStatus = (typeof EFFECTIVE_STATUSES)[number];
@@ -38,9 +38,14 @@ export function hasEffectiveStatus(expectedStatus: EffectiveStatus, now: Instant
   }
 }
 
-/** Null unless active. Otherwise anyone could obtain a photo by issuing to its owner's address. */
-export function getVisiblePhotoKey(now: Instant): SQL<string | null> {
-  return sql`case when ${hasEffectiveStatus('active', now)} then ${users.photoKey} end`;
+/**
+ * Joins an authorization to its photo, only while it is active. Otherwise anyone could obtain a
+ * photo by issuing to its owner's address.
+ */
+export function isActiveCardPhoto(now: Instant): SQL {
+  return sql`${cardPhotos.companyId} = ${authorizations.companyId}
+    and ${cardPhotos.userId} = ${authorizations.repUserId}
+    and ${status} = 'active' and ${isOpen(now)}`;
 }
 
 /** Joins an authorization to its company, and so hides it while the company is suspended. */
@@ -53,7 +58,7 @@ export function isVerificationOf(authorizationId: string | SQLWrapper): SQL {
     and ${authorizationEvents.kind} = 'viewed_by_verifier'`;
 }
 
-/** The stored fields that the company and the representative both see, under their API names. */
+/** What the company and the representative both see, under the API's names. Needs `isActiveCardPhoto`. */
 export const COMMON_AUTHORIZATION_COLUMNS = {
   id: authorizations.id,
   public_id: authorizations.publicId,
@@ -64,4 +69,6 @@ export const COMMON_AUTHORIZATION_COLUMNS = {
   expires_at: authorizations.expiresAt,
   responded_at: authorizations.respondedAt,
   revoked_at: authorizations.revokedAt,
+  photo_status: sql<PhotoStatus>`coalesce(${cardPhotos.status}, 'none')`,
+  photoKey: cardPhotos.visibleKey,
 };

@@ -1,4 +1,5 @@
 import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Executor } from './client.ts';
 
 /** For statements that always return one row, such as an upsert or an aggregate. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
@@ -10,4 +11,9 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
 /** Like `inArray`, but with one array parameter instead of one parameter for each value. */
 export function equalsAny(column: Column, values: string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** Waits for the other transactions that hold `name`, and holds it until this one ends. */
+export async function acquireAdvisoryLock(transaction: Executor, name: string): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }

@@ -1,4 +1,4 @@
-// Factories insert rows directly, so they write no events and queue no mail.
+// Factories insert rows directly, so they queue no mail and write no event but `photo_added`.
 import { randomUUID } from 'node:crypto';
 import { addDerivedColumns } from '../../src/database/derivedColumns.ts';
 import type { EffectiveStatus } from '../../src/database/expressions.ts';
@@ -8,6 +8,7 @@ import { authorizations } from '../../src/database/schema/authorizations.ts';
 import { companies, companyAdmins, type CompanyRow } from '../../src/database/schema/companies.ts';
 import { hashPassword } from '../../src/features/auth/passwords.ts';
 import { startSession } from '../../src/features/auth/sessions.ts';
+import { attachCardPhoto } from '../../src/features/authorizations/photos/cardPhotos.ts';
 import { getCompanyNameKey } from '../../src/lib/companyName.ts';
 import { generatePublicId } from '../../src/lib/publicId.ts';
 import { clock, ONE_DAY_AGO, ONE_MINUTE_AGO } from './clock.ts';
@@ -94,6 +95,9 @@ export async function createAuthorizations(
     }),
   );
   const rows = await context.bulkDatabase.insert(authorizations).values(values).returning();
+  if (representative && status !== 'pending' && status !== 'rejected') {
+    for (const row of rows) await attachCardPhoto(database, row, representative, ONE_DAY_AGO);
+  }
   return rows.map((row) => ({ ...row, company: issuer }));
 }
 

@@ -22,6 +22,7 @@ export const users = pgTable(
     createdAt: timestamptz().notNull().defaultNow(),
   },
   (table) => [
+    index('users_photo_key').on(table.photoKey),
     checkLowerCase('users_email_lower_case', table.email),
     checkLength('users_display_name_length', table.displayName, 1, 80),
   ],

@@ -32,6 +32,7 @@ export const companies = pgTable(
   },
   (table) => [
     index('companies_name_key').on(table.nameKey),
+    index('companies_logo_key').on(table.logoKey),
     index('companies_verified_domain').on(table.verifiedDomain),
     checkLength('companies_name_length', table.name, 2, 100),
     checkLength('companies_description_length', table.description, 1, 500),

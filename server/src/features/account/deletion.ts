@@ -1,20 +1,27 @@
 import type { Context } from '../../context.ts';
-import { runInTransaction } from '../../database/client.ts';
 import type { Caller } from '../../lib/caller.ts';
-import { revokeForDeletedAccount } from '../authorizations/change/change.ts';
+import { revokeForDeletedAccount } from '../authorizations/change/revoke.ts';
+import { removeCardPhotos } from '../authorizations/photos/cardPhotos.ts';
 import { leaveCompany } from '../companies/admins/admins.ts';
 import { cancelQueuedMail } from '../mail/queue.ts';
-import { deleteImage } from '../media/storage.ts';
-import { deleteReceivedInvitations, deleteUser } from './queries.ts';
+import { runWithImageCleanup } from '../media/deletion.ts';
+import { deleteReceivedInvitations, deleteUser, lockUser } from './queries.ts';
 
 export function deleteAccount(context: Context, { user, company }: Caller): Promise<void> {
-  // The bulk pool, because an admin can be the actor of very many events.
-  return runInTransaction(context.bulkDatabase, async (transaction) => {
-    if (company) await leaveCompany(context, transaction, company, user);
-    await revokeForDeletedAccount(transaction, user.email, context.clock.now());
-    await deleteReceivedInvitations(transaction, user.email);
-    await cancelQueuedMail(transaction, user.email);
-    const photoKey = await deleteUser(transaction, user.id);
-    await deleteImage(context, photoKey);
-  });
+  // Not the request pool, because an admin can be the actor of very many events.
+  return runWithImageCleanup(
+    context,
+    context.revocationDatabase,
+    async (transaction, releaseImages) => {
+      const now = context.clock.now();
+      if (company) await leaveCompany(context, transaction, company, user);
+      await revokeForDeletedAccount(transaction, user.email, now);
+      await deleteReceivedInvitations(transaction, user.email);
+      await cancelQueuedMail(transaction, user.email);
+
+      const { photoKey } = await lockUser(transaction, user.id);
+      await releaseImages([photoKey, ...(await removeCardPhotos(transaction, user.id, now))]);
+      await deleteUser(transaction, user.id);
+    },
+  );
 }

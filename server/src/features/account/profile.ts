@@ -1,6 +1,6 @@
 import type { Context } from '../../context.ts';
 import type { UserRow } from '../../database/schema/accounts.ts';
-import { ApiError } from '../../lib/errors.ts';
+import { removeCardPhotos, submitPhoto } from '../authorizations/photos/cardPhotos.ts';
 import { PHOTO } from '../media/images.ts';
 import { getMediaUrl, replaceImage } from '../media/storage.ts';
 import { lockUser, updateProfile } from './queries.ts';
@@ -32,9 +32,12 @@ export async function setPhoto(
 ): Promise<User> {
   const photoKey = await replaceImage(context, PHOTO, upload, async (transaction, key) => {
     const lockedUser = await lockUser(transaction, user.id);
-    if (!lockedUser) throw new ApiError('unauthenticated', 'The account was deleted');
     await updateProfile(transaction, user.id, { photoKey: key });
-    return lockedUser.photoKey;
+    const now = context.clock.now();
+    const droppedKeys = key
+      ? await submitPhoto(transaction, user.id, key, now)
+      : await removeCardPhotos(transaction, user.id, now);
+    return [lockedUser.photoKey, ...droppedKeys];
   });
   return formatUser(context, { ...user, photoKey });
 }

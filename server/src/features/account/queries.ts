@@ -2,16 +2,16 @@ import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import { users, type UserRow } from '../../database/schema/accounts.ts';
 import { invitations } from '../../database/schema/companies.ts';
+import { ApiError } from '../../lib/errors.ts';
 
-export async function lockUser(
-  transaction: Executor,
-  userId: string,
-): Promise<UserRow | undefined> {
+/** For the caller's own account. */
+export async function lockUser(transaction: Executor, userId: string): Promise<UserRow> {
   const [user] = await transaction
     .select()
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
+  if (!user) throw new ApiError('unauthenticated', 'The account was deleted');
   return user;
 }
 
@@ -23,10 +23,9 @@ export async function updateProfile(
   await executor.update(users).set(changes).where(eq(users.id, userId));
 }
 
-/** Returns the photo key. The foreign keys delete sessions and codes, and clear every other link. */
-export async function deleteUser(executor: Executor, userId: string): Promise<string | null> {
-  const [user] = await executor.delete(users).where(eq(users.id, userId)).returning();
-  return user?.photoKey ?? null;
+/** The foreign keys delete sessions and codes, and clear every other link. */
+export async function deleteUser(executor: Executor, userId: string): Promise<void> {
+  await executor.delete(users).where(eq(users.id, userId));
 }
 
 export async function deleteReceivedInvitations(executor: Executor, email: string): Promise<void> {

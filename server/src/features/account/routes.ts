@@ -1,4 +1,5 @@
 import { defineRoute } from '../../http/route.ts';
+import { IMAGE_UPLOAD_LIMITS } from '../../http/userLimits.ts';
 import { uploadSchema } from '../../lib/fields.ts';
 import { MAX_IMAGE_BYTES } from '../media/storage.ts';
 import { deleteAccount } from './deletion.ts';
@@ -31,6 +32,7 @@ export const accountRoutes = [
     method: 'put',
     path: '/me/photo',
     access: 'user',
+    userLimits: IMAGE_UPLOAD_LIMITS,
     body: uploadSchema,
     maxFileBytes: MAX_IMAGE_BYTES,
     response: userSchema,
@@ -44,7 +46,6 @@ export const accountRoutes = [
     path: '/me/photo',
     access: 'user',
     response: userSchema,
-    errors: ['media_unavailable'],
     handle: ({ context, caller }) => setPhoto(context, caller.user, null),
   }),
   defineRoute({
@@ -54,7 +55,7 @@ export const accountRoutes = [
     path: '/account',
     access: 'user',
     status: 204,
-    errors: ['last_company_admin', 'media_unavailable'],
+    errors: ['last_company_admin'],
     handle: ({ context, caller }) => deleteAccount(context, caller),
   }),
 ];

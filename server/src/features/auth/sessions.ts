@@ -5,7 +5,7 @@ import { signAccessToken } from '../../lib/accessToken.ts';
 import { ApiError } from '../../lib/errors.ts';
 import { addDuration } from '../../lib/time.ts';
 import { formatUser } from '../account/profile.ts';
-import { claimAuthorizations } from '../authorizations/representative/ownAuthorizations.ts';
+import { claimAuthorizations } from '../authorizations/representative/claiming.ts';
 import { signRefreshToken, verifyRefreshToken, type RefreshTokenClaims } from './refreshToken.ts';
 import type { Session } from './schemas.ts';
 import { advanceSession, deleteSession, insertSession } from './sessionQueries.ts';

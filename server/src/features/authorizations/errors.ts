@@ -10,6 +10,14 @@ export function createTransitionError(action: string, status: EffectiveStatus): 
   return new ApiError('invalid_transition', `Cannot ${action} an authorization that is ${status}`);
 }
 
+export function createDuplicateError(duplicateId: string | undefined): ApiError {
+  return new ApiError(
+    'duplicate_authorization',
+    'A pending or active authorization has the same rep_email and role',
+    { details: { authorization_id: duplicateId } },
+  );
+}
+
 export function getExpiryErrors(expiresAt: Date | null | undefined, now: Date): FieldErrors | null {
   return expiresAt && expiresAt <= now ? { expires_at: 'in_past' } : null;
 }

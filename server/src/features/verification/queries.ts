@@ -2,12 +2,13 @@ import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/client.ts';
 import {
   getEffectiveStatus,
-  getVisiblePhotoKey,
+  isActiveCardPhoto,
+  isOpen,
   isUnsuspendedIssuer,
 } from '../../database/expressions.ts';
-import { users } from '../../database/schema/accounts.ts';
 import { authorizationEvents, authorizations } from '../../database/schema/authorizations.ts';
 import { companies } from '../../database/schema/companies.ts';
+import { cardPhotos } from '../../database/schema/media.ts';
 import { memoizeByReference } from '../../lib/memoize.ts';
 import type { CompanyConfirmation, VerifyResult } from './schemas.ts';
 
@@ -24,8 +25,9 @@ const getVerificationStatement = memoizeByReference((database: Executor) => {
   const hasPublicId = eq(authorizations.publicId, sql.placeholder('publicId'));
   // A row that is being deleted gets no event, so that the check never waits for its lock.
   const insertedEvent = database.$with('inserted_event', {}).as(sql`
-    insert into ${authorizationEvents} (authorization_id, kind, at)
-    select id, 'viewed_by_verifier', ${now} from ${authorizations} where ${hasPublicId}
+    insert into ${authorizationEvents} (authorization_id, company_id, kind, at, is_after_end)
+    select id, company_id, 'viewed_by_verifier', ${now}, not ${isOpen(now)}
+    from ${authorizations} where ${hasPublicId}
     for key share skip locked`);
 
   return database
@@ -41,12 +43,12 @@ const getVerificationStatement = memoizeByReference((database: Executor) => {
       company_website: companies.website,
       company_description: companies.description,
       verified_domain: companies.verifiedDomain,
-      photoKey: getVisiblePhotoKey(now),
+      photoKey: cardPhotos.visibleKey,
       logoKey: companies.logoKey,
     })
     .from(authorizations)
     .innerJoin(companies, isUnsuspendedIssuer())
-    .leftJoin(users, eq(users.id, authorizations.repUserId))
+    .leftJoin(cardPhotos, isActiveCardPhoto(now))
     .where(hasPublicId)
     .prepare('record_verification');
 });

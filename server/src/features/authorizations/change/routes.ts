@@ -1,14 +1,11 @@
 import { defineRoute } from '../../../http/route.ts';
+import { BULK_CHANGE_LIMITS } from '../../../http/userLimits.ts';
 import { idParamsSchema } from '../../../lib/fields.ts';
-import { companyAuthorizationSchema } from '../schemas.ts';
-import { changeAuthorization, changeAuthorizations } from './change.ts';
-import {
-  bulkExpirySchema,
-  bulkResultSchema,
-  bulkRevokeSchema,
-  expirySchema,
-  revokeSchema,
-} from './schemas.ts';
+import { bulkResultSchema, companyAuthorizationSchema } from '../schemas.ts';
+import { changeAuthorization, changeAuthorizations } from './apply.ts';
+import { editRow, setExpiry } from './edit.ts';
+import { revokeRows } from './revoke.ts';
+import { bulkExpirySchema, bulkRevokeSchema, editSchema, revokeSchema } from './schemas.ts';
 
 export const lifecycleRoutes = [
   defineRoute({
@@ -23,20 +20,20 @@ export const lifecycleRoutes = [
     response: companyAuthorizationSchema,
     errors: ['not_found', 'invalid_transition'],
     handle: ({ context, caller, params, body }) =>
-      changeAuthorization(context, caller, params.id, { action: 'revoke', reason: body.reason }),
+      changeAuthorization(context, caller, params.id, (scope) => revokeRows(scope, body.reason)),
   }),
   defineRoute({
     operationId: 'changeExpiry',
-    summary: 'Change the expiry of a pending or active authorization',
+    summary: 'Change the name, role or expiry of a pending or active authorization',
     method: 'patch',
     path: '/company/authorizations/:id',
     access: 'admin',
     params: idParamsSchema,
-    body: expirySchema,
+    body: editSchema,
     response: companyAuthorizationSchema,
-    errors: ['not_found', 'invalid_transition'],
-    handle: ({ context, caller, params, body: { expires_at: expiresAt } }) =>
-      changeAuthorization(context, caller, params.id, { action: 'edit', expiresAt }),
+    errors: ['not_found', 'invalid_transition', 'duplicate_authorization', 'daily_email_limit'],
+    handle: ({ context, caller, params, body }) =>
+      changeAuthorization(context, caller, params.id, (scope) => editRow(scope, body)),
   }),
   defineRoute({
     operationId: 'revokeAuthorizations',
@@ -45,11 +42,14 @@ export const lifecycleRoutes = [
     path: '/company/bulk/revoke',
     access: 'admin',
     allowsSuspendedCompany: true,
+    userLimits: BULK_CHANGE_LIMITS,
     body: bulkRevokeSchema,
     response: bulkResultSchema,
     errors: ['not_found'],
     handle: ({ context, caller, body }) =>
-      changeAuthorizations(context, caller, body.ids, { action: 'revoke', reason: body.reason }),
+      changeAuthorizations(context, context.revocationDatabase, caller, body, (scope) =>
+        revokeRows(scope, body.reason),
+      ),
   }),
   defineRoute({
     operationId: 'changeExpiries',
@@ -57,10 +57,13 @@ export const lifecycleRoutes = [
     method: 'post',
     path: '/company/bulk/expiry',
     access: 'admin',
+    userLimits: BULK_CHANGE_LIMITS,
     body: bulkExpirySchema,
     response: bulkResultSchema,
     errors: ['not_found'],
-    handle: ({ context, caller, body: { ids, expires_at: expiresAt } }) =>
-      changeAuthorizations(context, caller, ids, { action: 'edit', expiresAt }),
+    handle: ({ context, caller, body }) =>
+      changeAuthorizations(context, context.bulkDatabase, caller, body, (scope) =>
+        setExpiry(scope, body.expires_at, body.extend_only),
+      ),
   }),
 ];

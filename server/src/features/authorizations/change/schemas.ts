@@ -1,21 +1,28 @@
 import { z } from 'zod';
-import { createNoteField } from '../../../lib/fields.ts';
-import { expiryField, MAX_SELECTION_COUNT } from '../schemas.ts';
-
-const idsField = z.array(z.guid().toLowerCase()).min(1).max(MAX_SELECTION_COUNT);
+import { createNoteField, effectiveStatusField } from '../../../lib/fields.ts';
+import { issueSchema } from '../issue/schemas.ts';
+import { bulkIdsSchema, expiryField } from '../schemas.ts';
 
 export const revokeSchema = z.object({
   reason: createNoteField(200).meta({ description: "Only the company's admins see it." }),
 });
-export const expirySchema = z.object({ expires_at: expiryField });
-export const bulkRevokeSchema = revokeSchema.extend({ ids: idsField });
-export const bulkExpirySchema = expirySchema.extend({ ids: idsField });
 
-export const bulkResultSchema = z
-  .object({
-    updated_count: z.int(),
-    skipped_count: z.int().meta({ description: 'Authorizations that were already final.' }),
-  })
-  .meta({ id: 'BulkResult' });
+export const editSchema = issueSchema.omit({ rep_email: true }).partial();
 
-export type BulkResult = z.output<typeof bulkResultSchema>;
+const bulkSelectionSchema = bulkIdsSchema.extend({
+  expected_status: effectiveStatusField.optional().meta({
+    description: 'An authorization in another status is skipped.',
+  }),
+});
+
+export const bulkRevokeSchema = bulkSelectionSchema.extend(revokeSchema.shape);
+
+export const bulkExpirySchema = bulkSelectionSchema.extend({
+  expires_at: expiryField,
+  extend_only: z.boolean().optional().meta({
+    description: 'An authorization with a later expiry, or none, is skipped.',
+  }),
+});
+
+export type EditInput = z.output<typeof editSchema>;
+export type BulkSelection = z.output<typeof bulkSelectionSchema>;

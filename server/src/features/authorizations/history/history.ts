@@ -39,7 +39,7 @@ export async function getHistory(
 ): Promise<Page<HistoryItem>> {
   const { database, clock } = context;
   const { id } = await getAuthorization(context, companyId, authorizationId);
-  const pageEnd = cursor?.at ?? clock.now();
+  const pageEnd = cursor?.key ?? clock.now();
   const { firstAt, lastAt } = await findVerificationRange(database, id, pageEnd);
   const period = getPeriodEndingOn(DateTime.fromJSDate(lastAt ?? pageEnd, { zone }));
   const days = await countVerificationsByDay(database, id, period, cursor);
@@ -51,7 +51,7 @@ export async function getHistory(
     .filter((item) => !hasEarlierDays || item.at >= period.startTime)
     .sort((first, second) => second.at.getTime() - first.at.getTime() || second.id - first.id);
   if (hasEarlierDays && items.length <= PAGE_SIZE) {
-    return { items, next_cursor: formatCursor({ at: period.startTime, id: 0 }) };
+    return { items, next_cursor: formatCursor({ key: period.startTime, id: 0 }) };
   }
-  return createPage(items, PAGE_SIZE, (item) => item);
+  return createPage(items, PAGE_SIZE, (item) => ({ key: item.at, id: item.id }));
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { createCursorSchema } from '../../../database/paging.ts';
+import { createCursorSchema, timeKeySchema } from '../../../database/paging.ts';
 import { eventKind } from '../../../database/schema/authorizations.ts';
+import { reportReason } from '../../../database/schema/columns.ts';
 import { timeZoneField } from '../../../lib/fields.ts';
 
 const eventIdSchema = z
@@ -10,7 +11,7 @@ const eventIdSchema = z
 
 export const historyQuerySchema = z.object({
   time_zone: timeZoneField.default('UTC'),
-  cursor: createCursorSchema(eventIdSchema).optional(),
+  cursor: createCursorSchema(timeKeySchema, eventIdSchema).optional(),
 });
 
 const historyItemSchema = z
@@ -20,7 +21,14 @@ const historyItemSchema = z
     at: z.date().meta({ description: "For verifications, the time of that day's last one." }),
     count: z.int().meta({ description: "For verifications, that day's count. Otherwise 1." }),
     actor_email: z.string().nullable(),
+    is_actor_deleted: z.boolean().meta({ description: 'The account that acted no longer exists.' }),
+    is_after_end: z.boolean().meta({
+      description: 'For verifications, whether they found it revoked, rejected or expired.',
+    }),
     expires_at: z.date().nullable().meta({ description: 'The new expiry of `expiry_changed`.' }),
+    report_reason: z.enum(reportReason.enumValues).nullable(),
+    old_value: z.string().nullable().meta({ description: 'Of `name_changed` or `role_changed`.' }),
+    new_value: z.string().nullable(),
   })
   .meta({ id: 'HistoryItem' });
 

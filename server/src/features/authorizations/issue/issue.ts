@@ -1,18 +1,26 @@
 import type { Context } from '../../../context.ts';
 import { runInTransaction, type Executor } from '../../../database/client.ts';
 import { addDerivedColumns, getRoleKey } from '../../../database/derivedColumns.ts';
+import { acquireAdvisoryLock } from '../../../database/rows.ts';
 import type { AdminCaller } from '../../../lib/caller.ts';
 import { ApiError } from '../../../lib/errors.ts';
 import { consumeDailyEmailLimit } from '../../mail/dailyLimit.ts';
 import { queueMail } from '../../mail/queue.ts';
-import { assertFutureExpiry } from '../errors.ts';
+import { assertFutureExpiry, createDuplicateError } from '../errors.ts';
 import { recordEvents } from '../history/queries.ts';
 import type { CompanyAuthorization } from '../schemas.ts';
 import { getAuthorization } from '../table/list.ts';
 import { issueMail } from './mail.ts';
-import { findOpenAuthorizations, insertAuthorizations, type OpenAuthorization } from './queries.ts';
+import {
+  findMaxOpenCount,
+  findOpenAuthorizations,
+  insertAuthorizations,
+  type OpenAuthorization,
+} from './queries.ts';
 import type { IssueInput } from './schemas.ts';
 
+/** The number of pending and active authorizations that a company may have for one address. */
+export const MAX_OPEN_COUNT_PER_EMAIL = 20;
 const MAX_INSERT_ATTEMPT_COUNT = 5;
 
 interface IssueResult {
@@ -68,6 +76,25 @@ async function insertWithUniqueIds(
   throw new Error(`No unused public ID after ${MAX_INSERT_ATTEMPT_COUNT} attempts`);
 }
 
+/**
+ * Counts after the insert, under a lock that lasts until the commit, so the later of two concurrent
+ * transactions sees both. Call it last, or a single issue would wait for a whole import.
+ */
+async function assertWithinOpenLimit(
+  transaction: Executor,
+  companyId: string,
+  issued: OpenAuthorization[],
+  now: Date,
+): Promise<void> {
+  await acquireAdvisoryLock(transaction, `issue ${companyId}`);
+  const emails = issued.map(({ rep_email }) => rep_email);
+  const limit = MAX_OPEN_COUNT_PER_EMAIL;
+  if ((await findMaxOpenCount(transaction, companyId, emails, now)) <= limit) return;
+
+  const message = `rep_email would have more than ${limit} pending or active authorizations`;
+  throw new ApiError('authorization_limit', message, { details: { limit } });
+}
+
 /** Issues each of `inputs` that is not a duplicate, with its event and its email. */
 export async function issueAuthorizations(
   context: Context,
@@ -84,6 +111,7 @@ export async function issueAuthorizations(
   await recordEvents(transaction, issued, { kind: 'issued', at: now, actorUserId: admin.user.id });
   await queueMail(transaction, issueMail, mailJobs);
   await consumeDailyEmailLimit(transaction, admin, issued.length, now);
+  await assertWithinOpenLimit(transaction, admin.company.id, issued, now);
   return result;
 }
 
@@ -96,10 +124,5 @@ export async function issueAuthorization(
     issueAuthorizations(context, transaction, admin, [input]),
   );
   if (issued[0]) return getAuthorization(context, admin.company.id, issued[0].id);
-
-  throw new ApiError(
-    'duplicate_authorization',
-    'A pending or active authorization has the same rep_email and role',
-    { details: { authorization_id: duplicates[0]?.id } },
-  );
+  throw createDuplicateError(duplicates[0]?.id);
 }

@@ -1,8 +1,17 @@
+import { DateTime } from 'luxon';
 import type { Config } from '../../../config.ts';
 import type { MailKind } from '../../mail/queue.ts';
 import { describeWebsite, type MailContent } from '../../mail/render.ts';
 import { findMailFields } from '../mailFields.ts';
-import { updateEmailState } from './queries.ts';
+import { updateAuthorizations } from '../queries.ts';
+
+/** In UTC, because the recipient's time zone is unknown. */
+function describeExpiry(expiresAt: Date | null): string {
+  if (!expiresAt) return 'No end date';
+  return DateTime.fromJSDate(expiresAt, { zone: 'utc' }).toFormat("d MMM yyyy, HH:mm 'UTC'", {
+    locale: 'en',
+  });
+}
 
 function listAppLinks({ iosAppUrl, androidAppUrl }: Config): MailContent['links'] {
   const links = [];
@@ -28,6 +37,7 @@ export const issueMail: MailKind = {
         { label: 'Company', value: fields.companyName },
         { label: 'Website', value: describeWebsite(fields.verifiedDomain) },
         { label: 'Role', value: fields.role },
+        { label: 'Expires', value: describeExpiry(fields.expiresAt) },
         { label: 'Authorization ID', value: fields.publicId },
       ],
       steps: [
@@ -39,6 +49,9 @@ export const issueMail: MailKind = {
       footnote: 'If you don’t work with this company, ignore this email or reject it in the app.',
     };
   },
-  recordDelivery: ({ database }, { resourceId }, emailStatus) =>
-    updateEmailState(database, resourceId, { emailStatus }),
+  recordDelivery: ({ database, clock }, { resourceId }, emailStatus) =>
+    updateAuthorizations(database, [{ id: resourceId }], {
+      emailStatus,
+      emailFailedAt: emailStatus === 'failed' ? clock.now() : null,
+    }),
 };

@@ -1,6 +1,6 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
-import { getEffectiveStatus, isOpen, type EffectiveStatus } from '../../../database/expressions.ts';
+import { isOpen } from '../../../database/expressions.ts';
 import { equalsAny } from '../../../database/rows.ts';
 import {
   authorizations,
@@ -44,6 +44,14 @@ export async function insertAuthorizations(
   return result.rows;
 }
 
+function isOpenForEmails(companyId: string, emails: string[], now: Date): SQL | undefined {
+  return and(
+    eq(authorizations.companyId, companyId),
+    equalsAny(authorizations.repEmail, emails),
+    isOpen(now),
+  );
+}
+
 export async function findOpenAuthorizations(
   executor: Executor,
   companyId: string,
@@ -58,40 +66,22 @@ export async function findOpenAuthorizations(
       role: authorizations.role,
     })
     .from(authorizations)
-    .where(
-      and(
-        eq(authorizations.companyId, companyId),
-        equalsAny(authorizations.repEmail, emails),
-        isOpen(now),
-      ),
-    );
+    .where(isOpenForEmails(companyId, emails, now));
 }
 
-interface ResendState {
-  status: EffectiveStatus;
-  repEmail: string;
-  emailResentAt: Date | null;
-}
-
-export async function lockResendState(
-  transaction: Executor,
-  companyId: string,
-  id: string,
-  now: Date,
-): Promise<ResendState | undefined> {
-  const { repEmail, emailResentAt } = authorizations;
-  const [state] = await transaction
-    .select({ status: getEffectiveStatus(now), repEmail, emailResentAt })
-    .from(authorizations)
-    .where(and(eq(authorizations.companyId, companyId), eq(authorizations.id, id)))
-    .for('no key update');
-  return state;
-}
-
-export async function updateEmailState(
+/** Returns the highest number of open authorizations that one of `emails` has. */
+export async function findMaxOpenCount(
   executor: Executor,
-  id: string,
-  changes: Pick<NewAuthorizationRow, 'emailStatus' | 'emailResentAt'>,
-): Promise<void> {
-  await executor.update(authorizations).set(changes).where(eq(authorizations.id, id));
+  companyId: string,
+  emails: string[],
+  now: Date,
+): Promise<number> {
+  const [row] = await executor
+    .select({ openCount: count() })
+    .from(authorizations)
+    .where(isOpenForEmails(companyId, emails, now))
+    .groupBy(authorizations.repEmail)
+    .orderBy(desc(count()))
+    .limit(1);
+  return row?.openCount ?? 0;
 }

@@ -1,8 +1,9 @@
 import { defineRoute } from '../../../http/route.ts';
+import { BULK_CHANGE_LIMITS } from '../../../http/userLimits.ts';
 import { idParamsSchema } from '../../../lib/fields.ts';
-import { companyAuthorizationSchema } from '../schemas.ts';
+import { bulkIdsSchema, bulkResultSchema, companyAuthorizationSchema } from '../schemas.ts';
 import { issueAuthorization } from './issue.ts';
-import { resendIssueMail } from './resend.ts';
+import { resendIssueMail, resendIssueMails } from './resend.ts';
 import { issueSchema } from './schemas.ts';
 
 export const issuingRoutes = [
@@ -15,7 +16,7 @@ export const issuingRoutes = [
     body: issueSchema,
     status: 201,
     response: companyAuthorizationSchema,
-    errors: ['duplicate_authorization', 'daily_email_limit'],
+    errors: ['duplicate_authorization', 'authorization_limit', 'daily_email_limit'],
     handle: ({ context, caller, body }) => issueAuthorization(context, caller, body),
   }),
   defineRoute({
@@ -28,5 +29,17 @@ export const issuingRoutes = [
     response: companyAuthorizationSchema,
     errors: ['not_found', 'invalid_transition', 'resend_cooldown', 'daily_email_limit'],
     handle: ({ context, caller, params }) => resendIssueMail(context, caller, params.id),
+  }),
+  defineRoute({
+    operationId: 'resendIssueMails',
+    summary: 'Send the emails of many pending authorizations again',
+    method: 'post',
+    path: '/company/bulk/resend',
+    access: 'admin',
+    userLimits: BULK_CHANGE_LIMITS,
+    body: bulkIdsSchema,
+    response: bulkResultSchema,
+    errors: ['not_found', 'daily_email_limit'],
+    handle: ({ context, caller, body }) => resendIssueMails(context, caller, body.ids),
   }),
 ];

@@ -1,74 +1,141 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  not,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
 import {
   COMMON_AUTHORIZATION_COLUMNS,
   getEffectiveStatus,
-  hasEffectiveStatus,
-  isVerificationOf,
+  isActiveCardPhoto,
+  isOpen,
   isUnsuspendedIssuer,
+  isVerificationOf,
 } from '../../../database/expressions.ts';
-import type { UserRow } from '../../../database/schema/accounts.ts';
+import { users, type UserRow } from '../../../database/schema/accounts.ts';
 import { authorizationEvents, authorizations } from '../../../database/schema/authorizations.ts';
 import { companies } from '../../../database/schema/companies.ts';
+import { cardPhotos } from '../../../database/schema/media.ts';
+import { memoizeByReference } from '../../../lib/memoize.ts';
 import type { RepresentativeAuthorization } from './schemas.ts';
 
-export interface ClaimedRow extends Omit<RepresentativeAuthorization, 'company_logo_url'> {
+const MAX_PAST_COUNT = 100;
+
+export interface OwnRow extends Omit<
+  RepresentativeAuthorization,
+  'rep_photo_url' | 'company_logo_url'
+> {
+  repUserId: string | null;
+  photoKey: string | null;
   logoKey: string | null;
 }
 
-/** Returns the user's authorizations, newest first, or only the one with `id`. */
-export function findClaimedAuthorizations(
-  executor: Executor,
-  { userId, id }: { userId: string; id?: string },
-  now: Date,
-): Promise<ClaimedRow[]> {
-  return executor
-    .select({
-      ...COMMON_AUTHORIZATION_COLUMNS,
-      effective_status: getEffectiveStatus(now),
-      last_checked_at: sql`(
-        select max(at) from ${authorizationEvents}
-        where ${isVerificationOf(authorizations.id)}
-      )`.mapWith(authorizationEvents.at),
-      company_name: companies.name,
-      company_website: companies.website,
-      company_description: companies.description,
-      company_verified_domain: companies.verifiedDomain,
-      logoKey: companies.logoKey,
-    })
+interface OwnStatement {
+  execute(parameters: Record<string, unknown>): Promise<OwnRow[]>;
+}
+
+/** By address, not by claim, so that an authorization shows while a backlog is still being claimed. */
+export function isIssuedTo(email: string | Placeholder): SQL | undefined {
+  return and(
+    eq(authorizations.repEmail, email),
+    not(authorizations.isAccountDeleted),
+    sql`exists (select from ${companies} where ${isUnsuspendedIssuer()})`,
+  );
+}
+
+const getStatements = memoizeByReference((database: Executor) => {
+  const now = sql.placeholder('now');
+  const isOwned = isIssuedTo(sql.placeholder('email'));
+  const newestFirst = [desc(authorizations.issuedAt), desc(authorizations.id)];
+  const prepareSelect = (name: string, condition: SQL | undefined): OwnStatement =>
+    database
+      .select({
+        ...COMMON_AUTHORIZATION_COLUMNS,
+        effective_status: getEffectiveStatus(now),
+        last_checked_at: sql`(
+          select max(at) from ${authorizationEvents}
+          where ${isVerificationOf(authorizations.id)}
+        )`.mapWith(authorizationEvents.at),
+        requires_photo_review: isNotNull(cardPhotos.addedAt).mapWith(Boolean),
+        company_name: companies.name,
+        company_website: companies.website,
+        company_description: companies.description,
+        company_verified_domain: companies.verifiedDomain,
+        repUserId: authorizations.repUserId,
+        logoKey: companies.logoKey,
+      })
+      .from(authorizations)
+      .innerJoin(companies, eq(companies.id, authorizations.companyId))
+      .leftJoin(cardPhotos, isActiveCardPhoto(now))
+      .where(and(isOwned, condition))
+      .orderBy(...newestFirst)
+      .prepare(name);
+
+  const recentPastIds = database
+    .select({ id: authorizations.id })
     .from(authorizations)
-    .innerJoin(companies, isUnsuspendedIssuer())
-    .where(and(eq(authorizations.repUserId, userId), id ? eq(authorizations.id, id) : undefined))
-    .orderBy(desc(authorizations.issuedAt), desc(authorizations.id));
-}
+    .where(and(isOwned, not(isOpen(now))))
+    .orderBy(...newestFirst)
+    .limit(MAX_PAST_COUNT);
+  return {
+    list: prepareSelect(
+      'list_own_authorizations',
+      or(isOpen(now), inArray(authorizations.id, recentPastIds)),
+    ),
+    find: prepareSelect('find_own_authorization', eq(authorizations.id, sql.placeholder('id'))),
+  };
+});
 
-export function linkUnclaimedAuthorizations(
-  executor: Executor,
-  user: UserRow,
-): Promise<{ id: string }[]> {
-  return executor
-    .update(authorizations)
-    .set({ repUserId: user.id })
-    .where(and(eq(authorizations.repEmail, user.email), isNull(authorizations.repUserId)))
-    .returning({ id: authorizations.id });
-}
-
-/** Returns false when the user has no pending authorization with `id`. */
-export async function updatePendingStatus(
-  executor: Executor,
-  { userId, id }: { userId: string; id: string },
-  status: 'active' | 'rejected',
+/** Returns every pending and active authorization and the newest past ones, newest first. */
+export function findOwnAuthorizations(
+  database: Executor,
+  email: string,
   now: Date,
-): Promise<boolean> {
-  const { rowCount } = await executor
-    .update(authorizations)
-    .set({ status, respondedAt: now })
-    .where(
-      and(
-        eq(authorizations.id, id),
-        eq(authorizations.repUserId, userId),
-        hasEffectiveStatus('pending', now),
-      ),
-    );
-  return rowCount === 1;
+): Promise<OwnRow[]> {
+  return getStatements(database).list.execute({ email, now });
+}
+
+export async function findOwnAuthorization(
+  database: Executor,
+  email: string,
+  id: string,
+  now: Date,
+): Promise<OwnRow | undefined> {
+  const [row] = await getStatements(database).find.execute({ email, id, now });
+  return row;
+}
+
+/** Skips the rows that another transaction has locked, so that a sign-in never waits for one. */
+export function lockUnclaimedAuthorizations(
+  transaction: Executor,
+  email: string,
+  limit: number,
+): Promise<{ id: string }[]> {
+  return transaction
+    .select({ id: authorizations.id })
+    .from(authorizations)
+    .where(and(eq(authorizations.repEmail, email), isNull(authorizations.repUserId)))
+    .limit(limit)
+    .for('no key update', { skipLocked: true });
+}
+
+/** The job's priority puts it after all mail. */
+export async function insertClaimJob(executor: Executor, userId: string): Promise<void> {
+  await executor.execute(sql`
+    select graphile_worker.add_job(
+      'claim_backlog', ${JSON.stringify({ userId })}, job_key => ${`claim_backlog ${userId}`}, priority => 100
+    )`);
+}
+
+export async function findUser(executor: Executor, id: string): Promise<UserRow | undefined> {
+  const [user] = await executor.select().from(users).where(eq(users.id, id));
+  return user;
 }

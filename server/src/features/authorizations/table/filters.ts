@@ -1,32 +1,65 @@
-import { and, eq, like, or, sql, type SQL } from 'drizzle-orm';
-import { normalizeSearchText } from '../../../database/derivedColumns.ts';
-import { hasEffectiveStatus } from '../../../database/expressions.ts';
-import { authorizations } from '../../../database/schema/authorizations.ts';
-import { parsePublicId } from '../../../lib/publicId.ts';
-import type { Filter } from '../schemas.ts';
+import { and, eq, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { hasEffectiveStatus, isOpen } from '../../../database/expressions.ts';
+import {
+  authorizationEvents as events,
+  authorizations,
+} from '../../../database/schema/authorizations.ts';
+import { cardPhotos } from '../../../database/schema/media.ts';
+import { addDuration } from '../../../lib/time.ts';
+import type { AttentionFilter, Filter } from '../schemas.ts';
+import { matchesSearch } from './search.ts';
 
-// Each character adds a trigram to look up, and a whole email address would have too many.
-const INDEXED_PREFIX_LENGTH = 12;
+export const EXPIRY_WARNING_PERIOD = { days: 14 };
+const REPORT_PERIOD_DAYS = 30;
 
-function containsTerm(term: string): SQL | undefined {
-  const indexedPrefix = [...term].slice(0, INDEXED_PREFIX_LENGTH).join('');
+/** A report to the company, or a check after the end. */
+export function isRecentAlert(companyId: string, now: Date): SQL | undefined {
   return and(
-    like(authorizations.searchText, `%${indexedPrefix.replace(/[\\%_]/g, '\\$&')}%`),
-    sql`strpos(${authorizations.searchText}, ${term}) <> 0`,
+    eq(events.companyId, companyId),
+    gte(events.at, addDuration(now, { days: -REPORT_PERIOD_DAYS })),
+    sql`(${events.isAfterEnd} or ${events.reportReason} is not null)`,
   );
 }
 
-/** Every word must occur, in any order. A whole ID also matches however it was typed. */
-function matchesSearch(search: string): SQL | undefined {
-  const terms = normalizeSearchText(search).split(/\s+/);
-  const publicId = parsePublicId(search);
-  return or(and(...terms.map(containsTerm)), publicId ? containsTerm(publicId) : undefined);
+function hasUnapprovedPhoto(companyId: string, condition: SQL, now: Date): SQL | undefined {
+  const userIds = sql`
+    select ${cardPhotos.userId} from ${cardPhotos}
+    where ${cardPhotos.companyId} = ${companyId} and ${cardPhotos.status} <> 'visible' and ${condition}`;
+  return and(hasEffectiveStatus('active', now), sql`${authorizations.repUserId} in (${userIds})`);
 }
 
-export function matchesFilter(companyId: string, filter: Filter, now: Date): SQL | undefined {
+export function needsAttention(
+  companyId: string,
+  filter: AttentionFilter,
+  now: Date,
+): SQL | undefined {
+  switch (filter) {
+    case 'reported':
+      return sql`${authorizations.id} in (
+        select ${events.authorizationId} from ${events} where ${isRecentAlert(companyId, now)})`;
+    case 'photo_pending_review':
+      return hasUnapprovedPhoto(companyId, eq(cardPhotos.status, 'pending_review'), now);
+    case 'expiring_soon':
+      return and(
+        isOpen(now),
+        lt(authorizations.expiresAt, addDuration(now, EXPIRY_WARNING_PERIOD)),
+      );
+    case 'email_failed':
+      return and(hasEffectiveStatus('pending', now), eq(authorizations.emailStatus, 'failed'));
+    case 'no_photo':
+      return hasUnapprovedPhoto(companyId, isNull(cardPhotos.visibleKey), now);
+  }
+}
+
+export function matchesFilter(
+  companyId: string,
+  { status, filter, search }: Filter,
+  now: Date,
+): SQL | undefined {
   return and(
     eq(authorizations.companyId, companyId),
-    filter.status ? hasEffectiveStatus(filter.status, now) : undefined,
-    filter.search ? matchesSearch(filter.search) : undefined,
+    status && hasEffectiveStatus(status, now),
+    filter && needsAttention(companyId, filter, now),
+    search ? matchesSearch(search) : undefined,
   );
 }

@@ -5,24 +5,33 @@ import { createNotFoundError } from '../errors.ts';
 import {
   MAX_SELECTION_COUNT,
   type CompanyAuthorization,
+  type CountQuery,
   type Filter,
   type PageQuery,
   type Selection,
   type StatusCounts,
 } from '../schemas.ts';
 import {
+  countByFilter,
   countByStatus,
   findAuthorization,
   findAuthorizations,
   findMostUsedRoles,
-  findOpenIds,
+  findOpenMatches,
   type AuthorizationRow,
 } from './queries.ts';
+import { SORT_KEYS } from './sorting.ts';
 
 const MAX_ROLE_COUNT = 200;
 
 function formatAuthorization(context: Context, row: AuthorizationRow): CompanyAuthorization {
-  return { ...row, rep_photo_url: getMediaUrl(context, row.photoKey) };
+  const isPending = row.photo_status === 'pending_review';
+  return {
+    ...row,
+    rep_photo_url: getMediaUrl(context, row.photoKey),
+    pending_photo_url: isPending ? getMediaUrl(context, row.latestPhotoKey) : null,
+    pending_photo_added_at: isPending ? row.latestPhotoAddedAt : null,
+  };
 }
 
 export async function getAuthorization(
@@ -42,16 +51,19 @@ export async function listAuthorizations(
 ): Promise<Page<CompanyAuthorization>> {
   const rowQuery = { ...query, limit: query.limit + 1 };
   const rows = await findAuthorizations(context.database, companyId, rowQuery, context.clock.now());
-  const items = rows.map((row) => formatAuthorization(context, row));
-  return createPage(items, query.limit, (item) => ({ at: item.issued_at, id: item.id }));
+  const { getCursorKey } = SORT_KEYS[query.sort];
+  const page = createPage(rows, query.limit, (row) => ({ key: getCursorKey(row), id: row.id }));
+  return { ...page, items: page.items.map((row) => formatAuthorization(context, row)) };
 }
 
-export function getStatusCounts(
+export async function getStatusCounts(
   { database, clock }: Context,
   companyId: string,
-  search: string | null,
+  query: CountQuery,
 ): Promise<StatusCounts> {
-  return countByStatus(database, companyId, search, clock.now());
+  const now = clock.now();
+  const counts = await countByStatus(database, companyId, query, now);
+  return { ...counts, filters: await countByFilter(database, companyId, query.search, now) };
 }
 
 /** Returns the matches that a bulk action can change. */
@@ -60,8 +72,15 @@ export async function selectAllMatches(
   companyId: string,
   filter: Filter,
 ): Promise<Selection> {
-  const ids = await findOpenIds(database, companyId, filter, MAX_SELECTION_COUNT + 1, clock.now());
-  return { ids: ids.slice(0, MAX_SELECTION_COUNT), is_truncated: ids.length > MAX_SELECTION_COUNT };
+  const rows = await findOpenMatches(
+    database,
+    companyId,
+    filter,
+    MAX_SELECTION_COUNT + 1,
+    clock.now(),
+  );
+  const items = rows.slice(0, MAX_SELECTION_COUNT);
+  return { ids: items.map(({ id }) => id), items, is_truncated: rows.length > items.length };
 }
 
 export function listRoles({ database }: Context, companyId: string): Promise<string[]> {

@@ -3,45 +3,57 @@ import type { Executor } from '../../../database/client.ts';
 import {
   COMMON_AUTHORIZATION_COLUMNS,
   getEffectiveStatus,
-  getVisiblePhotoKey,
   hasEffectiveStatus,
+  isActiveCardPhoto,
   isOpen,
-  type EffectiveStatus,
 } from '../../../database/expressions.ts';
 import { getOnlyRow } from '../../../database/rows.ts';
-import { users } from '../../../database/schema/accounts.ts';
 import { authorizations } from '../../../database/schema/authorizations.ts';
-import { addDuration } from '../../../lib/time.ts';
-import type { CompanyAuthorization, Filter, PageQuery, StatusCounts } from '../schemas.ts';
-import { matchesFilter } from './filters.ts';
+import { cardPhotos } from '../../../database/schema/media.ts';
+import type {
+  CompanyAuthorization,
+  CountQuery,
+  Filter,
+  PageQuery,
+  Selection,
+  StatusCounts,
+} from '../schemas.ts';
+import { matchesFilter, needsAttention } from './filters.ts';
+import { getOrderBy, isAfterCursor } from './sorting.ts';
 
-const EXPIRY_WARNING_PERIOD = { days: 14 };
-
-export interface AuthorizationRow extends Omit<CompanyAuthorization, 'rep_photo_url'> {
+export interface AuthorizationRow extends Omit<
+  CompanyAuthorization,
+  'rep_photo_url' | 'pending_photo_url' | 'pending_photo_added_at'
+> {
   photoKey: string | null;
+  latestPhotoKey: string | null;
+  latestPhotoAddedAt: Date | null;
+  searchText: string;
 }
-
-const NEWEST_FIRST = [desc(authorizations.issuedAt), desc(authorizations.id)];
 
 function selectAuthorizations(
   executor: Executor,
-  condition: SQL | undefined,
+  companyId: string,
+  condition: SQL,
+  orderBy: SQL[],
   now: Date,
 ): Promise<AuthorizationRow[]> {
-  const warningEnd = addDuration(now, EXPIRY_WARNING_PERIOD);
   return executor
     .select({
       ...COMMON_AUTHORIZATION_COLUMNS,
       effective_status: getEffectiveStatus(now),
       revoke_reason: authorizations.revokeReason,
       email_status: authorizations.emailStatus,
-      expires_soon: sql<boolean>`(${isOpen(now)} and not ${isOpen(warningEnd)})`,
-      photoKey: getVisiblePhotoKey(now),
+      expires_soon: sql<boolean>`${needsAttention(companyId, 'expiring_soon', now)} is true`,
+      is_reported: sql<boolean>`${needsAttention(companyId, 'reported', now)}`,
+      latestPhotoKey: cardPhotos.latestKey,
+      latestPhotoAddedAt: cardPhotos.addedAt,
+      searchText: authorizations.searchText,
     })
     .from(authorizations)
-    .leftJoin(users, eq(users.id, authorizations.repUserId))
-    .where(condition)
-    .orderBy(...NEWEST_FIRST);
+    .leftJoin(cardPhotos, isActiveCardPhoto(now))
+    .where(and(eq(authorizations.companyId, companyId), condition))
+    .orderBy(...orderBy);
 }
 
 export async function findAuthorization(
@@ -50,65 +62,86 @@ export async function findAuthorization(
   id: string,
   now: Date,
 ): Promise<AuthorizationRow | undefined> {
-  const condition = and(eq(authorizations.companyId, companyId), eq(authorizations.id, id));
-  const [row] = await selectAuthorizations(executor, condition, now);
+  const [row] = await selectAuthorizations(executor, companyId, eq(authorizations.id, id), [], now);
   return row;
 }
 
 export function findAuthorizations(
   executor: Executor,
   companyId: string,
-  { cursor, limit, ...filter }: PageQuery,
+  query: PageQuery,
   now: Date,
 ): Promise<AuthorizationRow[]> {
-  const { id, issuedAt } = authorizations;
-  const isAfterCursor = cursor && sql`(${issuedAt}, ${id}) < (${cursor.at}, ${cursor.id})`;
+  const { id } = authorizations;
+  const orderBy = getOrderBy(query);
   // Selecting only the IDs first needs no table rows, however many entries the filter skips.
   const pageIds = executor
     .select({ id })
     .from(authorizations)
-    .where(and(matchesFilter(companyId, filter, now), isAfterCursor))
-    .orderBy(...NEWEST_FIRST)
-    .limit(limit);
-  return selectAuthorizations(executor, inArray(id, pageIds), now);
+    .where(and(matchesFilter(companyId, query, now), isAfterCursor(query)))
+    .orderBy(...orderBy)
+    .offset(query.offset)
+    .limit(query.limit);
+  return selectAuthorizations(executor, companyId, inArray(id, pageIds), orderBy, now);
+}
+
+function countWhere(condition: SQL | undefined): SQL<number> {
+  return sql`count(*) filter (where ${condition})`.mapWith(Number);
 }
 
 export async function countByStatus(
   executor: Executor,
   companyId: string,
-  search: string | null,
+  query: CountQuery,
   now: Date,
-): Promise<StatusCounts> {
-  const countStatus = (status: EffectiveStatus): SQL<number> =>
-    sql`count(*) filter (where ${hasEffectiveStatus(status, now)})`.mapWith(Number);
+): Promise<Omit<StatusCounts, 'filters'>> {
   const rows = await executor
     .select({
       total: count(),
-      active: countStatus('active'),
-      pending: countStatus('pending'),
-      expired: countStatus('expired'),
-      revoked: countStatus('revoked'),
-      rejected: countStatus('rejected'),
+      active: countWhere(hasEffectiveStatus('active', now)),
+      pending: countWhere(hasEffectiveStatus('pending', now)),
+      expired: countWhere(hasEffectiveStatus('expired', now)),
+      revoked: countWhere(hasEffectiveStatus('revoked', now)),
+      rejected: countWhere(hasEffectiveStatus('rejected', now)),
+    })
+    .from(authorizations)
+    .where(matchesFilter(companyId, query, now));
+  return getOnlyRow(rows);
+}
+
+export async function countByFilter(
+  executor: Executor,
+  companyId: string,
+  search: string | null,
+  now: Date,
+): Promise<StatusCounts['filters']> {
+  const rows = await executor
+    .select({
+      reported: countWhere(needsAttention(companyId, 'reported', now)),
+      photo_pending_review: countWhere(needsAttention(companyId, 'photo_pending_review', now)),
+      expiring_soon: countWhere(needsAttention(companyId, 'expiring_soon', now)),
+      email_failed: countWhere(needsAttention(companyId, 'email_failed', now)),
+      no_photo: countWhere(needsAttention(companyId, 'no_photo', now)),
     })
     .from(authorizations)
     .where(matchesFilter(companyId, { search }, now));
   return getOnlyRow(rows);
 }
 
-export async function findOpenIds(
+export function findOpenMatches(
   executor: Executor,
   companyId: string,
   filter: Filter,
   limit: number,
   now: Date,
-): Promise<string[]> {
-  const rows = await executor
-    .select({ id: authorizations.id })
+): Promise<Selection['items']> {
+  const { id, rep_name, role, expires_at } = COMMON_AUTHORIZATION_COLUMNS;
+  return executor
+    .select({ id, rep_name, role, expires_at, effective_status: getEffectiveStatus(now) })
     .from(authorizations)
     .where(and(matchesFilter(companyId, filter, now), isOpen(now)))
-    .orderBy(...NEWEST_FIRST)
+    .orderBy(...getOrderBy({ sort: 'issued_at' }))
     .limit(limit);
-  return rows.map((row) => row.id);
 }
 
 export async function findMostUsedRoles(

@@ -3,10 +3,10 @@ import { idParamsSchema } from '../../../lib/fields.ts';
 import {
   authorizationPageSchema,
   companyAuthorizationSchema,
+  countQuerySchema,
   filterSchema,
   pageQuerySchema,
   roleListSchema,
-  searchSchema,
   selectionSchema,
   statusCountsSchema,
 } from '../schemas.ts';
@@ -21,7 +21,7 @@ import {
 export const authorizationRoutes = [
   defineRoute({
     operationId: 'listCompanyAuthorizations',
-    summary: "Page through the company's authorizations, newest first",
+    summary: "Page through the company's authorizations, by default newest first",
     method: 'get',
     path: '/company/authorizations',
     access: 'admin',
@@ -43,18 +43,17 @@ export const authorizationRoutes = [
   }),
   defineRoute({
     operationId: 'getStatusCounts',
-    summary: "Count the company's authorizations by effective status",
+    summary: "Count the company's authorizations by effective status and by filter",
     method: 'get',
     path: '/company/status-counts',
     access: 'admin',
-    query: searchSchema,
+    query: countQuerySchema,
     response: statusCountsSchema,
-    handle: ({ context, caller, query }) =>
-      getStatusCounts(context, caller.company.id, query.search),
+    handle: ({ context, caller, query }) => getStatusCounts(context, caller.company.id, query),
   }),
   defineRoute({
     operationId: 'selectAllMatches',
-    summary: 'List the IDs of the pending and active authorizations that match a filter',
+    summary: 'List the pending and active authorizations that match a filter',
     method: 'get',
     path: '/company/authorization-ids',
     access: 'admin',

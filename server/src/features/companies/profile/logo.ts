@@ -15,7 +15,7 @@ export async function setLogo(
   const logoKey = await replaceImage(context, LOGO, upload, async (transaction, key) => {
     const lockedCompany = await lockCompany(transaction, company.id);
     await updateCompany(transaction, company.id, { logoKey: key });
-    return lockedCompany.logoKey;
+    return [lockedCompany.logoKey];
   });
   return formatCompany(context, { ...company, logoKey });
 }

@@ -1,8 +1,8 @@
 import type { Context } from '../../../context.ts';
-import { runInTransaction } from '../../../database/client.ts';
 import type { AdminCaller } from '../../../lib/caller.ts';
 import { assertReauthenticated } from '../../auth/reauthentication.ts';
-import { deleteImage } from '../../media/storage.ts';
+import { findEarlierPhotoKeys } from '../../authorizations/photos/queries.ts';
+import { runWithImageCleanup } from '../../media/deletion.ts';
 import { notifyAdmins } from '../admins/notices.ts';
 import { insertAccessLosses, lockAdmins } from '../admins/queries.ts';
 import { assertVersion, lockCompany } from './profile.ts';
@@ -14,7 +14,7 @@ export function removeCompany(
   admin: AdminCaller,
   expectedVersion: string | undefined,
 ): Promise<void> {
-  return runInTransaction(context.bulkDatabase, async (transaction) => {
+  return runWithImageCleanup(context, context.bulkDatabase, async (transaction, releaseImages) => {
     const company = await lockCompany(transaction, admin.company.id);
     assertVersion(company, expectedVersion);
     assertReauthenticated(context, admin);
@@ -36,7 +36,10 @@ export function removeCompany(
       ],
       links: [],
     });
+    await releaseImages([
+      company.logoKey,
+      ...(await findEarlierPhotoKeys(transaction, company.id)),
+    ]);
     await deleteCompany(transaction, company.id);
-    await deleteImage(context, company.logoKey);
   });
 }

@@ -32,7 +32,7 @@ export async function exportAuthorizations(
   companyId: string,
   { time_zone, ...filter }: ExportQuery,
 ): Promise<AsyncIterable<string>> {
-  const query = { ...filter, limit: PAGE_SIZE };
+  const query = { ...filter, sort: 'issued_at', offset: 0, limit: PAGE_SIZE } as const;
   let page = await listAuthorizations(context, companyId, query);
 
   async function* generateChunks(): AsyncIterable<string> {
