@@ -6,6 +6,7 @@ import {
   getMainHeading,
   openCheck,
   submitId,
+  submitIdWithoutAnswer,
   UNKNOWN_ID,
 } from './support';
 
@@ -72,8 +73,31 @@ test('keeps the typed ID when the browser is offline', async ({ page, context })
 
   await submitId(page, SAMPLE_IDS.active);
 
-  await expect(page.getByRole('alert')).toHaveText('Verification needs a connection');
+  await expect(page.getByRole('alert')).toContainText(
+    "Verification needs a connection This person hasn't been checked.",
+  );
   await expect(page.getByLabel('Enter ID')).toHaveValue(SAMPLE_IDS.active);
+});
+
+test('removes the offline notice when the connection returns', async ({ page, context }) => {
+  await page.goto('/check');
+  await context.setOffline(true);
+  await submitId(page, SAMPLE_IDS.active);
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('says that nobody was checked when the server hangs', async ({ page }) => {
+  await page.goto('/check');
+
+  await submitIdWithoutAnswer(page, SAMPLE_IDS.active);
+
+  await expect(page.getByRole('alert')).toContainText(
+    "No answer came in time, so this person hasn't been checked.",
+  );
 });
 
 test('Verify another opens an empty field', async ({ page }) => {

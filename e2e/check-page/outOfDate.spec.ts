@@ -1,37 +1,8 @@
-import type { Page } from '@playwright/test';
+import { expect, SAMPLE_IDS, test } from '@/e2e/support';
 
-import {
-  createAuthorization,
-  createCompany,
-  expect,
-  requireSuccess,
-  SAMPLE_IDS,
-  test,
-} from '@/e2e/support';
-
-import { getMainHeading, openCheck } from './support';
+import { getMainHeading, openCheck, openResultThenRevoke, setPageHidden } from './support';
 
 const OUT_OF_DATE = 'This check is out of date';
-
-// Playwright keeps every page visible, so the change is simulated.
-async function setPageHidden(page: Page, isHidden: boolean) {
-  await page.evaluate((value) => {
-    Object.defineProperty(document, 'hidden', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, isHidden);
-}
-
-async function openResultThenRevoke(page: Page) {
-  const company = await createCompany();
-  const { id, public_id } = await createAuthorization({ company });
-  await openCheck(page, public_id);
-  await requireSuccess(
-    company.admin.client.POST('/authorizations/{id}/revoke', {
-      params: { path: { id } },
-      body: {},
-    }),
-  );
-}
 
 test('keeps a result that is under two minutes old', async ({ page }) => {
   await page.clock.install();

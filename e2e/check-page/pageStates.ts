@@ -2,7 +2,20 @@ import type { Page } from '@playwright/test';
 
 import { SAMPLE_IDS } from '@/e2e/support';
 
-import { exhaustRateLimit, failNextCheck, openCheck, submitId, UNKNOWN_ID } from './support';
+import {
+  chooseReportReason,
+  COMPANY_PAGE_PATH,
+  createActiveId,
+  exhaustRateLimit,
+  exhaustReportLimit,
+  failCamera,
+  failNextCheck,
+  openCheck,
+  openReport,
+  sendReport,
+  submitId,
+  UNKNOWN_ID,
+} from './support';
 
 /** Opens each state of the page, for the accessibility tests and the screenshots. */
 export const PAGE_STATES: Record<string, (page: Page) => Promise<unknown>> = {
@@ -16,6 +29,38 @@ export const PAGE_STATES: Record<string, (page: Page) => Promise<unknown>> = {
   revoked: (page) => openCheck(page, SAMPLE_IDS.revoked),
   rejected: (page) => openCheck(page, SAMPLE_IDS.rejected),
   expired: (page) => openCheck(page, SAMPLE_IDS.expired),
+  company: (page) => page.goto(COMPANY_PAGE_PATH),
+  'company-unknown-id': (page) => openCheck(page, UNKNOWN_ID, COMPANY_PAGE_PATH),
+  'other-company': (page) =>
+    openCheck(page, SAMPLE_IDS.activeWithUnverifiedDomain, COMPANY_PAGE_PATH),
+  'unconfirmed-domain': (page) => page.goto('/check/north-gate.example'),
+  'camera-denied': (page) => failCamera(page, 'NotAllowedError'),
+  privacy: (page) => page.goto('/privacy'),
+  'photo-failed': async (page) => {
+    await page.route('**/media/photos/*', (route) => route.abort());
+    await openCheck(page, SAMPLE_IDS.active);
+  },
+  report: async (page) => {
+    await openCheck(page, SAMPLE_IDS.revoked);
+    await chooseReportReason(page);
+  },
+  'report-impersonation': async (page) => {
+    await openCheck(page, SAMPLE_IDS.activeWithUnverifiedDomain, COMPANY_PAGE_PATH);
+    await openReport(page);
+  },
+  'report-sent': async (page) => {
+    await openCheck(page, await createActiveId());
+    await chooseReportReason(page);
+    await sendReport(page);
+    await page.getByText('Report sent').waitFor();
+  },
+  'report-limit': async (page) => {
+    await exhaustReportLimit(page);
+    await openCheck(page, SAMPLE_IDS.active);
+    await chooseReportReason(page);
+    await sendReport(page);
+    await page.getByRole('alert').waitFor();
+  },
   'enlarged-photo': async (page) => {
     await openCheck(page, SAMPLE_IDS.active);
     await page.getByLabel('Enlarge photo').click();

@@ -10,10 +10,10 @@ import {
 import { getMainHeading, openCheck } from './support';
 
 const REFUSAL_ADVICE = "Don't let them in or pay. Call the company on a number you already have.";
-const NO_PHOTO_ADVICE = "There's no photo. Ask for photo ID and compare the name.";
+const PHOTO_FAILED_ADVICE = "The photo didn't load. Try again, or ask for photo ID.";
 
 for (const [status, label, summary, advice] of [
-  ['active', 'Active', 'Authorized by Northgate Energy', 'Check that this photo matches'],
+  ['active', 'Active', 'Authorized by Northgate Energy', 'Compare this photo with their face.'],
   ['pending', 'Pending', 'Not authorized yet', "They haven't accepted this authorization."],
   ['revoked', 'Revoked', 'No longer authorized', REFUSAL_ADVICE],
   ['rejected', 'Rejected', 'This authorization was declined', REFUSAL_ADVICE],
@@ -37,13 +37,34 @@ test('shows the face, name, role and company without scrolling', async ({ page }
   await expect(page.getByAltText('Northgate Energy logo')).toBeInViewport();
 });
 
-test('shows initials and asks for photo ID when the photo fails to load', async ({ page }) => {
+test('shows initials and says so when the photo fails to load', async ({ page }) => {
   await page.route('**/media/photos/*', (route) => route.abort());
 
   await openCheck(page, SAMPLE_IDS.active);
 
-  await expect(page.getByText(NO_PHOTO_ADVICE)).toBeVisible();
+  await expect(page.getByText(PHOTO_FAILED_ADVICE)).toBeVisible();
   await expect(page.getByText('MO', { exact: true })).toBeVisible();
+});
+
+test('Try again loads a photo that failed', async ({ page }) => {
+  await page.route('**/media/photos/*', (route) => route.abort(), { times: 1 });
+  await openCheck(page, SAMPLE_IDS.active);
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByAltText('Photo of Maya Okafor')).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(page.getByText(PHOTO_FAILED_ADVICE)).toBeHidden();
+});
+
+test('a photo that hangs shows progress, and then times out', async ({ page }) => {
+  await page.clock.install();
+  await page.route('**/media/photos/*', () => {});
+  await page.goto(`/check?id=${SAMPLE_IDS.active}`, { waitUntil: 'domcontentloaded' });
+  await expect(page.getByLabel('Loading photo')).toBeVisible();
+
+  await page.clock.fastForward('00:08');
+
+  await expect(page.getByText(PHOTO_FAILED_ADVICE)).toBeVisible();
 });
 
 test('shows initials when the logo fails to load', async ({ page }) => {

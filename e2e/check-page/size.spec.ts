@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createAccount, createAuthorization, createCompany, expect, test } from '@/e2e/support';
 import { LONGEST } from '@/e2e/support/extremeValues';
 
-import { openCheck } from './support';
+import { COMPANY_PAGE_PATH, openCheck } from './support';
 
 const MAX_PAGE_BYTES = 50_000;
 
@@ -21,6 +21,12 @@ function measureTransferredBytes(page: Page) {
 
 test('the form is at most 50 kB', async ({ page }) => {
   await page.goto('/check');
+
+  expect(await measureTransferredBytes(page)).toBeLessThanOrEqual(MAX_PAGE_BYTES);
+});
+
+test("a company's form is at most 50 kB before its logo", async ({ page }) => {
+  await page.goto(COMPANY_PAGE_PATH);
 
   expect(await measureTransferredBytes(page)).toBeLessThanOrEqual(MAX_PAGE_BYTES);
 });

@@ -34,3 +34,25 @@ test('explains what confirmed means', async ({ page }) => {
 
   await expect(page.getByText('Compare this address, letter by letter')).toBeVisible();
 });
+
+test('an open result goes out of date', async ({ page, context }) => {
+  await openCheck(page, SAMPLE_IDS.active);
+  await expect(getMainHeading(page)).toHaveText('Active');
+  const session = await context.newCDPSession(page);
+
+  await session.send('Animation.setPlaybackRate', { playbackRate: 100 });
+
+  await expect(getMainHeading(page)).toHaveText('This check is out of date');
+  await expect(page.getByText('Maya Okafor')).toBeHidden();
+});
+
+test('says in place of a failed photo that it did not load', async ({ page }) => {
+  await page.route('**/media/photos/*', (route) => route.abort());
+
+  await openCheck(page, SAMPLE_IDS.active);
+
+  const fallbackText = await page
+    .getByAltText('Photo of Maya Okafor')
+    .evaluate((photo) => getComputedStyle(photo, '::after').content);
+  expect(fallbackText).toContain("The photo didn't load.");
+});

@@ -8,6 +8,7 @@ export const STATUS_LABELS = {
 
 export const RESULT_LABELS = {
   authorizedBy: 'Authorized by',
+  companyNotConfirmed: 'Company not confirmed',
   domainConfirmed: 'confirmed',
   domainNotConfirmed: 'not confirmed',
   noWebsite: 'No website given',
@@ -15,10 +16,11 @@ export const RESULT_LABELS = {
 };
 
 export const RESULT_ADVICE = {
-  withPhoto: 'Check that this photo matches the person in front of you.',
+  withPhoto: "Compare this photo with their face. If it's not them, don't let them in.",
   withoutPhoto: "There's no photo. Ask for photo ID and compare the name.",
+  photoFailed: "The photo didn't load. Try again, or ask for photo ID.",
   companyNotConfirmed:
-    "Sentby hasn't confirmed who runs this company. Call them on a number you already have.",
+    'Anyone could have registered this company name. Call them on a number you already have.',
   pending: "They haven't accepted this authorization. Ask them to, then check again.",
   notAuthorized: "Don't let them in or pay. Call the company on a number you already have.",
 };

@@ -10,6 +10,8 @@ function formatLocalTime(date: Date, format?: string): string {
   return `${isToday ? 'today' : `on ${day}`} at ${date.toLocaleTimeString()}`;
 }
 
-for (const time of document.querySelectorAll('time')) {
-  time.textContent = formatLocalTime(new Date(time.dateTime), time.dataset.format);
+export function showLocalTimes(): void {
+  for (const time of document.querySelectorAll('time')) {
+    time.textContent = formatLocalTime(new Date(time.dateTime), time.dataset.format);
+  }
 }

@@ -65,6 +65,10 @@
   padding: 0;
 }
 
+[hidden] {
+  display: none !important;
+}
+
 body {
   background: var(--background);
   color: var(--text);
@@ -142,16 +146,80 @@ label {
   font-weight: 600;
 }
 
+.tile img {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  border-radius: inherit;
+  color: transparent;
+  object-fit: cover;
+}
+/* Only an image that failed has pseudo-elements. This one covers the broken-image icon. */
+.tile img::after {
+  content: attr(data-fallback);
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: var(--primary-tint);
+  color: var(--primary);
+  text-align: center;
+}
+
+.logo {
+  font-size: calc(var(--size, 44px) * 0.36);
+}
+/* White in both themes, because transparent logos are designed for a light background. */
+.logo img {
+  padding: 9%;
+  border: 1px solid var(--border);
+  background: #fff;
+  object-fit: contain;
+}
+
+.pill {
+  display: flex;
+  gap: 6px;
+  width: fit-content;
+  max-width: 100%;
+  margin: 8px auto 0;
+  padding: 6px 14px;
+  border-radius: 1rem;
+  background: #00000042;
+  font-size: 0.875rem;
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
+.pill .icon {
+  width: 1rem;
+}
+.pill.warning {
+  background: #fbbf24;
+  color: #3b1f02;
+}
+
 .brand {
   display: flex;
   align-items: center;
   gap: 6px;
   width: fit-content;
+  max-width: 100%;
   min-height: 44px;
   color: #fff;
   font-size: 18px;
   font-weight: 600;
   text-decoration: none;
+}
+
+.brand .logo {
+  --size: 36px;
+  margin-right: 4px;
+  border-radius: 10px;
+}
+.brand bdi {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .muted {

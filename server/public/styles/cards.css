@@ -10,20 +10,17 @@
   border-radius: 16px;
   font-size: calc(var(--size) * 0.35);
 }
-.tile img {
-  position: absolute;
-  width: 100%;
-  height: 100%;
-  border-radius: inherit;
-  color: transparent;
-  object-fit: cover;
+.avatar img::after {
+  padding: 4px 8px 20px;
+  font-size: calc(var(--size) * 0.1);
+  font-weight: 400;
 }
 
 summary::-webkit-details-marker {
   display: none;
 }
 
-.photo .icon {
+.zoom .icon {
   position: absolute;
   right: 4px;
   bottom: 4px;
@@ -43,11 +40,13 @@ summary::-webkit-details-marker {
   font-size: 0;
 }
 .photo[open] img {
+  min-height: var(--size);
   max-height: 70vh;
   object-fit: contain;
 }
-.photo[open] .icon:first-of-type,
-.photo:not([open]) .icon:last-of-type {
+.photo[open] .icon:first-child,
+.photo:not([open]) .icon:last-child,
+.spinner:not([hidden]) ~ .zoom {
   display: none;
 }
 
@@ -86,17 +85,6 @@ h2 {
   font-size: inherit;
 }
 
-/* White in both themes, because transparent logos are designed for a light background. */
-.logo img {
-  padding: 4px;
-  border: 1px solid var(--border);
-  background: #fff;
-  object-fit: contain;
-}
-.logo {
-  font-size: 16px;
-}
-
 .domain summary {
   position: relative;
   display: flex;
@@ -117,7 +105,9 @@ h2 {
 }
 .address {
   margin-right: 0.45em;
-  text-decoration: underline dotted;
+  /* WebKit rejects a style in the text-decoration shorthand. */
+  text-decoration-line: underline;
+  text-decoration-style: dotted;
   text-underline-offset: 3px;
 }
 .confirmed .address {
@@ -145,6 +135,16 @@ h2 {
   border-radius: 8px;
   background: var(--surface);
   font-size: 1rem;
+}
+
+.verdict-card {
+  gap: 8px;
+  padding: 24px 16px;
+  font-size: 1rem;
+  text-align: center;
+}
+.verdict-card .public-id {
+  font-size: 1.125rem;
 }
 
 dl {

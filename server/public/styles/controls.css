@@ -1,10 +1,12 @@
 form,
+.stack,
 .actions {
   display: grid;
   gap: 8px;
 }
 
 .button {
+  --button-text: var(--on-primary);
   position: relative;
   display: flex;
   align-items: center;
@@ -15,27 +17,34 @@ form,
   border: 1px solid transparent;
   border-radius: 99px;
   background: var(--primary);
-  color: var(--on-primary);
+  color: var(--button-text);
   font: inherit;
   font-size: 1rem;
   font-weight: 600;
   text-decoration: none;
 }
+.button > span:not(.icon) {
+  display: flex;
+  align-items: center;
+  gap: inherit;
+}
 .button.secondary {
+  --button-text: var(--primary);
   border-color: var(--border);
   background: var(--surface);
-  color: var(--primary);
 }
 
 [aria-busy] .button {
   color: transparent;
 }
+.spinner,
 [aria-busy] .button::after {
   content: '';
   position: absolute;
-  width: 16px;
-  height: 16px;
-  border: 2px solid var(--on-primary);
+  box-sizing: border-box;
+  width: 24px;
+  height: 24px;
+  border: 2px solid var(--button-text, currentColor);
   border-top-color: transparent;
   border-radius: 50%;
 }
@@ -55,6 +64,37 @@ form,
   width: 1rem;
 }
 
+.link.subtle {
+  color: var(--text-secondary);
+  font-weight: 400;
+  text-decoration: underline;
+  text-underline-offset: 3px;
+}
+
+.footer-links {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 24px;
+  padding: 12px 0;
+  text-align: center;
+}
+
+.close {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  border-radius: 50%;
+  background: var(--primary-tint);
+  color: var(--primary);
+}
+.close .icon {
+  width: 24px;
+  height: 24px;
+}
+
 a,
 button,
 summary {
@@ -71,7 +111,7 @@ summary:active {
   outline-offset: 2px;
 }
 .brand:focus-visible,
-.back:focus-visible {
+.status .close:focus-visible {
   outline-color: currentColor;
 }
 
@@ -88,7 +128,7 @@ label {
   flex-grow: 1;
 }
 
-input {
+.field input {
   flex: 99 1 11rem;
   width: 0;
   min-height: 52px;
@@ -103,15 +143,15 @@ input {
   letter-spacing: min(0.3vw, 1.5px);
   text-transform: uppercase;
 }
-input::placeholder {
+.field input::placeholder {
   color: var(--text-secondary);
   font-weight: 400;
   opacity: 1;
 }
-input:focus-visible {
+.field input:focus-visible {
   outline-offset: -1px;
 }
-input[aria-invalid] {
+.field input[aria-invalid] {
   border-color: var(--danger);
   outline-color: var(--danger);
 }
@@ -130,6 +170,9 @@ input[aria-invalid] {
   background: var(--primary-tint);
   color: var(--primary);
   overflow-wrap: anywhere;
+}
+.notice strong {
+  display: block;
 }
 .notice.warning {
   background: var(--warning-tint);
@@ -150,6 +193,7 @@ input[aria-invalid] {
 }
 
 @media (prefers-reduced-motion: no-preference) {
+  .spinner,
   [aria-busy] .button::after {
     animation: spin 0.8s linear infinite;
   }

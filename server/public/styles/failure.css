@@ -33,7 +33,7 @@
   width: 46%;
   height: 46%;
 }
-.explanation h1 {
+.explanation :is(h1, h2) {
   outline: 0;
   font-size: 1.5rem;
   line-height: 1.33;
@@ -51,7 +51,7 @@
   .explanation .tile {
     --size: 64px;
   }
-  .explanation h1 {
+  .explanation :is(h1, h2) {
     font-size: 1.125rem;
   }
 }

@@ -9,13 +9,11 @@
 }
 .home .sheet {
   flex: none;
-  gap: 20px;
+  gap: 16px;
   padding: 20px 16px 8px;
 }
 .home footer {
-  padding: 16px;
-  color: var(--text-secondary);
-  text-align: center;
+  padding: 12px 16px 16px;
 }
 
 .hero {
@@ -30,27 +28,47 @@
 }
 .hero .brand {
   align-self: flex-start;
-  margin-bottom: auto;
 }
-.hero h1 {
-  margin-top: 16px;
+
+.introduction {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  max-width: min(100%, 40rem);
+  margin: auto;
+}
+.introduction .logo {
+  --size: 88px;
+  margin: 32px 0 8px;
+  border-radius: 16px;
+}
+.introduction h1 {
+  max-width: 100%;
+  margin: 12px 0 4px;
   font-size: 1.5rem;
+  line-height: 1.33;
 }
-.hero p {
+.introduction h1 span {
+  display: block;
+}
+.introduction h1.small span {
+  font-size: 0.75em;
+}
+
+.tagline {
   max-width: 22em;
-  margin: 4px 0 auto;
   color: #c9d0ee;
 }
 
 .illustration {
   max-width: min(100%, 280px);
-  height: clamp(140px, 100svh - 600px, 240px);
+  height: clamp(120px, 100svh - 660px, 240px);
 }
 
 .tips {
   display: grid;
   gap: 12px;
-  padding-top: 20px;
+  padding-top: 16px;
   border-top: 1px solid var(--border);
   color: var(--text-secondary);
 }
@@ -67,6 +85,10 @@
 @media (max-height: 600px) {
   .illustration {
     display: none;
+  }
+  .introduction .logo {
+    --size: 64px;
+    margin: 12px 0 0;
   }
 }
 
@@ -87,10 +109,10 @@
   .hero {
     padding-bottom: 96px;
   }
-  .hero h1 {
+  .introduction h1 {
     font-size: 2rem;
   }
-  .hero p {
+  .tagline {
     font-size: 1rem;
   }
 }

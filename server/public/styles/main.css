@@ -1,6 +1,9 @@
 @import './base.css';
 @import './controls.css';
 @import './home.css';
+@import './scanner.css';
 @import './failure.css';
 @import './result.css';
 @import './cards.css';
+@import './report.css';
+@import './privacy.css';

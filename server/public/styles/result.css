@@ -22,7 +22,7 @@
   font-size: min(2rem, 40px);
   line-height: 1.25;
 }
-.status p {
+.status .summary {
   display: -webkit-box;
   max-width: 40rem;
   margin: auto;
@@ -39,32 +39,44 @@
   gap: 12px;
 }
 
-.emblem,
-.back {
+.emblem {
   display: grid;
+  flex: none;
   place-items: center;
   border-radius: 50%;
-}
-.emblem {
   width: 60px;
   height: 60px;
   background: #fff;
   box-shadow: 0 0 0 6px #ffffff42;
   color: var(--emblem);
 }
-.emblem .icon,
-.back .icon {
+.emblem .icon {
   width: 56%;
   height: 56%;
 }
-.back {
+.status .close {
   position: absolute;
   top: 12px;
   left: 16px;
-  width: 44px;
-  height: 44px;
   background: #ffffff29;
   color: inherit;
+}
+
+.other-company .headline {
+  flex-direction: column;
+}
+.other-company bdi {
+  display: block;
+  max-width: 40rem;
+}
+.other-company h1 {
+  max-width: 100%;
+}
+.other-company h1.medium {
+  font-size: 1.5rem;
+}
+.other-company h1.small bdi {
+  font-size: 1.125rem;
 }
 
 .sheet .actions {
@@ -74,6 +86,38 @@
 .check-time {
   color: var(--text-secondary);
   text-align: center;
+}
+
+/*
+ * Without JavaScript, two delayed animations replace the result with #out-of-date.
+ * scripts/outOfDate.ts has the same lifetime. It removes .css-timeout, and later the result.
+ */
+#result + #out-of-date {
+  height: 0;
+  overflow: hidden;
+  visibility: hidden;
+}
+.css-timeout {
+  overflow: hidden;
+  animation: collapse 0s 120s forwards;
+}
+.css-timeout + #out-of-date {
+  animation: expand 0s 120s forwards;
+}
+
+@keyframes collapse {
+  to {
+    height: 0;
+    min-height: 0;
+    visibility: hidden;
+  }
+}
+
+@keyframes expand {
+  to {
+    height: auto;
+    visibility: visible;
+  }
 }
 
 @media (max-height: 700px) {

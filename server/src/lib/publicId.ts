@@ -1,28 +1,34 @@
 import { customAlphabet } from 'nanoid';
+import { ID_ALPHABET } from '../../shared/qrPayload.ts';
 
-// 0, O, 1 and I are omitted because people confuse them.
-const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
-const TYPED_ID_PATTERN = new RegExp(`^(?:AU)?([${ALPHABET}]{8})$`);
-const SEPARATOR_PATTERN = /[\s\p{Dash}\p{Format}]/gu;
+export const ID_BODY_LENGTH = 8;
 
-const generateCharacters = customAlphabet(ALPHABET, 8);
+const BODY_PATTERN = new RegExp(`^[${ID_ALPHABET}]{${ID_BODY_LENGTH}}$`);
+const SEPARATOR_PATTERN = /[\s\p{Dash}\p{Format}]+/gu;
+const SEPARATED_PREFIX_PATTERN = /(^|:)-?AU-/;
 
-function formatPublicId(characters: string): string {
-  return `AU-${characters.slice(0, 4)}-${characters.slice(4)}`;
+const generateBody = customAlphabet(ID_ALPHABET, ID_BODY_LENGTH);
+
+function formatPublicId(body: string): string {
+  return `AU-${body.slice(0, 4)}-${body.slice(4)}`;
 }
 
 export function generatePublicId(): string {
-  return formatPublicId(generateCharacters());
+  return formatPublicId(generateBody());
 }
 
-/** Returns `text` in upper case, without separators and without the QR payload's prefix. */
-export function normalizeTypedId(text: string): string {
-  const compactText = text.normalize('NFKC').replace(SEPARATOR_PATTERN, '').toUpperCase();
-  return compactText.replace(/^REPAUTH:V1:/, '');
+/** Returns `text` in upper case, without separators, the QR payload's prefix and the AU prefix. */
+export function extractIdBody(text: string): string {
+  const dashedText = text.normalize('NFKC').toUpperCase().replace(SEPARATOR_PATTERN, '-');
+  const characters = dashedText.replaceAll('-', '').replace(/^REPAUTH:V1:/, '');
+  // A body may itself start with AU, so at a body's length only a separator marks the prefix.
+  const isBodyOnly =
+    characters.length === ID_BODY_LENGTH && !SEPARATED_PREFIX_PATTERN.test(dashedText);
+  return isBodyOnly ? characters : characters.replace(/^AU/, '');
 }
 
 /** Returns the `AU-XXXX-XXXX` form of a typed or pasted ID, or null when `text` is not one. */
 export function parsePublicId(text: string): string | null {
-  const characters = TYPED_ID_PATTERN.exec(normalizeTypedId(text))?.[1];
-  return characters ? formatPublicId(characters) : null;
+  const body = extractIdBody(text);
+  return BODY_PATTERN.test(body) ? formatPublicId(body) : null;
 }

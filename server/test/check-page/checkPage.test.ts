@@ -14,7 +14,7 @@ it('shows the ID form when a browser requests an unknown path', async () => {
   const response = await request().get('/chek').accept('text/html,*/*;q=0.8');
 
   expect(response.status).toBe(404);
-  expect(response.text).toContain('<form action="/check">');
+  expect(response.text).toContain('action="/check"');
 });
 
 it.each([
@@ -30,6 +30,19 @@ it.each([
 
   expect(response.status).toBe(200);
   expect(response.text).toContain(`<h1>${label}</h1>`);
+});
+
+it.each([
+  ['active', 'Expires'],
+  ['pending', 'Expires'],
+  ['revoked', 'Was due to end'],
+  ['rejected', 'Was due to end'],
+] as const)('labels the expiry of a %s authorization "%s"', async (status, label) => {
+  const { publicId } = await createAuthorization({ status, expiresAt: TOMORROW });
+
+  const response = await request().get(`/check?id=${publicId}`);
+
+  expect(response.text).toContain(`>${label}</dt>`);
 });
 
 it('names the zone of each time', async () => {

@@ -9,6 +9,7 @@ it.each([
   ['', 'Type the ID from their card.'],
   [' - ', 'Type the ID from their card.'],
   ['AU-7K4M', 'Too short.'],
+  ['au-7k4m-q9', 'Too short.'],
   ['repauth:v1:AU-7K4M-Q9T', 'Too short.'],
   ['AU-7K4M-Q9TXX', 'Too long.'],
   ['au-7k4m-qotx', 'IDs never contain 0, O, 1 or I.'],
@@ -35,8 +36,14 @@ it('answers 404 to an unknown ID', async () => {
   expect(response.text).toContain('No authorization found with this ID');
 });
 
-it('says that characters may be missing when the prefix has six after it', async () => {
-  const response = await request().get('/check?id=AU-7K4M-Q9');
+it('advises not to let in the holder of an unknown ID', async () => {
+  const response = await request().get(`/check?id=${UNKNOWN_ID}`);
+
+  expect(response.text).toContain('don&#39;t let them in or pay');
+});
+
+it('says that characters may be missing when AU has six after it and no separator', async () => {
+  const response = await request().get('/check?id=AU7K4MQ9');
 
   expect(response.text).toContain('Two characters may be missing.');
 });

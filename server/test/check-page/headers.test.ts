@@ -5,6 +5,7 @@ describe.each([
   ['the form', async () => '/check'],
   ['an invalid ID', async () => '/check?id=0'],
   ['an unknown ID', async () => '/check?id=AU-ZZZZ-ZZZZ'],
+  ['an unconfirmed domain', async () => '/check/unconfirmed.example'],
   ['a result', async () => `/check?id=${(await createAuthorization()).publicId}`],
 ])('%s', (_state, getPath) => {
   it.each([
@@ -22,13 +23,24 @@ describe.each([
     expect(response.headers[name]).toContain(value);
   });
 
-  it('sets no cookie', async () => {
+  it('sets one short-lived HttpOnly cookie', async () => {
     const path = await getPath();
 
     const response = await request().get(path);
 
-    expect(response.headers).not.toHaveProperty('set-cookie');
+    expect(response.headers['set-cookie']).toEqual([
+      expect.stringMatching(/; Max-Age=10;.*; HttpOnly/),
+    ]);
   });
+});
+
+it("changes the cookie's value in each response to one browser", async () => {
+  const browser = request();
+
+  const responses = [await browser.get('/check'), await browser.get('/check')];
+
+  const [first, second] = responses.map(({ headers }) => headers['set-cookie'][0].split(';')[0]);
+  expect(second).not.toBe(first);
 });
 
 it.each(['woff2', 'js', 'svg'])("lets the browser cache the page's %s file", async (extension) => {

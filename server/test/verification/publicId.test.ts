@@ -43,9 +43,17 @@ describe('parsePublicId', () => {
     },
   );
 
+  it.each(['au-7k4m-q9', ' AU 7K4MQ9', 'AU–7K4M–Q9', 'repauth:v1:AU-7K4M-Q9'])(
+    'rejects "%s", where a separator marks AU as the prefix',
+    (text) => {
+      expect(parsePublicId(text)).toBeNull();
+    },
+  );
+
   it('reads an ID with any prefix, case and separators', () => {
     fc.assert(
       fc.property(prefixes, idCharacters, keystrokes, (prefix, characters, keystrokeStream) => {
+        fc.pre(prefix !== '' || !characters.startsWith('AU'));
         const text = `${prefix}${characters}`.replace(/./g, (character) => {
           const { isLowerCase, separator } = keystrokeStream.next().value;
           return separator + (isLowerCase ? character.toLowerCase() : character);
@@ -65,8 +73,11 @@ describe('parsePublicId', () => {
     );
   });
 
-  it('rejects an ID with a missing or an extra character', () => {
-    const wrongLengths = fc.oneof(createCharactersArbitrary(7), createCharactersArbitrary(9, 12));
+  it('rejects an ID with missing or extra characters', () => {
+    const wrongLengths = fc.oneof(
+      createCharactersArbitrary(1, 7),
+      createCharactersArbitrary(9, 12),
+    );
     fc.assert(
       fc.property(wrongLengths, (characters) => {
         expect(parsePublicId(`AU-${characters}`)).toBeNull();

@@ -1,12 +1,11 @@
 import { Divider, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { RESULT_ADVICE, RESULT_LABELS } from '../../../../shared/resultWording';
+import { RESULT_LABELS } from '../../../../shared/resultWording';
 import { formatDate } from '../../lib/dates';
 import { Card } from '../Card';
 import { CompanyLogo } from '../CompanyLogo';
 import { DomainBadge } from '../DomainBadge';
 import { FactList } from '../FactList';
-import { Notice } from '../Notice';
 
 export interface PreviewedCompany {
   name: string;
@@ -31,7 +30,6 @@ export function CompanyPreview({ company }: { company: PreviewedCompany }): Reac
             <DomainBadge domain={domain} isConfirmed={isConfirmed} />
           </div>
         </Group>
-        {!isConfirmed && <Notice tone="warning">{RESULT_ADVICE.companyNotConfirmed}</Notice>}
         {description && (
           <Text c="dimmed" dir="auto" style={{ whiteSpace: 'pre-line' }}>
             {description}

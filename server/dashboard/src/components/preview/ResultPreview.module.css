@@ -29,6 +29,30 @@
   color: var(--color-result-active);
 }
 
+.pill {
+  display: inline-flex;
+  gap: 0.375rem;
+  margin-top: 0.5rem;
+  padding: 0.375rem 0.875rem;
+  border-radius: 1rem;
+  background: rgb(0 0 0 / 26%);
+  font-size: 0.875rem;
+  font-weight: 600;
+  line-height: 1.25rem;
+  overflow-wrap: anywhere;
+}
+
+.pill[data-tone='warning'] {
+  background: #fbbf24;
+  color: #3b1f02;
+}
+
+.pill svg {
+  flex: none;
+  width: 1rem;
+  height: 1.25rem;
+}
+
 .sheet {
   margin-top: -1.5rem;
   padding: 0.75rem 0.75rem 1rem;

@@ -1,6 +1,6 @@
 import { Group, Stack, Text, ThemeIcon } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { IoCheckmark, IoEyeOutline, IoPerson } from 'react-icons/io5';
+import { IoCheckmark, IoEyeOutline, IoPerson, IoShieldCheckmark, IoWarning } from 'react-icons/io5';
 import { RESULT_ADVICE, RESULT_LABELS, STATUS_LABELS } from '../../../../shared/resultWording';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -18,11 +18,27 @@ export function ResultPreview({ company }: { company: PreviewedCompany }): React
         <Text fz={28} fw={700}>
           {STATUS_LABELS.active}
         </Text>
-        <Text fw={500} lineClamp={2}>
-          {RESULT_LABELS.authorizedBy} <bdi>{company.name || 'your company'}</bdi>
-        </Text>
+        {company.isConfirmed ? (
+          <>
+            <Text fw={500} lineClamp={2}>
+              {RESULT_LABELS.authorizedBy} <bdi>{company.name || 'your company'}</bdi>
+            </Text>
+            <div className={classes.pill}>
+              <IoShieldCheckmark />
+              {company.domain}
+            </div>
+          </>
+        ) : (
+          <div className={classes.pill} data-tone="warning">
+            <IoWarning />
+            {RESULT_LABELS.companyNotConfirmed}
+          </div>
+        )}
       </div>
       <Stack gap="xs" className={classes.sheet}>
+        {!company.isConfirmed && (
+          <Notice tone="warning">{RESULT_ADVICE.companyNotConfirmed}</Notice>
+        )}
         <Card p="sm">
           <Group wrap="nowrap" gap="sm" mb="sm">
             <ThemeIcon size={88} radius="lg">

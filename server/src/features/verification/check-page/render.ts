@@ -1,17 +1,28 @@
 import { Eta } from 'eta';
+import type { Response } from 'express';
 import { DateTime } from 'luxon';
 import { getInitials } from '../../../../shared/initials.ts';
-import { RESULT_ADVICE, RESULT_LABELS, STATUS_LABELS } from '../../../../shared/resultWording.ts';
+import { RESULT_LABELS, STATUS_LABELS } from '../../../../shared/resultWording.ts';
 import { getWebsiteDomain } from '../../../../shared/website.ts';
-import type { ErrorCode } from '../../../lib/errors.ts';
 import { resolveServerPath } from '../../../paths.ts';
-import type { Verification } from '../verify.ts';
 import type { PageAssets } from './assets.ts';
-import { describeInvalidId, getFailure, OUT_OF_DATE } from './failureContent.ts';
+import { CAMERA_FAILURES, CONNECTION_FAILURES, OUT_OF_DATE } from './failureContent.ts';
 import { renderIcon } from './icons.ts';
-import { getAdvice, getNameSize, STATUS_APPEARANCES } from './resultContent.ts';
+import { REPORT_FAILURES, REPORT_SENT } from './reportContent.ts';
+import { getAdvice, getNameSize, NOTICES, STATUS_APPEARANCES } from './resultContent.ts';
 
-const MAX_ECHOED_ID_LENGTH = 64;
+/** What is known about the request so far. Every template receives it, also after an error. */
+interface PageLocals {
+  assets: PageAssets;
+  /** `/check` or `/check/<domain>`. Every form and link leads here. */
+  pagePath: string;
+  /** Set on a company's own page. It is empty when the path holds no valid domain. */
+  domain?: string;
+  company?: { name: string; logoUrl: string | null };
+  publicId?: string;
+}
+
+export type PageResponse = Response<string, PageLocals>;
 
 // public/scripts/localTimes.ts has the same formats for the viewer's locale and time zone.
 const UTC_FORMATS = {
@@ -32,33 +43,28 @@ function renderTime(date: Date, format: keyof typeof UTC_FORMATS): string {
   return `<time datetime="${date.toISOString()}" data-format="${format}">${text}</time>`;
 }
 
-const HELPERS = { getAdvice, getInitials, getNameSize, getWebsiteDomain, renderIcon, renderTime };
-const WORDING = { RESULT_ADVICE, RESULT_LABELS, STATUS_LABELS };
+const TEMPLATE_GLOBALS = {
+  CAMERA_FAILURES,
+  CONNECTION_FAILURES,
+  NOTICES,
+  OUT_OF_DATE,
+  REPORT_FAILURES,
+  REPORT_SENT,
+  RESULT_LABELS,
+  STATUS_APPEARANCES,
+  STATUS_LABELS,
+  getAdvice,
+  getInitials,
+  getNameSize,
+  getWebsiteDomain,
+  renderIcon,
+  renderTime,
+};
 
-function renderPage(assets: PageAssets, template: string, values: object): string {
-  return eta.render(template, { ...HELPERS, ...WORDING, assets, ...values });
+export function renderPage(template: string, values: object): string {
+  return eta.render(template, { ...TEMPLATE_GLOBALS, ...values });
 }
 
-export function renderHomePage(assets: PageAssets): string {
-  return renderPage(assets, 'home', { typedId: '' });
-}
-
-export function renderInvalidIdPage(assets: PageAssets, typedId: string): string {
-  return renderPage(assets, 'home', {
-    typedId: typedId.slice(0, MAX_ECHOED_ID_LENGTH),
-    fieldError: describeInvalidId(typedId),
-  });
-}
-
-export function renderFailurePage(assets: PageAssets, code: ErrorCode, publicId: string): string {
-  return renderPage(assets, 'failure', { publicId, failure: getFailure(code, publicId) });
-}
-
-export function renderResultPage(assets: PageAssets, result: Verification): string {
-  return renderPage(assets, 'result', {
-    result,
-    publicId: result.public_id,
-    appearance: STATUS_APPEARANCES[result.effective_status],
-    outOfDateFailure: OUT_OF_DATE,
-  });
+export function sendPage(response: Response, template: string, values: object = {}): void {
+  response.send(renderPage(template, { ...response.locals, ...values }));
 }

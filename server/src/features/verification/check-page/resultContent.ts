@@ -10,12 +10,35 @@ interface Notice {
   message: string;
 }
 
-export const STATUS_APPEARANCES: Record<Status, { tone: Tone; icon: string }> = {
-  active: { tone: 'success', icon: 'checkmark-sharp' },
-  pending: { tone: 'warning', icon: 'time-outline' },
-  revoked: { tone: 'danger', icon: 'ban' },
-  rejected: { tone: 'danger', icon: 'close' },
-  expired: { tone: 'danger', icon: 'calendar' },
+interface StatusAppearance {
+  tone: Tone;
+  icon: string;
+  expiryLabel: string;
+}
+
+export const STATUS_APPEARANCES: Record<Status, StatusAppearance> = {
+  active: { tone: 'success', icon: 'checkmark-sharp', expiryLabel: 'Expires' },
+  pending: { tone: 'warning', icon: 'time-outline', expiryLabel: 'Expires' },
+  revoked: { tone: 'danger', icon: 'ban', expiryLabel: 'Was due to end' },
+  rejected: { tone: 'danger', icon: 'close', expiryLabel: 'Was due to end' },
+  expired: { tone: 'danger', icon: 'calendar', expiryLabel: 'Ended' },
+};
+
+export const NOTICES: Record<keyof typeof RESULT_ADVICE, Notice> = {
+  withPhoto: { tone: 'primary', icon: 'eye-outline', message: RESULT_ADVICE.withPhoto },
+  withoutPhoto: { tone: 'primary', icon: 'id-card-outline', message: RESULT_ADVICE.withoutPhoto },
+  photoFailed: { tone: 'primary', icon: 'image-outline', message: RESULT_ADVICE.photoFailed },
+  companyNotConfirmed: {
+    tone: 'warning',
+    icon: 'alert-circle-outline',
+    message: RESULT_ADVICE.companyNotConfirmed,
+  },
+  pending: { tone: 'warning', icon: 'alert-circle-outline', message: RESULT_ADVICE.pending },
+  notAuthorized: {
+    tone: 'danger',
+    icon: 'hand-left-outline',
+    message: RESULT_ADVICE.notAuthorized,
+  },
 };
 
 const LONG_NAME_LENGTH = 36;
@@ -28,13 +51,8 @@ export function getNameSize(name: string): 'small' | 'medium' | 'large' {
   return name.length > MAX_TITLE_LENGTH || LONG_WORD_PATTERN.test(name) ? 'medium' : 'large';
 }
 
-export function getAdvice(status: Status, hasPhoto: boolean): Notice {
-  if (status === 'active') {
-    return hasPhoto
-      ? { tone: 'primary', icon: 'eye-outline', message: RESULT_ADVICE.withPhoto }
-      : { tone: 'primary', icon: 'id-card-outline', message: RESULT_ADVICE.withoutPhoto };
-  }
-  return status === 'pending'
-    ? { tone: 'warning', icon: 'alert-circle-outline', message: RESULT_ADVICE.pending }
-    : { tone: 'danger', icon: 'hand-left-outline', message: RESULT_ADVICE.notAuthorized };
+export function getAdvice({ effective_status, rep_photo_url }: VerifyResult): Notice {
+  if (effective_status === 'pending') return NOTICES.pending;
+  if (effective_status !== 'active') return NOTICES.notAuthorized;
+  return rep_photo_url ? NOTICES.withPhoto : NOTICES.withoutPhoto;
 }

@@ -1,43 +1,42 @@
+import { randomUUID } from 'node:crypto';
 import compression from 'compression';
-import { Router, type NextFunction, type Request, type Response } from 'express';
+import express, { Router, type NextFunction, type Request, type Response } from 'express';
+import { getWebsiteDomain } from '../../../../shared/website.ts';
 import type { Context } from '../../../context.ts';
-import { getClientNetwork } from '../../../http/clientNetwork.ts';
 import { createErrorHandler } from '../../../http/errorHandler.ts';
 import { createDocumentHeaders } from '../../../http/securityHeaders.ts';
 import { serveImmutableFiles } from '../../../http/staticFiles.ts';
-import { parsePublicId } from '../../../lib/publicId.ts';
-import { VERIFICATION_LIMIT, verifyAuthorization } from '../verify.ts';
-import { ASSET_DIRECTORY, loadPageAssets, type PageAssets } from './assets.ts';
-import {
-  renderFailurePage,
-  renderHomePage,
-  renderInvalidIdPage,
-  renderResultPage,
-} from './render.ts';
+import type { ApiError } from '../../../lib/errors.ts';
+import { ASSET_DIRECTORY, loadPageAssets } from './assets.ts';
+import { sendCheckPage } from './check.ts';
+import { getFailure } from './failureContent.ts';
+import { sendPage, type PageResponse } from './render.ts';
+import { sendReportFailurePage, submitReport } from './report.ts';
+import { REPORT_SENT } from './reportContent.ts';
 
-async function sendCheckPage(
-  context: Context,
-  assets: PageAssets,
-  request: Request,
-  response: Response,
-): Promise<void> {
+// Excludes URL syntax, with which company.example@impostor.example would name the impostor.
+const DOMAIN_PATTERN = /^[\p{L}\p{M}\p{N}.-]+$/u;
+
+const EVICTION_COOKIE_NAME = 'sentby_cache_eviction';
+const EVICTION_COOKIE_LIFETIME_MS = 10_000;
+
+/**
+ * Chromium restores a no-store page from its back/forward cache unless a cookie has changed since.
+ * The value is new in each response and is never read.
+ */
+function evictEarlierPages(request: Request, response: Response, next: NextFunction): void {
+  response.cookie(EVICTION_COOKIE_NAME, randomUUID(), {
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: request.secure,
+    maxAge: EVICTION_COOKIE_LIFETIME_MS,
+  });
+  next();
+}
+
+function preventIndexing(_request: Request, response: Response, next: NextFunction): void {
   response.setHeader('X-Robots-Tag', 'noindex, nofollow');
-  if (request.query.id === undefined) {
-    response.send(renderHomePage(assets));
-    return;
-  }
-
-  const typedId = String(request.query.id);
-  const publicId = parsePublicId(typedId);
-  // A malformed ID is never looked up, so it does not count against the limit.
-  if (!publicId) {
-    response.status(400).send(renderInvalidIdPage(assets, typedId));
-    return;
-  }
-
-  response.locals.publicId = publicId;
-  await context.rateLimiter.consumePoint(VERIFICATION_LIMIT, getClientNetwork(request));
-  response.send(renderResultPage(assets, await verifyAuthorization(context, publicId)));
+  next();
 }
 
 /** Only a browser navigation prefers HTML. Other clients get the API's `route_not_found`. */
@@ -46,30 +45,66 @@ function requireNavigation(request: Request, response: Response, next: NextFunct
   next(request.accepts('json', 'html') === 'html' ? undefined : 'router');
 }
 
-/** Serves verification as a web page, for people without the app. */
+function setPageDomain(
+  _request: Request,
+  response: Response,
+  next: NextFunction,
+  parameter: string,
+): void {
+  // A link copied from the end of a sentence has a full stop.
+  const domain = DOMAIN_PATTERN.test(parameter) && getWebsiteDomain(parameter.replace(/\.$/, ''));
+  response.locals.domain = domain || '';
+  response.locals.pagePath = `/check/${encodeURIComponent(domain || parameter)}`;
+  next();
+}
+
+function sendFailurePage(response: Response, error: ApiError): void {
+  sendPage(response, 'failure', { failure: getFailure(error.code, response.locals.publicId) });
+}
+
+/** Serves verification as web pages, for people without the app, and the privacy page. */
 export function createCheckPageRouter(context: Context): Router {
+  const { config, logger } = context;
   const assets = loadPageAssets();
-  const documentHeaders = createDocumentHeaders({
-    // Media URLs start with PUBLIC_URL, also when the page is opened under another host name.
-    imgSrc: ["'self'", context.config.publicUrl],
-    styleSrc: [assets.styleHashSource],
-  });
+  const preparePage = [
+    compression(),
+    createDocumentHeaders({
+      // Media URLs start with PUBLIC_URL, also when the page is opened under another host name.
+      imgSrc: ["'self'", config.publicUrl],
+      styleSrc: [assets.styleHashSource],
+    }),
+    (_request: Request, response: Response, next: NextFunction) => {
+      Object.assign(response.locals, { assets, pagePath: '/check' });
+      next();
+    },
+  ];
 
   const router = Router();
   router.get('/', (_request, response) => response.redirect('/check'));
-  router.get(
-    '/check',
-    compression(),
-    documentHeaders,
-    (request: Request, response: Response) => sendCheckPage(context, assets, request, response),
-    createErrorHandler(context.logger, (response, error) => {
-      response.send(renderFailurePage(assets, error.code, response.locals.publicId));
-    }),
-  );
   router.use('/assets', compression(), serveImmutableFiles(ASSET_DIRECTORY));
+  router.get('/privacy', ...preparePage, (_request, response) => {
+    sendPage(response, 'privacy', { supportEmail: config.supportEmail });
+  });
+
+  router.use('/check', ...preparePage, preventIndexing, evictEarlierPages);
+  router.param('domain', setPageDomain);
+  router.get('/check{/:domain}', (request: Request, response: PageResponse) =>
+    sendCheckPage(context, request, response),
+  );
+  router.post(
+    '/check{/:domain}/reports',
+    express.urlencoded({ limit: '1kb' }),
+    (request: Request, response: PageResponse) => submitReport(context, request, response),
+    createErrorHandler(logger, sendReportFailurePage),
+  );
+  router.get('/check{/:domain}/reports/sent', (_request, response) => {
+    sendPage(response, 'report', { outcome: REPORT_SENT });
+  });
+  router.use('/check', createErrorHandler(logger, sendFailurePage));
+
   // People copy this page's address from a card by hand, so a mistyped path also shows the form.
-  router.use(requireNavigation, compression(), documentHeaders, (_request, response) => {
-    response.status(404).send(renderHomePage(assets));
+  router.use(requireNavigation, ...preparePage, (_request, response) => {
+    sendPage(response.status(404), 'home');
   });
   return router;
 }
