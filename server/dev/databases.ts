@@ -15,7 +15,9 @@ function getDatabaseName(databaseUrl: string): string {
 
 /** Returns DATABASE_URL, or the URL of `databaseName` on the same server. */
 export function getDatabaseUrl(databaseName?: string): string {
-  const databaseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  const configuredUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  // `URL` needs a host after a user. A socket's `host` parameter takes precedence over it.
+  const databaseUrl = configuredUrl.replace('@/', '@localhost/');
   return databaseName ? replaceDatabaseName(databaseUrl, databaseName) : databaseUrl;
 }
 
@@ -27,7 +29,7 @@ async function useMaintenanceClient(
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new Error(
-      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${error.message || error.code}). ` +
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). ` +
         `Start it, or set DATABASE_URL, for example to ${DEFAULT_DATABASE_URL}`,
     );
   });

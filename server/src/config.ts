@@ -1,18 +1,23 @@
 import { isIP } from 'node:net';
 import path from 'node:path';
 import { z } from 'zod';
+import { getSocketHost } from './lib/socketAddress.ts';
 
 const httpUrl = z.url({ protocol: /^https?$/ });
 const originUrl = httpUrl.refine((url) => URL.parse(url)?.pathname === '/', 'Expected no path');
 
 function isSocketAddress(text: string): boolean {
-  const [, ipv4, ipv6] = /^(?:([\d.]+)|\[(.+)\])(?::\d+)?$/.exec(text) ?? [];
-  return isIP(ipv4 ?? ipv6 ?? '') !== 0;
+  return isIP(getSocketHost(text) ?? '') !== 0;
+}
+
+/** A socket's URL has a user but no host, which the driver accepts and `URL` does not. */
+function isDatabaseUrl(text: string): boolean {
+  return /^postgres(ql)?:\/\//.test(text) && URL.canParse(text.replace('@/', '@localhost/'));
 }
 
 const configSchema = z
   .object({
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+    DATABASE_URL: z.string().trim().refine(isDatabaseUrl, 'Expected a postgres:// URL'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     PUBLIC_URL: originUrl,

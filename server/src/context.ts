@@ -44,7 +44,7 @@ export function createContext(config: Config, overrides: Partial<Adapters> = {})
     rateLimiter: createRateLimiter(verificationDatabase.$client, config.authSecret),
     concurrencyLimiter: createConcurrencyLimiter(),
     clock: systemClock,
-    mailTransport: createSmtpTransport(config.smtpUrl, config.mailFrom),
+    mailTransport: createSmtpTransport(config),
     mediaStorage: createDiskStorage(config.mediaDirectory),
     dnsResolver: createDnsResolver(config.dnsServer),
     logger: pino({ level: config.logLevel, base: undefined }),
@@ -54,6 +54,7 @@ export function createContext(config: Config, overrides: Partial<Adapters> = {})
 }
 
 export async function closeContext(context: Context): Promise<void> {
+  context.mailTransport.closeConnections();
   const { verificationDatabase, database, revocationDatabase, bulkDatabase } = context;
   const databases = [verificationDatabase, database, revocationDatabase, bulkDatabase];
   await Promise.all(databases.map(({ $client }) => $client.end()));

@@ -12,7 +12,8 @@ import { invitationMail } from './features/companies/invitations/mail.ts';
 import { noticeMail } from './features/mail/notice.ts';
 import { deliverMail } from './features/mail/queue.ts';
 import { sweepImages } from './features/media/deletion.ts';
-import { pruneExpiredRows, unlockAbandonedJobs } from './features/operations/maintenance.ts';
+import { unlockAbandonedJobs } from './features/operations/jobLocks.ts';
+import { pruneExpiredRows } from './features/operations/maintenance.ts';
 
 const MAIL_KINDS = [
   signUpMail,

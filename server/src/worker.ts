@@ -1,14 +1,17 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run, type Job } from 'graphile-worker';
+import { Logger, run, type Job, type Runner, type TaskList } from 'graphile-worker';
+import type { Pool } from 'pg';
+import { SMTP_CONNECTION_COUNT } from './adapters/mailTransport.ts';
 import type { Context } from './context.ts';
-import { isDatabaseUnavailable } from './database/client.ts';
+import { isDatabaseUnavailable, isReadOnlyError } from './database/client.ts';
 import { createPool } from './database/pools.ts';
+import { addLockRenewal } from './features/operations/jobLocks.ts';
 import { createTaskList, CRONTAB } from './jobs.ts';
 import { describeErrorForLog } from './lib/errorDetails.ts';
 
-const CONCURRENT_JOB_COUNT = 6;
 const RESTART_DELAY_MS = 1000;
+const DRAIN_POLL_INTERVAL_MS = 10;
 
 interface Worker {
   stop(): Promise<void>;
@@ -24,8 +27,35 @@ function createQueueLogger({ logger }: Context): Logger {
   });
 }
 
+function createTasksWithLockRenewal(context: Context): TaskList {
+  const tasks = Object.entries(createTaskList(context));
+  return Object.fromEntries(
+    tasks.map(([name, task]) => [name, task && addLockRenewal(context, task)]),
+  );
+}
+
+/**
+ * Rejects with a failure to fetch jobs that the runner would repeat indefinitely: it caches the
+ * failure of its first fetch, and it keeps its connections to a server that has become read-only.
+ */
+function waitForLastingFailure({ events }: Runner): Promise<never> {
+  let hasFetched = false;
+  events.once('worker:getJob:empty', () => (hasFetched = true));
+  events.once('job:start', () => (hasFetched = true));
+  return new Promise((_resolve, reject) => {
+    events.on('worker:getJob:error', ({ error }) => {
+      if (!hasFetched || isReadOnlyError(error)) reject(error);
+    });
+  });
+}
+
+/** `end` alone would drop the queries that await a connection, such as the last jobs' outcomes. */
+async function drainPool(pool: Pool): Promise<void> {
+  while (pool.waitingCount > 0) await sleep(DRAIN_POLL_INTERVAL_MS);
+  await pool.end();
+}
+
 export function startWorker(context: Context): Worker {
-  const pgPool = createPool(context.config.databaseUrl, 'queue');
   const stopController = new AbortController();
   const stopRequested = once(stopController.signal, 'abort');
 
@@ -36,28 +66,32 @@ export function startWorker(context: Context): Worker {
     context.logger.error({ error: describeErrorForLog(error) }, 'Job outcome not recorded');
   }
 
-  async function runQueue(): Promise<void> {
+  function logFailure(error: unknown): void {
+    context.logger.error({ error: describeErrorForLog(error) }, 'Job queue stopped');
+  }
+
+  async function runQueue(pgPool: Pool): Promise<void> {
     const runner = await run({
       pgPool,
-      taskList: createTaskList(context),
+      taskList: createTasksWithLockRenewal(context),
       crontab: CRONTAB,
-      concurrency: CONCURRENT_JOB_COUNT,
+      concurrency: SMTP_CONNECTION_COUNT,
       logger: createQueueLogger(context),
       noHandleSignals: true,
     });
-    await Promise.race([runner.promise, stopRequested.then(() => runner.stop())]);
+    const mustStop = Promise.race([stopRequested, waitForLastingFailure(runner).catch(logFailure)]);
+    await Promise.race([runner.promise, mustStop.then(() => runner.stop())]);
   }
 
   // The queue fails to start while PostgreSQL is unreachable.
   async function runQueueUntilStopped(): Promise<void> {
     process.on('unhandledRejection', tolerateLostDatabase);
     while (!stopController.signal.aborted) {
-      await runQueue().catch((error: unknown) => {
-        context.logger.error({ error: describeErrorForLog(error) }, 'Job queue stopped');
-      });
+      const pgPool = createPool(context.config.databaseUrl, 'queue');
+      await runQueue(pgPool).catch(logFailure);
+      await drainPool(pgPool);
       await Promise.race([sleep(RESTART_DELAY_MS, null, { ref: false }), stopRequested]);
     }
-    await pgPool.end();
     process.off('unhandledRejection', tolerateLostDatabase);
   }
 

@@ -17,6 +17,10 @@ export function connectDatabase(databaseUrl: string, poolName: PoolName): Databa
   return drizzle(createPool(databaseUrl, poolName), DRIZZLE_OPTIONS);
 }
 
+export function isReadOnlyError(error: unknown): boolean {
+  return getErrorCode(error) === READ_ONLY_TRANSACTION;
+}
+
 /** Runs `callback` again if PostgreSQL rolled it back to resolve a deadlock. */
 export async function runInTransaction<Result>(
   database: Database,
@@ -30,7 +34,7 @@ export async function runInTransaction<Result>(
       return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback);
     } catch (error) {
       // After a failover, only a new connection reaches the writable server.
-      shouldReconnect = getErrorCode(error) === READ_ONLY_TRANSACTION;
+      shouldReconnect = isReadOnlyError(error);
       const isDeadlock = getErrorCode(error) === DEADLOCK_DETECTED;
       if (!isDeadlock || attemptNumber === MAX_TRANSACTION_ATTEMPT_COUNT) throw error;
     } finally {

@@ -18,6 +18,9 @@ export async function readMultipartBody(
   response: Response,
   maxFileBytes: number,
 ): Promise<unknown> {
+  // multer would wait indefinitely for a request that was aborted before it began to listen.
+  if (request.destroyed) throw new ApiError('validation_failed', 'The request was aborted');
+
   // The largest field is an import's list of row numbers.
   const limits = { fileSize: maxFileBytes, files: 1, fields: 16, fieldSize: 128 * 1024 };
   try {

@@ -19,10 +19,9 @@ interface ErrorDescription {
   frames?: string[];
 }
 
-/** True for the errors of the database, of parsers and of SMTP, whose reply is in `response`. */
 function canQuoteUserData(error: Error): boolean {
   const quotingTypes = [pg.DatabaseError, SyntaxError, URIError, ZodError];
-  return quotingTypes.some((type) => error instanceof type) || 'response' in error;
+  return quotingTypes.some((type) => error instanceof type);
 }
 
 export function describeErrorForLog(error: unknown): ErrorDescription {

@@ -39,6 +39,7 @@ export const STATUS_BY_ERROR_CODE = {
   database_unavailable: 503,
   media_unavailable: 503,
   server_busy: 503,
+  mail_delayed: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

@@ -1,11 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
 import {
   createCompany,
+  inbox,
   issueAuthorization,
   listMail,
   logLines,
   request,
   runConcurrently,
+  setDatabaseDefault,
   startInstanceWithWorker,
   startProxy,
 } from '../support/index.ts';
@@ -25,7 +27,7 @@ async function startInstanceWithInterruptedJobs(jobCount) {
 
   proxy.setMode('reset');
   for (const [index, resolveDelivery] of deliveryResolvers.entries()) {
-    resolveDelivery('sent');
+    resolveDelivery();
     await expect
       .poll(() => logLines.filter((line) => line.includes('"task"')))
       .toHaveLength(index + 1);
@@ -48,5 +50,46 @@ describe.each([1, 6])('a worker that loses PostgreSQL during %i jobs', (jobCount
     const { instance } = await startInstanceWithInterruptedJobs(jobCount);
 
     await expect(instance.stop()).resolves.toBeUndefined();
+  });
+});
+
+describe('a worker whose connections to PostgreSQL stall', () => {
+  async function startStalledInstance() {
+    const proxy = await startProxy('DATABASE_URL');
+    const instance = await startInstanceWithWorker({ DATABASE_URL: proxy.url });
+    const { admin } = await createCompany();
+    // Concurrent jobs make the worker open all of its connections.
+    await runConcurrently(6, () => issueAuthorization(admin));
+    await expect.poll(() => inbox).toHaveLength(6);
+    proxy.setMode('stall');
+    return { proxy, instance, admin };
+  }
+
+  it('delivers later mail through new connections', async () => {
+    const { proxy, admin } = await startStalledInstance();
+    proxy.setMode('forward');
+
+    const { body } = await issueAuthorization(admin);
+
+    await expect.poll(() => listMail(body.rep_email)).toHaveLength(1);
+  });
+
+  it('can be stopped', async () => {
+    const { instance } = await startStalledInstance();
+
+    await expect(instance.stop()).resolves.toBeUndefined();
+  });
+});
+
+describe('a worker that starts on a read-only database', () => {
+  it('delivers mail once new connections can write', async () => {
+    const { body } = await issueAuthorization((await createCompany()).admin);
+    const resetDefaults = await setDatabaseDefault('default_transaction_read_only = on');
+    await startInstanceWithWorker();
+    await expect.poll(() => logLines.join('')).toContain('25006');
+
+    await resetDefaults();
+
+    await expect.poll(() => listMail(body.rep_email)).toHaveLength(1);
   });
 });

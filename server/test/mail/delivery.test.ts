@@ -1,15 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import {
   createCompany,
-  createUser,
   fetchEmailStatus,
-  inbox,
   issueAuthorization,
   listMail,
   listQueuedJobs,
+  lockAuthorization,
   requestAs,
-  requestSignInCode,
-  runConcurrently,
   runQueuedJobs,
   skipRetryDelay,
   smtpRefusalCodes,
@@ -85,14 +82,17 @@ describe('mail delivery', () => {
     expect(await fetchEmailStatus(admin, id)).toBe('failed');
   });
 
-  it('sends a code ahead of notifications that were queued earlier', async () => {
-    await runConcurrently(3, queueIssueMail);
-    const { email } = await createUser();
+  it('sends once while a lock on the row keeps its status from being recorded', async () => {
+    const { admin, id, email } = await queueIssueMail();
+    const unlockRow = await lockAuthorization(id);
+    await runQueuedJobs();
 
-    await requestSignInCode(email);
+    await unlockRow();
+    await skipRetryDelay();
+    await runQueuedJobs();
 
-    expect(inbox).toHaveLength(4);
-    expect(inbox[0].recipients).toEqual([email]);
+    expect(await fetchEmailStatus(admin, id)).toBe('sent');
+    expect(listMail(email)).toHaveLength(1);
   });
 
   it('drops the issue email of an authorization that was revoked meanwhile', async () => {

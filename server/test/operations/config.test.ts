@@ -55,6 +55,14 @@ describe('loadConfig', () => {
     expect(loadConfigWith({ DNS_SERVER: dnsServer }).dnsServer).toBe(dnsServer);
   });
 
+  it.each([
+    'postgres://sentby:password@/sentby?host=/run/postgresql',
+    'postgresql:///sentby?host=/run/postgresql',
+    'postgres://sentby@%2Frun%2Fpostgresql/sentby',
+  ])('accepts the socket URL %s', (databaseUrl) => {
+    expect(loadConfigWith({ DATABASE_URL: databaseUrl }).databaseUrl).toBe(databaseUrl);
+  });
+
   it('treats an empty optional variable as unset', () => {
     expect(loadConfigWith({ IOS_APP_URL: '', PORT: '' })).toEqual(loadConfig(REQUIRED_VARIABLES));
   });

@@ -4,7 +4,9 @@ import {
   createCompany,
   fetchEmailStatus,
   issueAuthorization,
+  listQueuedJobs,
   request,
+  runConcurrently,
   startInstanceWithWorker,
 } from '../support/index.ts';
 
@@ -33,6 +35,24 @@ describe('stopping the server', () => {
     const { body } = await issueAuthorization(admin);
 
     await expect.poll(() => fetchEmailStatus(admin, body.id)).toBe('sent');
+  });
+
+  it('leaves no delivered mail in the queue for the next start to repeat', async () => {
+    const instance = await startInstanceWithWorker();
+    const { admin } = await createCompany();
+    const deliveryResolvers = [];
+    vi.spyOn(instance.context.mailTransport, 'sendMail').mockImplementation(
+      () => new Promise((resolve) => deliveryResolvers.push(resolve)),
+    );
+    await runConcurrently(6, () => issueAuthorization(admin));
+    await expect.poll(() => deliveryResolvers).toHaveLength(6);
+
+    const stopped = instance.stop();
+    for (const resolveDelivery of deliveryResolvers) resolveDelivery();
+    await stopped;
+
+    const jobs = await listQueuedJobs();
+    expect(jobs.filter(({ key }) => key?.includes('send_issue_mail'))).toEqual([]);
   });
 
   it('refuses new connections', async () => {

@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { LOOPBACK_ADDRESS } from '../../dev/loopback.ts';
 import { startServer } from '../../src/server.ts';
@@ -6,11 +7,9 @@ import { environment } from './environment.ts';
 import { createTestContext, type Instance } from './instance.ts';
 import { startTcpProxy, type TcpProxy } from './tcpProxy.ts';
 
-const DEFAULT_POSTGRESQL_PORT = 5432;
-
 /** Starts a proxy in front of the service that `variable` names. It stops when the test ends. */
 export async function startProxy(variable: 'DATABASE_URL' | 'SMTP_URL'): Promise<TcpProxy> {
-  const proxy = await startTcpProxy(environment[variable], DEFAULT_POSTGRESQL_PORT);
+  const proxy = await startTcpProxy(environment[variable]);
   onTestFinished(() => proxy.stop());
   return proxy;
 }
@@ -26,4 +25,31 @@ export async function startInstanceWithWorker(variables?: NodeJS.ProcessEnv): Pr
   const stop = (): Promise<void> => (stopPromise ??= server.stop());
   onTestFinished(stop);
   return { url: `http://${LOOPBACK_ADDRESS}:${server.port}`, context, stop };
+}
+
+/** Opens a connection outside the server's pools. It closes when the test ends. */
+async function connectClient(): Promise<pg.Client> {
+  const client = new pg.Client(environment.DATABASE_URL);
+  await client.connect();
+  onTestFinished(() => client.end());
+  return client;
+}
+
+/** Holds the row's lock until the test ends or calls the returned function. */
+export async function lockAuthorization(id: string): Promise<() => Promise<unknown>> {
+  const client = await connectClient();
+  await client.query('begin');
+  await client.query('select from authorizations where id = $1 for update', [id]);
+  return () => client.query('rollback');
+}
+
+/** Sets a default for new connections, until the test ends or calls the returned function. */
+export async function setDatabaseDefault(setting: string): Promise<() => Promise<void>> {
+  const client = await connectClient();
+  const resetDefaults = async (): Promise<void> => {
+    await client.query(`alter database ${client.database} reset all`);
+  };
+  await client.query(`alter database ${client.database} set ${setting}`);
+  onTestFinished(resetDefaults);
+  return resetDefaults;
 }

@@ -3,26 +3,37 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeEach } from 'vitest';
 import { listenOnFreePort, LOOPBACK_ADDRESS } from '../../dev/loopback.ts';
 
-export type ReceivedMail = ParsedMail & { recipients: string[] };
+export type ReceivedMail = ParsedMail & { recipients: string[]; ehloName: string };
 
 /** The messages that the SMTP server has accepted during the current test. */
 export const inbox: ReceivedMail[] = [];
 /** The reply code with which the SMTP server refuses a recipient. */
 export const smtpRefusalCodes = new Map<string, number>();
+/** The whole reply, such as `550 5.4.5 Quota exceeded`, with which it refuses every such command. */
+export const smtpRefusalReplies = new Map<'MAIL FROM' | 'RCPT TO' | 'DATA', string>();
+
+function createRefusal(reply: string | undefined): Error | null {
+  if (!reply) return null;
+  return Object.assign(new Error(reply.slice(4)), { responseCode: Number(reply.slice(0, 3)) });
+}
 
 const smtpServer = new SMTPServer({
   disabledCommands: ['AUTH', 'STARTTLS'],
   disableReverseLookup: true,
-  onRcptTo({ address }, _session, callback) {
-    const responseCode = smtpRefusalCodes.get(address);
-    callback(
-      responseCode ? Object.assign(new Error(`Refused ${address}`), { responseCode }) : null,
-    );
+  onMailFrom(_address, _session, callback) {
+    callback(createRefusal(smtpRefusalReplies.get('MAIL FROM')));
   },
-  async onData(stream, { envelope }, callback) {
+  onRcptTo({ address }, _session, callback) {
+    const replyCode = smtpRefusalCodes.get(address);
+    const reply = replyCode ? `${replyCode} Refused ${address}` : smtpRefusalReplies.get('RCPT TO');
+    callback(createRefusal(reply));
+  },
+  async onData(stream, { envelope, hostNameAppearsAs }, callback) {
     const recipients = envelope.rcptTo.map(({ address }) => address);
-    inbox.push({ ...(await simpleParser(stream, { keepCidLinks: true })), recipients });
-    callback();
+    const mail = await simpleParser(stream, { keepCidLinks: true });
+    const refusal = createRefusal(smtpRefusalReplies.get('DATA'));
+    if (!refusal) inbox.push({ ...mail, recipients, ehloName: hostNameAppearsAs });
+    callback(refusal);
   },
 });
 
@@ -35,6 +46,7 @@ export function listMail(recipient: string): ReceivedMail[] {
 beforeEach(() => {
   inbox.length = 0;
   smtpRefusalCodes.clear();
+  smtpRefusalReplies.clear();
 });
 
 afterAll(() => new Promise<void>((resolve) => smtpServer.close(resolve)));

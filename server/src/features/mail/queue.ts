@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import type { DeliveryStatus } from '../../adapters/mailTransport.ts';
+import type { DeliveryStatus, MailMessage } from '../../adapters/mailTransport.ts';
+import { SmtpError } from '../../adapters/smtpError.ts';
 import type { Context } from '../../context.ts';
 import type { Executor } from '../../database/client.ts';
+import { describeErrorForLog } from '../../lib/errorDetails.ts';
 import { deleteJobsByKeyPrefix, insertJobs } from './queries.ts';
 import { renderMail, type MailContent } from './render.ts';
 
@@ -12,10 +14,13 @@ const mailJobSchema = z.object({
   recipient: z.string(),
   resourceId: z.string().default(''),
   content: z.custom<MailContent>().optional(),
+  /** Set when the delivery has ended, and only this status remains to be recorded. */
+  status: z.enum(['sent', 'failed']).optional(),
 });
 
 /** `resourceId` is the authorization or invitation that the mail is about; codes have none. */
 export type MailJob = z.output<typeof mailJobSchema>;
+type MailJobInput = z.input<typeof mailJobSchema>;
 
 export interface MailKind {
   /** Queued jobs store it, so renaming it needs a migration. */
@@ -31,6 +36,11 @@ function getJobKeyPrefix(recipient: string): string {
   return `${recipient} `;
 }
 
+function getJobKey(kind: MailKind, job: MailJobInput): string {
+  const { recipient, resourceId = '', status = '' } = job;
+  return `${getJobKeyPrefix(recipient)}${kind.taskName} ${resourceId}${status}`;
+}
+
 /** The queue runs lower numbers first: codes, single mail, then bulk mail by its batch's size. */
 function getPriorityNumber(kind: MailKind, batchSize: number): number {
   return kind.priority === 'high' ? 0 : batchSize;
@@ -40,12 +50,12 @@ function getPriorityNumber(kind: MailKind, batchSize: number): number {
 export async function queueMail(
   transaction: Executor,
   kind: MailKind,
-  jobs: z.input<typeof mailJobSchema>[],
+  jobs: MailJobInput[],
 ): Promise<void> {
   const jobSpecs = jobs.map((job) => ({
     identifier: kind.taskName,
     payload: job,
-    job_key: `${getJobKeyPrefix(job.recipient)}${kind.taskName} ${job.resourceId ?? ''}`,
+    job_key: getJobKey(kind, job),
     priority: getPriorityNumber(kind, jobs.length),
     max_attempts: MAX_ATTEMPT_COUNT,
   }));
@@ -56,6 +66,23 @@ export async function cancelQueuedMail(transaction: Executor, recipient: string)
   await deleteJobsByKeyPrefix(transaction, getJobKeyPrefix(recipient));
 }
 
+async function attemptDelivery(
+  { mailTransport, logger }: Context,
+  kind: MailKind,
+  message: MailMessage,
+  attemptNumber: number,
+): Promise<DeliveryStatus> {
+  try {
+    await mailTransport.sendMail(message);
+    return 'sent';
+  } catch (error) {
+    const isPermanent = error instanceof SmtpError && error.isPermanent;
+    if (!isPermanent && attemptNumber < MAX_ATTEMPT_COUNT) throw error;
+    logger.warn({ task: kind.taskName, error: describeErrorForLog(error) }, 'Mail delivery failed');
+    return 'failed';
+  }
+}
+
 /** Runs one queued job. It rejects on a temporary failure, which makes the queue retry. */
 export async function deliverMail(
   context: Context,
@@ -64,14 +91,17 @@ export async function deliverMail(
   attemptNumber: number,
 ): Promise<void> {
   const job = mailJobSchema.parse(payload);
+  if (job.status) return kind.recordDelivery?.(context, job, job.status);
+
   const content = await kind.composeMail(context, job);
   if (!content) return;
 
   const message = renderMail(job.recipient, content);
-  const status = await context.mailTransport.sendMail(message).catch((error: unknown) => {
-    if (attemptNumber < MAX_ATTEMPT_COUNT) throw error;
-    return 'failed' as const;
-  });
-  if (status === 'failed') context.logger.warn({ task: kind.taskName }, 'Mail delivery failed');
-  await kind.recordDelivery?.(context, job, status);
+  const status = await attemptDelivery(context, kind, message, attemptNumber);
+  try {
+    await kind.recordDelivery?.(context, job, status);
+  } catch {
+    // A retry of this job would send the mail again, for as long as its row stayed locked.
+    await queueMail(context.bulkDatabase, kind, [{ ...job, status }]);
+  }
 }

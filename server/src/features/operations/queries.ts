@@ -1,5 +1,7 @@
 import { and, eq, lt, notExists, sql } from 'drizzle-orm';
+import { RECIPIENT_FAULT_PREFIX } from '../../adapters/smtpError.ts';
 import type { Executor } from '../../database/client.ts';
+import { getOnlyRow } from '../../database/rows.ts';
 import { oneTimeCodes, sessions, users } from '../../database/schema/accounts.ts';
 import { accessLosses, invitations } from '../../database/schema/companies.ts';
 import { dailyEmailCounts, rateLimits } from '../../database/schema/limits.ts';
@@ -39,11 +41,37 @@ export async function deleteExhaustedJobs(executor: Executor): Promise<void> {
     ))`);
 }
 
-/** Considers only mail jobs, because the other jobs have no bound on their duration. */
-export async function unlockWorkers(executor: Executor, lockedBefore: Date): Promise<void> {
+export async function renewJobLock(executor: Executor, jobId: string): Promise<void> {
   await executor.execute(sql`
-    select graphile_worker.force_unlock_workers(array(
-      select distinct locked_by from graphile_worker.jobs
-      where locked_at < ${lockedBefore} and task_identifier like 'send%mail'
-    ))`);
+    update graphile_worker._private_jobs set locked_at = now()
+    where id = ${jobId} and locked_at is not null`);
+}
+
+/** The queue's `force_unlock_workers` would also release the running jobs of the same instance. */
+export async function unlockJobs(executor: Executor, lockAgeSeconds: number): Promise<void> {
+  await executor.execute(sql`
+    update graphile_worker._private_jobs set locked_at = null, locked_by = null
+    where locked_at < now() - make_interval(secs => ${lockAgeSeconds})`);
+}
+
+/**
+ * Counts the mail that has waited `minutes` because the relay fails or no worker takes it. One
+ * recipient's full mailbox does not count, nor does a long queue that is being worked on.
+ */
+export async function countStuckMail(executor: Executor, minutes: number): Promise<number> {
+  const cutoff = sql`now() - make_interval(mins => ${minutes})`;
+  const isFailing = sql`
+    created_at < ${cutoff} and not starts_with(last_error, ${RECIPIENT_FAULT_PREFIX})`;
+  const isUnattended = sql`
+    run_at < ${cutoff} and not exists (select from graphile_worker.jobs where locked_at > ${cutoff})`;
+  const { rows } = await executor.execute<{ count: number }>(sql`
+    select count(*)::int from graphile_worker.jobs
+    where task_identifier like 'send%mail' and attempts < max_attempts
+      and ((${isFailing}) or (${isUnattended}))`);
+  return getOnlyRow(rows).count;
+}
+
+/** Changes nothing, but fails on a read-only database, where no check could be recorded. */
+export async function assertDatabaseWritable(executor: Executor): Promise<void> {
+  await executor.delete(rateLimits).where(sql`false`);
 }
