@@ -5,6 +5,7 @@ import {
   createCompany,
   expect,
   openDashboard,
+  readNextCode,
   signInToDashboard,
   test,
 } from '@/e2e/support';
@@ -38,7 +39,7 @@ test('an unreachable server at startup offers a retry that keeps the session', a
 
   await clickButton(page, 'Try again');
 
-  await expect(page).toHaveURL('/dashboard/welcome');
+  await expect(page).toHaveURL('/dashboard/welcome/company');
 });
 
 test('signing out lasts across a page load', async ({ page }) => {
@@ -68,4 +69,65 @@ test("a company's last admin is told to remove the company first", async ({ page
   await deleteAccount(page);
 
   await expect(page.getByRole('alert')).toContainText('remove the company first');
+});
+
+test.describe('setting a new password', () => {
+  const NEW_PASSWORD = 'lantern-orchard-57';
+
+  async function setNewPassword(page: Page) {
+    const account = await createAccount();
+    await signInToDashboard(page, account, '/account');
+    await clickButton(page, 'Set a new password');
+    await page.getByLabel('Code').fill(await readNextCode(account.email));
+    await page.getByLabel('New password', { exact: true }).fill(NEW_PASSWORD);
+    await clickButton(page, 'Save password');
+    await page.getByText('Password saved').waitFor();
+    return account;
+  }
+
+  test('makes that password sign in', async ({ page }) => {
+    const { email } = await setNewPassword(page);
+
+    await clickButton(page, 'Sign out');
+    await submitSignIn(page, email, NEW_PASSWORD);
+
+    await expect(page).toHaveURL('/dashboard/welcome/company');
+  });
+
+  test('ends the other sessions', async ({ page }) => {
+    const { client } = await setNewPassword(page);
+
+    expect((await client.GET('/me')).response.status).toBe(401);
+  });
+
+  test('keeps this session across a reload', async ({ page }) => {
+    await setNewPassword(page);
+
+    await page.reload();
+
+    await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  });
+});
+
+test('the daily summary stays off after a reload', async ({ page }) => {
+  await signInToDashboard(page, (await createCompany()).admin, '/account');
+
+  await page.getByRole('switch', { name: 'daily summary', checked: true }).press('Space');
+  await page.getByText('Daily summary turned off').waitFor();
+  await page.reload();
+
+  await expect(
+    page.getByRole('switch', { name: 'daily summary', disabled: false }),
+  ).not.toBeChecked();
+});
+
+test('Account links to the privacy page', async ({ page }) => {
+  await signInToDashboard(page, await createAccount(), '/account');
+
+  const [privacyPage] = await Promise.all([
+    page.waitForEvent('popup'),
+    page.getByRole('link', { name: 'Read about privacy' }).click(),
+  ]);
+
+  await expect(privacyPage.getByRole('heading', { level: 1 })).toContainText(/privacy/i);
 });

@@ -44,7 +44,7 @@ test('a missing record has its own message', async ({ page }) => {
 test('a record with another value has its own message', async ({ page }) => {
   const website = generateDomain();
   const { admin } = await createCompany({ website });
-  await setTxtRecords(`_sentby.${website}`, ['another-value']);
+  await setTxtRecords(`_sentby.${website}`, ['sentby-verification=another-value']);
   await signInToDashboard(page, admin, '/company');
 
   await clickButton(page, 'Check now');
@@ -70,6 +70,7 @@ test('saving another website asks to confirm the new domain', async ({ page }) =
 
   await page.getByLabel('Website (optional)').fill('www.harbor.example');
   await clickButton(page, 'Save changes');
+  await clickButton(page, 'Change website');
 
   await expect(page.getByRole('group', { name: 'Record name' })).toHaveText(
     '_sentby.harbor.example',

@@ -1,16 +1,20 @@
 import type { Page } from '@playwright/test';
 
 import {
+  addAdmin,
   createAccount,
   createCompany,
+  createInvitee,
   generateEmail,
+  inviteAdmin,
   openDashboard,
-  requireSuccess,
+  removeAdmin,
   SAMPLE_ADMIN,
   SAMPLE_IDS,
   signInToDashboard,
 } from '@/e2e/support';
 
+import { openProfile, openSuspendedProfile, submitInvitation, updateCompany } from './companySteps';
 import { clickButton, fillIssueForm, getRow } from './helpers';
 
 export async function openSampleDetail(
@@ -44,12 +48,10 @@ export const SCREENS: Record<string, (page: Page) => Promise<void>> = {
     await page.getByLabel('Company name').waitFor();
   },
   invitation: async (page) => {
-    const { admin } = await createCompany({ isDomainVerified: true });
-    const invitee = await createAccount();
-    await requireSuccess(
-      admin.client.POST('/company/invitations', { body: { email: invitee.email } }),
+    await signInToDashboard(
+      page,
+      await createInvitee(await createCompany({ isDomainVerified: true })),
     );
-    await signInToDashboard(page, invitee);
     await page.getByRole('button', { name: 'Accept invitation' }).waitFor();
   },
   'table-empty': async (page) => {
@@ -83,6 +85,42 @@ export const SCREENS: Record<string, (page: Page) => Promise<void>> = {
   'company-unconfirmed': async (page) => {
     await signInToDashboard(page, (await createCompany()).admin, '/company');
     await page.getByRole('button', { name: 'Check now' }).waitFor();
+  },
+  'company-confirmed': async (page) => {
+    await signInToDashboard(page, SAMPLE_ADMIN, '/company');
+    await page.getByText('Keep this TXT record').waitFor();
+  },
+  'company-conflict': async (page) => {
+    await updateCompany(await openProfile(page), { name: 'Northgate Power', website: null });
+    await page.getByLabel('Description').fill('Gas, electricity and heat pumps.');
+    await clickButton(page, 'Save changes');
+    await page.getByText('Not saved yet').waitFor();
+  },
+  'company-suspended': openSuspendedProfile,
+  leaflet: async (page) => {
+    await signInToDashboard(page, SAMPLE_ADMIN, '/company/leaflet');
+    await page.getByRole('figure', { name: 'Leaflet' }).waitFor();
+  },
+  'access-loss': async (page) => {
+    const company = await createCompany();
+    const removedAdmin = await addAdmin(company);
+    await removeAdmin(company.admin, removedAdmin);
+    await signInToDashboard(page, removedAdmin);
+    await page.getByText('You’re no longer an admin').waitFor();
+  },
+  'invite-code': async (page) => {
+    await signInToDashboard(page, (await createCompany()).admin, '/admins');
+    await submitInvitation(page, 'noor@northgate.example');
+    await page.getByLabel('Code').fill('4827');
+  },
+  'account-invited': async (page) => {
+    const { admin } = await createCompany();
+    await inviteAdmin(
+      (await createCompany({ name: 'Harbor Fiber', logo: 'harbor' })).admin,
+      admin.email,
+    );
+    await signInToDashboard(page, admin, '/account');
+    await page.getByText('To accept, first').waitFor();
   },
   admins: async (page) => {
     await signInToDashboard(page, SAMPLE_ADMIN, '/admins');

@@ -6,6 +6,7 @@ export * from './app';
 export * from './dashboard';
 export * from './dns';
 export * from './factories/accounts';
+export * from './factories/admins';
 export * from './factories/authorizations';
 export * from './factories/companies';
 export * from './fixtures';

@@ -76,7 +76,6 @@ for (const [status, rowText] of Object.entries({
 for (const { name, path, text } of [
   { name: 'table-no-matches', path: '/authorizations?search=nobody', text: 'No matches' },
   { name: 'detail-not-found', path: '/authorizations/unknown', text: 'Authorization not found' },
-  { name: 'company-confirmed', path: '/company', text: 'Keep this TXT record' },
   { name: 'page-not-found', path: '/unknown', text: 'There’s nothing here' },
 ]) {
   test(name, async ({ page }) => {
@@ -98,11 +97,3 @@ for (const { name, path, button } of [
     await captureScreen(page, name);
   });
 }
-
-test('admins-invited', async ({ page }) => {
-  await signInToDashboard(page, (await createCompany()).admin, '/admins');
-  await page.getByLabel('Work email').fill(generateEmail('ruth'));
-  await clickButton(page, 'Send invitation');
-  await page.getByText('Can accept until').waitFor();
-  await captureScreen(page, 'admins-invited');
-});

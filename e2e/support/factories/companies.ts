@@ -16,13 +16,14 @@ export type CompanyOptions = {
   isDomainVerified?: boolean;
 };
 
-/** Publishes the TXT record that the server expects for the company of `admin`. */
-async function publishDomainRecord(admin: Account): Promise<void> {
+/** Publishes the TXT record for the company of `admin`, and has the server check it. */
+export async function confirmDomain(admin: Account): Promise<void> {
   const { record_name, record_value } = await requireSuccess(admin.client.GET('/company/domain'));
   if (!record_name || !record_value) {
     throw new Error(`The company of ${admin.email} has no website, so it has no TXT record.`);
   }
   await setTxtRecords(record_name, [record_value]);
+  await requireSuccess(admin.client.POST('/company/domain/verify'));
 }
 
 export async function createCompany(options: CompanyOptions = {}): Promise<Company> {
@@ -40,9 +41,6 @@ export async function createCompany(options: CompanyOptions = {}): Promise<Compa
   if (logo) {
     await requireSuccess(client.PUT('/company/logo', createUploadOptions(getLogoPath(logo))));
   }
-  if (isDomainVerified) {
-    await publishDomainRecord(admin);
-    await requireSuccess(client.POST('/company/domain/verify'));
-  }
+  if (isDomainVerified) await confirmDomain(admin);
   return { ...(await requireSuccess(client.GET('/company'))), admin };
 }

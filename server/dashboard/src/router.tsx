@@ -60,6 +60,10 @@ const companyRoutes: RouteObject[] = [
     lazy: createLazyRoute(() => import('./features/company/CompanyPage'), 'CompanyPage'),
   },
   {
+    path: 'company/leaflet',
+    lazy: createLazyRoute(() => import('./features/company/customers/LeafletPage'), 'LeafletPage'),
+  },
+  {
     path: 'admins',
     lazy: createLazyRoute(() => import('./features/admins/AdminsPage'), 'AdminsPage'),
   },
@@ -73,6 +77,13 @@ const userRoutes: RouteObject[] = [
       {
         path: 'welcome',
         lazy: createLazyRoute(() => import('./features/welcome/WelcomePage'), 'WelcomePage'),
+      },
+      {
+        path: 'welcome/company',
+        lazy: createLazyRoute(
+          () => import('./features/welcome/CreateCompanyPage'),
+          'CreateCompanyPage',
+        ),
       },
     ],
   },

@@ -27,6 +27,12 @@ describe('getErrorMessage', () => {
     expect(getErrorMessage(error)).toContain('500 emails a day and have 1 email left');
   });
 
+  it('names the pixel limit of an image that exceeds it', () => {
+    const error = createError({ code: 'unsupported_image', details: { limit: 25_000_000 } });
+
+    expect(getErrorMessage(error)).toContain('over 25 megapixels');
+  });
+
   it.each([createError({ code: 'internal_error' }), new TypeError('Technical message')])(
     'never shows the technical message of %s',
     (error) => {

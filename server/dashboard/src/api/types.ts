@@ -2,6 +2,7 @@ import type { components, paths } from './schema';
 
 type Schemas = components['schemas'];
 
+export type AccessLoss = NonNullable<ResponseBody<'/me/access-loss'>['access_loss']>;
 export type Admin = Schemas['Admin'];
 export type Authorization = Schemas['CompanyAuthorization'];
 export type Company = Schemas['Company'];

@@ -1,8 +1,10 @@
 import { Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { runOrRequestCode } from '../api/reauthentication';
 import { useFormSubmission } from '../hooks/useFormSubmission';
 import { matchesPhrase } from '../lib/phrases';
+import { ReauthenticationForm } from './code/ReauthenticationForm';
 import { DialogForm } from './DialogForm';
 
 interface ConfirmFormProps {
@@ -13,6 +15,7 @@ interface ConfirmFormProps {
   children: ReactNode;
 }
 
+/** Continues with an emailed code when the server requires one for `onConfirm`. */
 export function ConfirmForm({
   submitLabel,
   phrase = '',
@@ -26,8 +29,21 @@ export function ConfirmForm({
         matchesPhrase(value, phrase) ? null : 'That doesn’t match. Type it as shown above.',
     },
   });
-  const submission = useFormSubmission(form, onConfirm);
+  // Stored as it was confirmed, since a refetch during the code step can change `onConfirm`.
+  const [confirmedAction, setConfirmedAction] = useState<{ run: () => Promise<unknown> }>();
+  const submission = useFormSubmission(form, () =>
+    runOrRequestCode(onConfirm, () => setConfirmedAction({ run: onConfirm })),
+  );
 
+  if (confirmedAction) {
+    return (
+      <ReauthenticationForm
+        submitLabel={submitLabel}
+        tone="danger"
+        onVerified={confirmedAction.run}
+      />
+    );
+  }
   return (
     <DialogForm submission={submission} submitLabel={submitLabel} tone="danger">
       <Text c="dimmed">{children}</Text>

@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
-import { Navigate, Outlet, useLocation, useOutletContext, useSearchParams } from 'react-router';
-import type { Company } from '../api/types';
+import { Navigate, Outlet, useLocation, useSearchParams } from 'react-router';
+import { useOptionalCompany } from '../hooks/useCompany';
 import { useUser } from '../hooks/useUser';
 
 /** Excludes "//host" and "/\host", which browsers resolve to another origin. */
@@ -27,11 +27,13 @@ export function RequireNoUser(): ReactNode {
 }
 
 export function RequireCompany(): ReactNode {
-  const company = useOutletContext<Company | null>();
-  return company ? <Outlet context={company} /> : <Navigate to="/welcome" replace />;
+  const company = useOptionalCompany();
+  if (!company) return <Navigate to="/welcome" replace />;
+  // The key discards the forms and dialogs that were opened for another company.
+  return <Outlet key={company.id} context={company} />;
 }
 
 export function RequireNoCompany(): ReactNode {
-  const company = useOutletContext<Company | null>();
+  const company = useOptionalCompany();
   return company ? <Navigate to="/authorizations" replace /> : <Outlet />;
 }

@@ -72,6 +72,12 @@
     }
   }
 
+  .privacyLink {
+    align-self: flex-start;
+    margin-bottom: -1rem;
+    padding: 0.5rem 1rem;
+  }
+
   .identity {
     padding: 1rem 0.25rem 0;
     border-top: var(--border);
@@ -113,6 +119,11 @@
       border-radius: 0 0 3px 3px;
       background: var(--color-accent);
     }
+  }
+
+  /* The Account page has the same link. */
+  .privacyLink {
+    display: none;
   }
 
   .identity {

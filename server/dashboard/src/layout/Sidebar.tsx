@@ -14,6 +14,7 @@ import { NavLink } from 'react-router';
 import type { Company } from '../api/types';
 import { Brand } from '../components/Brand';
 import { CompanyLogo } from '../components/CompanyLogo';
+import { PrivacyLink } from '../components/PrivacyLink';
 import { useUser } from '../hooks/useUser';
 import classes from './Sidebar.module.css';
 
@@ -56,6 +57,9 @@ export function Sidebar({ company }: { company: Company | null }): ReactNode {
           </NavLink>
         ))}
       </nav>
+      <PrivacyLink size="xs" fw={500} c="dimmed" className={classes.privacyLink}>
+        Privacy
+      </PrivacyLink>
       <div className={classes.identity}>
         {company && <CompanyLogo name={company.name} logoUrl={company.logo_url} />}
         <div className={classes.names}>

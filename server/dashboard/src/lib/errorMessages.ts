@@ -20,7 +20,7 @@ export const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
     'You’re the company’s only admin. Add another admin or remove the company first.',
   already_company_admin: 'This account is already an admin.',
   version_conflict: 'The company has changed since you opened this page. Check it and try again.',
-  photo_changed: 'They’ve just changed their photo. Look at the new one before you decide.',
+  photo_changed: 'Their photo has just changed, so nothing was decided. Look at the new one first.',
   reauthentication_required: 'Your confirmation has expired. Send a new code and try again.',
   company_suspended: 'That isn’t possible while the company is suspended.',
   domain_suspended:

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { IoExitOutline, IoPersonRemoveOutline } from 'react-icons/io5';
-import type { Admin } from '../../api/types';
+import type { Admin, Invitation } from '../../api/types';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { Pill } from '../../components/Pill';
@@ -12,10 +12,26 @@ import { MemberRow } from './MemberRow';
 
 interface AdminRowProps {
   admin: Admin;
-  isOnlyAdmin: boolean;
+  /** The open invitations that `admin` sent, which are deleted with their access. */
+  sentInvitations: Invitation[];
+  canLeave: boolean;
+  canRemove: boolean;
 }
 
-export function AdminRow({ admin, isOnlyAdmin }: AdminRowProps): ReactNode {
+const listFormat = new Intl.ListFormat('en');
+
+function describeCanceledInvitations(invitations: Invitation[]): string {
+  if (invitations.length === 0) return '';
+  const emails = listFormat.format(invitations.map((invitation) => invitation.email));
+  return `This also cancels the ${invitations.length === 1 ? 'invitation' : 'invitations'} to ${emails}.`;
+}
+
+export function AdminRow({
+  admin,
+  sentInvitations,
+  canLeave,
+  canRemove,
+}: AdminRowProps): ReactNode {
   const isCurrentUser = useUser()?.id === admin.user_id;
   const name = admin.display_name ?? admin.email;
 
@@ -39,7 +55,7 @@ export function AdminRow({ admin, isOnlyAdmin }: AdminRowProps): ReactNode {
         </>
       }
     >
-      {!isCurrentUser && (
+      {!isCurrentUser && canRemove && (
         <ConfirmButton
           label="Remove"
           buttonProps={{ variant: 'subtle', 'aria-label': `Remove ${admin.email}` }}
@@ -47,10 +63,11 @@ export function AdminRow({ admin, isOnlyAdmin }: AdminRowProps): ReactNode {
           icon={IoPersonRemoveOutline}
           onConfirm={() => removeAdmin(admin.user_id).then(() => showSuccessToast('Admin removed'))}
         >
-          {admin.email} loses access straight away. The authorizations they issued stay as they are.
+          {admin.email} loses access straight away. The authorizations they issued stay as they are.{' '}
+          {describeCanceledInvitations(sentInvitations)}
         </ConfirmButton>
       )}
-      {isCurrentUser && !isOnlyAdmin && (
+      {isCurrentUser && canLeave && (
         <ConfirmButton
           label="Leave"
           buttonProps={{ variant: 'subtle' }}
@@ -60,7 +77,8 @@ export function AdminRow({ admin, isOnlyAdmin }: AdminRowProps): ReactNode {
             leaveCompany(admin.user_id).then(() => showSuccessToast('You’ve left the company'))
           }
         >
-          You lose access straight away. To come back, you’ll need an invitation from another admin.
+          You lose access straight away. To come back, you’ll need an invitation from another admin.{' '}
+          {describeCanceledInvitations(sentInvitations)}
         </ConfirmButton>
       )}
     </MemberRow>

@@ -14,27 +14,38 @@ import classes from './MemberRow.module.css';
 export function AdminsPage(): ReactNode {
   const company = useCompany();
   const { data, error, refetch } = useAdmins();
-  const hasOneAdmin = data?.admins.length === 1;
+  // The only admin of a suspended company can leave, since they cannot remove it.
+  const canLeave = data?.admins.length !== 1 || company.suspension !== null;
 
   return (
     <Page title="Admins" subtitle={`The people who manage ${company.name}`} width="narrow">
-      <SectionCard
-        title="Invite an admin"
-        description="Admins can do everything you can: issue and revoke authorizations, edit the profile, and add or remove admins."
-      >
-        <InviteForm />
-      </SectionCard>
+      {!company.suspension && (
+        <SectionCard
+          title="Invite an admin"
+          description="Admins can do everything you can: issue and revoke authorizations, edit the profile, and add or remove admins."
+        >
+          <InviteForm />
+        </SectionCard>
+      )}
       <SectionCard title="Current admins">
         {!data &&
           (error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={2} />)}
         {data && (
           <ul className={classes.list}>
             {data.admins.map((admin) => (
-              <AdminRow key={admin.user_id} admin={admin} isOnlyAdmin={hasOneAdmin} />
+              <AdminRow
+                key={admin.user_id}
+                admin={admin}
+                sentInvitations={data.invitations.filter(
+                  (invitation) => invitation.invited_by_user_id === admin.user_id,
+                )}
+                canLeave={canLeave}
+                canRemove={!company.suspension}
+              />
             ))}
           </ul>
         )}
-        {hasOneAdmin && (
+        {!canLeave && (
           <Text size="xs" c="dimmed">
             You’re the only admin. You can leave once someone else has joined.
           </Text>

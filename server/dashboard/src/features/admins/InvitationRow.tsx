@@ -1,8 +1,9 @@
 import { Button, ThemeIcon } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { IoMailOutline } from 'react-icons/io5';
+import { IoAlertCircle, IoMailOutline } from 'react-icons/io5';
 import type { Invitation } from '../../api/types';
+import { Pill } from '../../components/Pill';
 import { formatDate } from '../../lib/dates';
 import { showErrorToast, showSuccessToast } from '../../lib/toasts';
 import { cancelInvitation } from './adminService';
@@ -14,6 +15,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
     onSuccess: () => showSuccessToast('Invitation canceled'),
     onError: showErrorToast,
   });
+  const hasEmailFailed = invitation.email_status === 'failed';
 
   return (
     <MemberRow
@@ -22,8 +24,21 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
           <IoMailOutline size={18} />
         </ThemeIcon>
       }
-      title={invitation.email}
-      description={`Can accept until ${formatDate(invitation.expires_at)}`}
+      title={
+        <>
+          {invitation.email}{' '}
+          {hasEmailFailed && (
+            <Pill tone="danger" icon={IoAlertCircle}>
+              Email failed
+            </Pill>
+          )}
+        </>
+      }
+      description={
+        hasEmailFailed
+          ? 'We couldn’t deliver the invitation. Check the address and invite them again.'
+          : `Can accept until ${formatDate(invitation.expires_at)}`
+      }
     >
       <Button
         variant="subtle"

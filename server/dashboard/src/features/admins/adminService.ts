@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../api/client';
-import { queryClient, queryKeys, setCompany } from '../../api/queryClient';
+import { POLL_INTERVAL_MS, queryClient, queryKeys, setCompany } from '../../api/queryClient';
 import { getData } from '../../api/request';
 import type { ResponseBody } from '../../api/types';
 
@@ -8,6 +8,7 @@ export function useAdmins(): UseQueryResult<ResponseBody<'/company/admins'>> {
   return useQuery({
     queryKey: queryKeys.admins,
     queryFn: () => getData(api.GET('/company/admins')),
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

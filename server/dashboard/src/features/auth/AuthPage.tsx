@@ -3,6 +3,7 @@ import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Brand } from '../../components/Brand';
 import { ResultPreview } from '../../components/preview/ResultPreview';
+import { PrivacyLink } from '../../components/PrivacyLink';
 import classes from './AuthPage.module.css';
 
 interface AuthPageProps {
@@ -49,6 +50,9 @@ export function AuthPage({ title, description, footer, children }: AuthPageProps
           <Text c="dimmed" ta="center">
             {footer}
           </Text>
+          <PrivacyLink size="xs" fw={400} c="dimmed" underline="always" mx="auto" py={4}>
+            Privacy
+          </PrivacyLink>
         </Stack>
       </main>
     </div>

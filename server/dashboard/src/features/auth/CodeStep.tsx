@@ -1,24 +1,21 @@
-import { Anchor, Button, Stack, Text, TextInput } from '@mantine/core';
-import { hasLength, useForm } from '@mantine/form';
+import { Anchor, Button, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { CodeField } from '../../components/code/CodeField';
+import { ResendCodeButton } from '../../components/code/ResendCodeButton';
+import { CODE_LENGTH, useCodeForm } from '../../components/code/useCodeForm';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { validateRequired } from '../../lib/fieldMessages';
 import { AuthPage } from './AuthPage';
 import type { CodeCredentials } from './authService';
-import classes from './CodeStep.module.css';
 import { PasswordField } from './PasswordField';
-import { ResendCodeButton } from './ResendCodeButton';
 import type { CodeFlow } from './useCodeFlow';
-
-const CODE_LENGTH = 6;
 
 interface CodeStepProps {
   flow: CodeFlow;
   submitLabel: string;
   /** Explains an email that contains no code. */
   hint?: string;
-  hasPasswordField?: boolean;
+  /** Adds a required password field, whose value replaces the password of the email step. */
+  passwordField?: { label: string; description: string };
   onSubmit: (credentials: CodeCredentials) => Promise<void>;
 }
 
@@ -26,60 +23,39 @@ export function CodeStep({
   flow,
   submitLabel,
   hint = 'If this address has no account yet, our email says so.',
-  hasPasswordField = false,
+  passwordField,
   onSubmit,
 }: CodeStepProps): ReactNode {
-  const form = useForm<CodeCredentials>({
-    initialValues: { ...flow.form.values, code: '' },
-    validate: {
-      code: hasLength(CODE_LENGTH, `Enter all ${CODE_LENGTH} digits.`),
-      password: hasPasswordField ? validateRequired : undefined,
-    },
+  const { email, password } = flow.form.values;
+  const codeForm = useCodeForm({
+    hasPasswordField: passwordField !== undefined,
+    onSubmit: (values) =>
+      onSubmit({ email, code: values.code, password: values.password || password }),
+    onResend: flow.resendCode,
   });
-  const { submit, isPending, error } = useFormSubmission(form, onSubmit);
-
-  function changeCode(text: string): void {
-    const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
-    if (code === form.values.code) return;
-    form.setFieldValue('code', code);
-    if (code.length === CODE_LENGTH && !hasPasswordField) submit();
-  }
+  const { form, submission } = codeForm;
 
   return (
     <AuthPage
       title="Check your email"
-      description={`Enter the ${CODE_LENGTH}-digit code we sent to ${form.values.email.trim()}.`}
+      description={`Enter the ${CODE_LENGTH}-digit code we sent to ${email.trim()}.`}
       footer={
         <Anchor component="button" onClick={flow.changeEmail}>
           Go back
         </Anchor>
       }
     >
-      <form onSubmit={submit}>
+      <form onSubmit={submission.submit}>
         <Stack>
-          <TextInput
-            label="Code"
-            description="The code works for 10 minutes."
-            placeholder={'•'.repeat(CODE_LENGTH)}
-            inputMode="numeric"
-            autoComplete="one-time-code"
-            autoFocus
-            classNames={{ input: classes.codeInput }}
-            {...form.getInputProps('code')}
-            onChange={(event) => changeCode(event.currentTarget.value)}
-          />
-          {hasPasswordField && (
-            <PasswordField
-              label="New password"
-              description="At least 8 characters. You’ll be signed out everywhere else."
-              {...form.getInputProps('password')}
-            />
+          <CodeField codeForm={codeForm} />
+          {passwordField && (
+            <PasswordField {...passwordField} {...form.getInputProps('password')} />
           )}
-          <ErrorNotice error={error} />
-          <Button type="submit" loading={isPending}>
+          <ErrorNotice error={submission.error} />
+          <Button type="submit" loading={submission.isPending}>
             {submitLabel}
           </Button>
-          <ResendCodeButton onResend={flow.sendCode} />
+          <ResendCodeButton onResend={codeForm.resendCode} />
           <Text size="xs" c="dimmed" ta="center">
             No code? Check your spam folder. {hint}
           </Text>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { requestCode, resetPassword } from './authService';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { NEW_PASSWORD_FIELD } from './PasswordField';
 import { useCodeFlow } from './useCodeFlow';
 
 export function ResetPasswordPage(): ReactNode {
@@ -11,7 +12,7 @@ export function ResetPasswordPage(): ReactNode {
       <CodeStep
         flow={flow}
         submitLabel="Set new password"
-        hasPasswordField
+        passwordField={NEW_PASSWORD_FIELD}
         onSubmit={resetPassword}
       />
     );

@@ -13,9 +13,9 @@ import { PasswordField } from './PasswordField';
 import { useAuthLinks } from './useAuthLinks';
 
 export function SignInPage(): ReactNode {
-  const { initialEmail, getLinkProps } = useAuthLinks();
+  const { historyState, getLinkProps } = useAuthLinks();
   const form = useForm<Credentials>({
-    initialValues: { email: initialEmail, password: '' },
+    initialValues: { email: historyState.email, password: '' },
     validate: { email: validateRequired, password: validateRequired },
   });
   const { submit, isPending, error } = useFormSubmission(form, signInWithPassword);

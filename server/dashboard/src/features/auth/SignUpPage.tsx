@@ -5,6 +5,11 @@ import { EmailStep } from './EmailStep';
 import { PasswordField } from './PasswordField';
 import { useCodeFlow } from './useCodeFlow';
 
+const REPEATED_PASSWORD_FIELD = {
+  label: 'Password',
+  description: 'Enter your password again. We didn’t keep it when the page reloaded.',
+};
+
 export function SignUpPage(): ReactNode {
   const flow = useCodeFlow(signUp);
   if (flow.isCodeSent) {
@@ -13,6 +18,7 @@ export function SignUpPage(): ReactNode {
         flow={flow}
         submitLabel="Confirm email"
         hint="If you already have an account, our email says so. Go back and sign in."
+        passwordField={flow.isPasswordMissing ? REPEATED_PASSWORD_FIELD : undefined}
         onSubmit={confirmEmail}
       />
     );

@@ -25,7 +25,7 @@ export async function confirmEmail({ email, code, password }: CodeCredentials): 
   setSession(await getData(authApi.POST('/auth/confirm-email', { body })));
 }
 
-export async function requestCode({ email }: Credentials): Promise<void> {
+export async function requestCode({ email }: Pick<Credentials, 'email'>): Promise<void> {
   await authApi.POST('/auth/otp/request', { body: { email } });
 }
 

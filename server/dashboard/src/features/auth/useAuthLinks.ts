@@ -1,16 +1,22 @@
-import { useLocation, type LinkProps } from 'react-router';
+import { useLocation, type LinkProps, type Location } from 'react-router';
+
+/** Stored in the history entry, which survives a reload. It never contains the password. */
+export interface AuthHistoryState {
+  email: string;
+  isCodeSent?: boolean;
+  hasPassword?: boolean;
+}
 
 interface AuthLinks {
-  /** The address that the user typed on the previous page. */
-  initialEmail: string;
-  getLinkProps: (pathname: string, email?: string) => Pick<LinkProps, 'to' | 'state'>;
+  historyState: AuthHistoryState;
+  getLinkProps: (pathname: string, email: string) => Pick<LinkProps, 'to' | 'state'>;
 }
 
 /** Carries the typed address and the `next` parameter between the sign-in pages. */
 export function useAuthLinks(): AuthLinks {
-  const { search, state } = useLocation();
+  const { search, state }: Location<AuthHistoryState | null> = useLocation();
   return {
-    initialEmail: typeof state === 'string' ? state : '',
-    getLinkProps: (pathname, email) => ({ to: { pathname, search }, state: email }),
+    historyState: { email: '', ...state },
+    getLinkProps: (pathname, email) => ({ to: { pathname, search }, state: { email } }),
   };
 }

@@ -1,29 +1,48 @@
 import { useForm, type UseFormReturnType } from '@mantine/form';
-import { useState } from 'react';
+import { useLocation, useNavigate } from 'react-router';
 import { validateRequired } from '../../lib/fieldMessages';
 import type { Credentials } from './authService';
-import { useAuthLinks } from './useAuthLinks';
+import { useAuthLinks, type AuthHistoryState } from './useAuthLinks';
 
 export interface CodeFlow {
   form: UseFormReturnType<Credentials>;
   isCodeSent: boolean;
-  sendCode: () => Promise<void>;
-  changeEmail: () => void;
+  /** True when a reload has discarded the password of the email step. */
+  isPasswordMissing: boolean;
+  sendCode: (credentials: Credentials) => Promise<void>;
+  resendCode: () => Promise<void>;
+  changeEmail: () => Promise<void>;
 }
 
 /** The state that an EmailStep and the CodeStep after it share. */
 export function useCodeFlow(requestCode: (credentials: Credentials) => Promise<void>): CodeFlow {
-  const { initialEmail } = useAuthLinks();
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const { email, isCodeSent = false, hasPassword = false } = useAuthLinks().historyState;
+  const { search } = useLocation();
+  const navigate = useNavigate();
   const form = useForm<Credentials>({
-    initialValues: { email: initialEmail, password: '' },
+    initialValues: { email, password: '' },
     validate: { email: validateRequired },
   });
 
-  async function sendCode(): Promise<void> {
-    await requestCode(form.getValues());
-    setIsCodeSent(true);
+  async function setHistoryState(state: AuthHistoryState): Promise<void> {
+    await navigate({ search }, { state, replace: true });
   }
 
-  return { form, isCodeSent, sendCode, changeEmail: () => setIsCodeSent(false) };
+  async function sendCode(credentials: Credentials): Promise<void> {
+    await requestCode(credentials);
+    await setHistoryState({
+      email: credentials.email,
+      isCodeSent: true,
+      hasPassword: credentials.password !== '',
+    });
+  }
+
+  return {
+    form,
+    isCodeSent,
+    isPasswordMissing: hasPassword && !form.values.password,
+    sendCode,
+    resendCode: () => requestCode(form.getValues()),
+    changeEmail: () => setHistoryState({ email }),
+  };
 }

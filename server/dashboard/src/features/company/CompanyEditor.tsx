@@ -7,6 +7,7 @@ import { SectionCard } from '../../components/SectionCard';
 import { UnsavedChangesDialog } from '../../components/UnsavedChangesDialog';
 import classes from './CompanyEditor.module.css';
 import { CompanyForm } from './CompanyForm';
+import { DomainWarningDialog } from './DomainWarningDialog';
 import { LogoField } from './LogoField';
 import { useCompanyForm } from './useCompanyForm';
 
@@ -18,14 +19,15 @@ interface CompanyEditorProps {
 }
 
 export function CompanyEditor({ company, children }: CompanyEditorProps): ReactNode {
-  const { form, submission } = useCompanyForm(company);
+  const state = useCompanyForm(company);
+  const { form } = state;
   const domain = getWebsiteDomain(form.values.website);
 
   return (
     <div className={classes.editor}>
       <SectionCard title="Details">
-        {company && <LogoField company={company} />}
-        <CompanyForm form={form} submission={submission} company={company} />
+        {company && !company.suspension && <LogoField company={company} />}
+        <CompanyForm state={state} company={company} />
       </SectionCard>
       <figure className={classes.preview}>
         <figcaption>What people see when they check</figcaption>
@@ -40,8 +42,13 @@ export function CompanyEditor({ company, children }: CompanyEditorProps): ReactN
         />
       </figure>
       <Stack gap="1.25rem">{children}</Stack>
+      <DomainWarningDialog
+        isOpen={state.isDomainWarningOpen}
+        onConfirm={state.submission.submit}
+        onClose={state.closeDomainWarning}
+      />
       <UnsavedChangesDialog
-        hasChanges={form.isDirty()}
+        hasChanges={state.hasChanges}
         title="Leave without saving?"
         stayLabel="Keep editing"
       >

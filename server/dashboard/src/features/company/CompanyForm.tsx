@@ -7,14 +7,21 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import type { Company } from '../../api/types';
 import { MAX_DESCRIPTION_LENGTH } from '../../lib/fieldMessages';
+import { ConflictNotice } from './ConflictNotice';
 import type { CompanyFormState } from './useCompanyForm';
 
-export function CompanyForm({
-  form,
-  submission,
-  company,
-}: CompanyFormState & { company: Company | null }): ReactNode {
+interface CompanyFormProps {
+  state: CompanyFormState;
+  company: Company | null;
+}
+
+export function CompanyForm({ state, company }: CompanyFormProps): ReactNode {
+  const { form, submission, hasChanges, discardChanges, conflict } = state;
   const verifiedDomain = company?.verified_domain;
+  const isSuspended = Boolean(company?.suspension);
+  // Creating a company leaves this page, so text typed meanwhile would be lost.
+  const inputState = { disabled: isSuspended, readOnly: !company && submission.isPending };
+
   return (
     <form onSubmit={submission.submit}>
       <Stack>
@@ -22,6 +29,7 @@ export function CompanyForm({
           label="Company name"
           autoComplete="organization"
           leftSection={<IoBusinessOutline />}
+          {...inputState}
           {...form.getInputProps('name')}
         />
         <TextInput
@@ -32,6 +40,7 @@ export function CompanyForm({
           autoCapitalize="none"
           spellCheck={false}
           leftSection={<IoGlobeOutline />}
+          {...inputState}
           {...form.getInputProps('website')}
         />
         {verifiedDomain && verifiedDomain !== getWebsiteDomain(form.values.website) && (
@@ -44,16 +53,18 @@ export function CompanyForm({
           label="Description (optional)"
           description="What you do, in a sentence or two."
           characterLimit={MAX_DESCRIPTION_LENGTH}
+          {...inputState}
           {...form.getInputProps('description')}
         />
+        {conflict && <ConflictNotice conflict={conflict} />}
         <ErrorNotice error={submission.error} />
         <Group justify="flex-end" gap="xs">
-          {company && form.isDirty() && (
-            <Button variant="default" onClick={form.reset}>
+          {company && hasChanges && (
+            <Button variant="default" disabled={submission.isPending} onClick={discardChanges}>
               Discard
             </Button>
           )}
-          <Button type="submit" loading={submission.isPending}>
+          <Button type="submit" disabled={isSuspended} loading={submission.isPending}>
             {company ? 'Save changes' : 'Create company'}
           </Button>
         </Group>

@@ -1,28 +1,19 @@
 import { api } from '../../api/client';
-import { queryClient, queryKeys, setCompany } from '../../api/queryClient';
+import { invalidateCompany, setCompany } from '../../api/queryClient';
 import { createUpload, getData } from '../../api/request';
 import type { Company, CompanyDomain } from '../../api/types';
+import type { CompanyValues } from './companyValues';
 
-export interface CompanyValues {
-  name: string;
-  website: string;
-  description: string;
+/** A null `expectedVersion` creates a company, and fails if the user already has one. */
+export function saveCompany(
+  values: CompanyValues,
+  expectedVersion: string | null,
+): Promise<Company> {
+  return getData(api.PUT('/company', { body: { ...values, expected_version: expectedVersion } }));
 }
 
-export async function saveCompany(body: CompanyValues): Promise<Company> {
-  const company = await getData(api.PUT('/company', { body }));
-  setCompany(company);
-  return company;
-}
-
-/** Checks access first, since PUT would create a new company for an admin who was just removed. */
-export async function updateCompany(values: CompanyValues): Promise<Company> {
-  await api.GET('/company');
-  return saveCompany(values);
-}
-
-export async function removeCompany(): Promise<void> {
-  await api.DELETE('/company');
+export async function removeCompany(expectedVersion: string): Promise<void> {
+  await api.DELETE('/company', { params: { query: { expected_version: expectedVersion } } });
   setCompany(null);
 }
 
@@ -40,5 +31,5 @@ export function fetchDomain(): Promise<CompanyDomain> {
 
 export async function verifyDomain(): Promise<void> {
   await api.POST('/company/domain/verify');
-  await queryClient.invalidateQueries({ queryKey: queryKeys.company });
+  await invalidateCompany();
 }

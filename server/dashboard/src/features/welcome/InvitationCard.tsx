@@ -1,23 +1,31 @@
-import { Button, Group, Stack, Text, Title } from '@mantine/core';
+import { Anchor, Button, Group, Stack, Text, Title } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { IoCloseCircleOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
 import { getWebsiteDomain } from '../../../../shared/website';
-import type { ReceivedInvitation } from '../../api/types';
+import type { Company, ReceivedInvitation } from '../../api/types';
 import { Card } from '../../components/Card';
 import { CompanyLogo } from '../../components/CompanyLogo';
+import { ConfirmButton } from '../../components/ConfirmButton';
 import { DomainBadge } from '../../components/DomainBadge';
+import { Notice } from '../../components/Notice';
 import { formatDate } from '../../lib/dates';
 import { showErrorToast, showSuccessToast } from '../../lib/toasts';
 import { acceptInvitation, declineInvitation } from './invitationService';
 
-export function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): ReactNode {
+interface InvitationCardProps {
+  invitation: ReceivedInvitation;
+  currentCompany: Company | null;
+}
+
+export function InvitationCard({ invitation, currentCompany }: InvitationCardProps): ReactNode {
   const { id, company_name } = invitation;
   const accept = useMutation({
     mutationFn: acceptInvitation,
     onSuccess: () => showSuccessToast(`You’re now an admin of ${company_name}`),
     onError: showErrorToast,
   });
-  const decline = useMutation({ mutationFn: declineInvitation, onError: showErrorToast });
 
   return (
     <Card>
@@ -33,26 +41,40 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
           </div>
         </Group>
         <Text c="dimmed">
-          {invitation.invited_by_email ?? 'An admin'} invited you to be an admin, so you can issue
-          and revoke this company’s authorizations. You can accept until{' '}
-          {formatDate(invitation.expires_at)}.
+          {invitation.invited_by_email} invited you to be an admin, so you can issue and revoke this
+          company’s authorizations. You can accept until {formatDate(invitation.expires_at)}.
         </Text>
+        {currentCompany && (
+          <Notice>
+            An account can manage only one company. To accept, first{' '}
+            <Anchor component={Link} to="/admins" underline="always">
+              leave <bdi>{currentCompany.name}</bdi>
+            </Anchor>
+            . If you’re its only admin, add another or{' '}
+            <Anchor component={Link} to="/company" underline="always">
+              remove the company
+            </Anchor>
+            .
+          </Notice>
+        )}
         <Group gap="xs">
           <Button
             loading={accept.isPending}
-            disabled={decline.isPending}
+            disabled={currentCompany !== null}
             onClick={() => accept.mutate(id)}
           >
             Accept invitation
           </Button>
-          <Button
-            variant="default"
-            loading={decline.isPending}
-            disabled={accept.isPending}
-            onClick={() => decline.mutate(id)}
+          <ConfirmButton
+            label="Decline"
+            buttonProps={{ variant: 'default', color: 'primary', disabled: accept.isPending }}
+            title="Decline this invitation?"
+            icon={IoCloseCircleOutline}
+            onConfirm={() => declineInvitation(id)}
           >
-            Decline
-          </Button>
+            To join <bdi>{company_name}</bdi> later, you’ll need a new invitation from one of its
+            admins.
+          </ConfirmButton>
         </Group>
       </Stack>
     </Card>

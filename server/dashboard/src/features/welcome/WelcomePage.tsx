@@ -1,38 +1,55 @@
 import { Button } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { Link, Navigate } from 'react-router';
 import { Card } from '../../components/Card';
 import { ErrorState } from '../../components/ErrorState';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { Page } from '../../components/Page';
-import { CreateCompanyPage } from './CreateCompanyPage';
+import { AccessLossCard } from './AccessLossCard';
 import { InvitationCard } from './InvitationCard';
 import { useReceivedInvitations } from './invitationService';
+import { useAccessLoss } from './useAccessLoss';
+
+function WelcomeContent(): ReactNode {
+  const invitationsQuery = useReceivedInvitations();
+  const accessLossQuery = useAccessLoss();
+  const invitations = invitationsQuery.data;
+  const accessLoss = accessLossQuery.data;
+
+  if (invitations === undefined || accessLoss === undefined) {
+    const error = invitationsQuery.error ?? accessLossQuery.error;
+    return (
+      <Card>
+        {error ? (
+          <ErrorState
+            error={error}
+            onRetry={() => Promise.all([invitationsQuery.refetch(), accessLossQuery.refetch()])}
+          />
+        ) : (
+          <ListSkeleton rowCount={2} />
+        )}
+      </Card>
+    );
+  }
+  if (invitations.length === 0 && !accessLoss) return <Navigate to="/welcome/company" replace />;
+
+  return (
+    <>
+      {accessLoss && <AccessLossCard accessLoss={accessLoss} />}
+      {invitations.map((invitation) => (
+        <InvitationCard key={invitation.id} invitation={invitation} currentCompany={null} />
+      ))}
+      <Button component={Link} to="/welcome/company" variant="subtle" mx="auto">
+        Set up a new company instead
+      </Button>
+    </>
+  );
+}
 
 export function WelcomePage(): ReactNode {
-  const { data: invitations, error, refetch } = useReceivedInvitations();
-  const [hasSkippedInvitations, setHasSkippedInvitations] = useState(false);
-
-  if (hasSkippedInvitations || invitations?.length === 0) return <CreateCompanyPage />;
   return (
-    <Page
-      title="Welcome to Sentby"
-      subtitle="Join your company, or set up a new one"
-      width="narrow"
-    >
-      {invitations ? (
-        <>
-          {invitations.map((invitation) => (
-            <InvitationCard key={invitation.id} invitation={invitation} />
-          ))}
-          <Button variant="subtle" mx="auto" onClick={() => setHasSkippedInvitations(true)}>
-            Set up a new company instead
-          </Button>
-        </>
-      ) : (
-        <Card>
-          {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={2} />}
-        </Card>
-      )}
+    <Page title="Get started" subtitle="Join your company, or set up a new one" width="narrow">
+      <WelcomeContent />
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../api/client';
-import { queryClient, queryKeys, setCompany } from '../../api/queryClient';
+import { POLL_INTERVAL_MS, queryClient, queryKeys, setCompany } from '../../api/queryClient';
 import { getData } from '../../api/request';
 import type { ReceivedInvitation } from '../../api/types';
 
@@ -8,9 +8,7 @@ export function useReceivedInvitations(): UseQueryResult<ReceivedInvitation[]> {
   return useQuery({
     queryKey: queryKeys.receivedInvitations,
     queryFn: async () => (await getData(api.GET('/me/invitations'))).items,
-    gcTime: 0,
-    // An invitation that arrives later must not replace a half-filled company form.
-    staleTime: Infinity,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
