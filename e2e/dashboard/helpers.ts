@@ -2,12 +2,23 @@ import { EventEmitter, once } from 'node:events';
 
 import type { Locator, Page } from '@playwright/test';
 
-import { createAuthorization, type Company } from '@/e2e/support';
+import { getPhotoPath, type PhotoName } from '@/dev/images';
+import {
+  createAuthorization,
+  createUploadOptions,
+  requireSuccess,
+  type Account,
+  type Company,
+} from '@/e2e/support';
 
 type IssueFields = { name?: string; email: string; role?: string };
 
 export function getRow(page: Page, text: string): Locator {
   return page.getByRole('row').filter({ hasText: text });
+}
+
+export function getRowNames(page: Page): Locator {
+  return page.getByRole('table').getByRole('link');
 }
 
 export function getDetailPanel(page: Page): Locator {
@@ -51,4 +62,12 @@ export async function holdRequests(page: Page, url: string): Promise<() => void>
   const released = once(emitter, 'release');
   await page.route(url, (route) => released.then(() => route.continue()));
   return () => emitter.emit('release');
+}
+
+export async function uploadPhoto({ client }: Account, photo: PhotoName): Promise<void> {
+  await requireSuccess(client.PUT('/me/photo', createUploadOptions(getPhotoPath(photo))));
+}
+
+export function getDateInDays(dayCount: number): Date {
+  return new Date(Date.now() + dayCount * 86_400_000);
 }

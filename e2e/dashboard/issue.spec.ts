@@ -56,6 +56,16 @@ test.describe('with a filled-in form', () => {
     await expect(page.getByLabel('Expiry date')).toBeFocused();
   });
 
+  test('Clear removes a half-typed time', async ({ page }) => {
+    await clickButton(page, 'In 1 year');
+    await page.getByLabel('Time (optional)').pressSequentially('09');
+
+    await clickButton(page, 'Clear');
+    await clickButton(page, 'Issue and email');
+
+    await expect(page.getByText('Issued to Maya Okafor')).toBeVisible();
+  });
+
   test('a failed save keeps the input', async ({ page, context }) => {
     await context.setOffline(true);
 
@@ -115,4 +125,18 @@ test('a duplicate links to the existing authorization', async ({ page }) => {
   await page.getByRole('link', { name: 'View the existing one' }).click();
 
   await expect(getDetailPanel(page)).toContainText(existing.public_id);
+});
+
+test("the limit of one person's authorizations is stated at the email field", async ({ page }) => {
+  const company = await createCompany();
+  const email = generateEmail();
+  for (let index = 1; index <= 20; index += 1) {
+    await createAuthorization({ company, status: 'pending', email, role: `Role ${index}` });
+  }
+  await signInToDashboard(page, company.admin);
+  await fillIssueForm(page, { email });
+
+  await clickButton(page, 'Issue and email');
+
+  await expect(page.getByLabel('Work email')).toHaveAccessibleDescription(/already has 20/);
 });

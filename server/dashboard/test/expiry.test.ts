@@ -3,7 +3,7 @@ import {
   describeExpiry,
   formatTimeLeft,
   getExpiryInMonths,
-  NO_EXPIRY,
+  EMPTY_EXPIRY,
   toExpiryValue,
   toTimestamp,
 } from '../src/features/authorizations/expiry/expiry';
@@ -38,7 +38,7 @@ describe('toTimestamp', () => {
   });
 
   it('returns null without a date', () => {
-    expect(toTimestamp(NO_EXPIRY)).toBeNull();
+    expect(toTimestamp(EMPTY_EXPIRY)).toBeNull();
   });
 });
 
@@ -64,8 +64,8 @@ describe('getExpiryInMonths', () => {
 });
 
 describe('describeExpiry', () => {
-  it.each(['', '20277-03-04'])('explains a date alone while the date is "%s"', (date) => {
-    expect(describeExpiry({ date, time: '' })).toContain('A date alone means the end of that day');
+  it.each(['', '20277-03-04'])('says that no date is set while the date is "%s"', (date) => {
+    expect(describeExpiry({ date, time: '' })).toContain('No date is set.');
   });
 
   it('says that a past date has passed', () => {

@@ -18,5 +18,4 @@
 .value {
   padding-block: 0.625rem;
   user-select: all;
-  word-break: break-all;
 }

@@ -3,7 +3,7 @@
   border-collapse: collapse;
   table-layout: fixed;
 
-  &[inert] {
+  tbody[inert] {
     opacity: 0.5;
     transition: opacity 150ms 200ms;
   }

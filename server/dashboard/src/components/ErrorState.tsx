@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { IoCloudOfflineOutline, IoRefresh, IoWarningOutline } from 'react-icons/io5';
 import { hasErrorCode } from '../api/apiError';
@@ -11,6 +12,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
+  const retry = useMutation({ mutationFn: async () => onRetry() });
   const isOffline = hasErrorCode(error, 'network_error');
   return (
     <EmptyState
@@ -19,7 +21,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
       title={isOffline ? 'No connection' : 'We couldn’t load this'}
       description={getErrorMessage(error)}
     >
-      <Button leftSection={<IoRefresh />} onClick={() => onRetry()}>
+      <Button leftSection={<IoRefresh />} loading={retry.isPending} onClick={() => retry.mutate()}>
         Try again
       </Button>
     </EmptyState>

@@ -15,12 +15,21 @@ interface PagerProps {
   onNext: (() => void) | undefined;
 }
 
-export function Pager({ offset, rowCount, totalCount, onPrevious, onNext }: PagerProps): ReactNode {
+export function Pager({
+  offset,
+  rowCount,
+  totalCount = 0,
+  onPrevious,
+  onNext,
+}: PagerProps): ReactNode {
+  const lastRowNumber = offset + rowCount;
+  // `totalCount` can be older than the rows, so it is shown only where it agrees with them.
+  const shownTotal = onNext ? totalCount : lastRowNumber;
   return (
     <nav aria-label="Pages" className={classes.pager}>
       <Text c="dimmed" flex={1} aria-live="polite">
-        {formatNumber(offset + 1)}–{formatNumber(offset + rowCount)}
-        {totalCount !== undefined && ` of ${formatNumber(totalCount)}`}
+        {formatNumber(offset + 1)}–{formatNumber(lastRowNumber)}
+        {shownTotal >= lastRowNumber && ` of ${formatNumber(shownTotal)}`}
       </Text>
       <ActionIcon aria-label="Previous page" disabled={!onPrevious} onClick={onPrevious}>
         <IoChevronBack />

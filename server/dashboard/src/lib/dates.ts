@@ -20,8 +20,8 @@ export function getDayOffset(timestamp: string): number {
 
 export function formatDay(timestamp: string): string {
   const dayOffset = getDayOffset(timestamp);
-  if (dayOffset === 0) return 'Today';
-  return dayOffset === -1 ? 'Yesterday' : formatDate(timestamp);
+  if (dayOffset === 0) return 'today';
+  return dayOffset === -1 ? 'yesterday' : formatDate(timestamp);
 }
 
 export function getTimeZone(): string {

@@ -3,6 +3,10 @@
   --button-padding-x-sm: 1.375rem;
   --button-height-xs: 2rem;
   transition: background-color 120ms;
+
+  @media (pointer: coarse) {
+    --button-height-xs: 2.75rem;
+  }
 }
 
 .inputWrapper {
@@ -21,6 +25,8 @@
 }
 
 .input {
+  text-overflow: ellipsis;
+
   &:focus-within {
     box-shadow: 0 0 0 1px var(--input-bd);
   }

@@ -8,12 +8,13 @@ import { MAX_REASON_LENGTH } from '../../lib/fieldMessages';
 
 interface RevokeFormProps {
   onRevoke: (reason: string) => Promise<void>;
-  onClose: () => void;
+  /** Who is affected, where the title does not name them. */
+  children?: ReactNode;
 }
 
-export function RevokeForm({ onRevoke, onClose }: RevokeFormProps): ReactNode {
+export function RevokeForm({ onRevoke, children }: RevokeFormProps): ReactNode {
   const form = useForm({ initialValues: { reason: '' } });
-  const submission = useFormSubmission(form, ({ reason }) => onRevoke(reason).then(onClose));
+  const submission = useFormSubmission(form, ({ reason }) => onRevoke(reason));
 
   return (
     <DialogForm submission={submission} submitLabel="Revoke" tone="danger">
@@ -21,6 +22,7 @@ export function RevokeForm({ onRevoke, onClose }: RevokeFormProps): ReactNode {
         Every check will show Revoked from now on, and we’ll email whoever loses their
         authorization. This can’t be undone.
       </Text>
+      {children}
       <CountedTextarea
         label="Reason (optional)"
         description="Only your admins see the reason."

@@ -1,15 +1,17 @@
 import { api } from '../../api/client';
 import { invalidateAuthorizations } from '../../api/queryClient';
 import { getData } from '../../api/request';
-import type { Authorization, ResponseBody } from '../../api/types';
-import type { Filters } from './useFilters';
+import type { Authorization } from '../../api/types';
 
 export type Representative = Pick<Authorization, 'rep_name' | 'rep_email' | 'role'>;
-export type BulkResult = ResponseBody<'/company/bulk/revoke', 'post'>;
 
 /** Also refetches after an error response, which usually means that the cached data is stale. */
-function applyChange<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
+export function applyChange<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
   return getData(call).finally(invalidateAuthorizations);
+}
+
+export function fetchAuthorization(id: string): Promise<Authorization> {
+  return getData(api.GET('/company/authorizations/{id}', { params: { path: { id } } }));
 }
 
 export function issueAuthorization(
@@ -24,23 +26,13 @@ export function revokeAuthorization(id: string, reason: string): Promise<Authori
   );
 }
 
-export function changeExpiry(id: string, expiresAt: string | null): Promise<Authorization> {
-  const body = { expires_at: expiresAt };
+export function editAuthorization(
+  id: string,
+  body: Partial<Pick<Authorization, 'rep_name' | 'role' | 'expires_at'>>,
+): Promise<Authorization> {
   return applyChange(api.PATCH('/company/authorizations/{id}', { params: { path: { id } }, body }));
 }
 
 export function resendEmail(id: string): Promise<Authorization> {
   return applyChange(api.POST('/company/authorizations/{id}/resend', { params: { path: { id } } }));
-}
-
-export function revokeInBulk(ids: string[], reason: string): Promise<BulkResult> {
-  return applyChange(api.POST('/company/bulk/revoke', { body: { ids, reason } }));
-}
-
-export function changeExpiryInBulk(ids: string[], expiresAt: string | null): Promise<BulkResult> {
-  return applyChange(api.POST('/company/bulk/expiry', { body: { ids, expires_at: expiresAt } }));
-}
-
-export function fetchOpenIds(query: Filters): Promise<ResponseBody<'/company/authorization-ids'>> {
-  return getData(api.GET('/company/authorization-ids', { params: { query } }));
 }

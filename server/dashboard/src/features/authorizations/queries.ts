@@ -10,38 +10,42 @@ import { queryClient, queryKeys } from '../../api/queryClient';
 import { getData } from '../../api/request';
 import type { Authorization, HistoryItem, ResponseBody, StatusCounts } from '../../api/types';
 import { getTimeZone } from '../../lib/dates';
-import type { Filters } from './useFilters';
+import { fetchAuthorization } from './authorizationService';
+import type { Filters, TableView } from './table/useTableView';
 
 export const PAGE_SIZE = 25;
 
-/** Polls for status changes. React Query pauses polling in a hidden tab. */
-const POLL_INTERVAL_MS = 5000;
+// React Query pauses polling in a hidden tab, and refetches when the tab is shown again.
+const POLL_INTERVAL_MS = 10_000;
+/** Longer, because counting reads every authorization of the company. */
+const COUNTS_POLL_INTERVAL_MS = 60_000;
 
 const PAGE_QUERY_KEY = [...queryKeys.authorizations, 'page'];
 
-export type AuthorizationPage = ResponseBody<'/company/authorizations'>;
+export type AuthorizationPage = ResponseBody<'/company/authorizations'> & { offset: number };
 
-export function useAuthorizationPage(
-  filters: Filters,
-  cursor?: string,
-): UseQueryResult<AuthorizationPage> {
-  const query = { ...filters, cursor, limit: PAGE_SIZE };
+export function useAuthorizationPage(view: TableView): UseQueryResult<AuthorizationPage> {
+  const offset = (view.pageNumber - 1) * PAGE_SIZE;
+  const query = { ...view.filters, ...view.sorting, offset, limit: PAGE_SIZE };
   return useQuery({
     queryKey: [...PAGE_QUERY_KEY, query],
-    queryFn: ({ signal }) =>
-      getData(api.GET('/company/authorizations', { params: { query }, signal })),
+    queryFn: async ({ signal }) => ({
+      ...(await getData(api.GET('/company/authorizations', { params: { query }, signal }))),
+      offset,
+    }),
     placeholderData: keepPreviousData,
     refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
-export function useStatusCounts(search: string | undefined): UseQueryResult<StatusCounts> {
+export function useStatusCounts({ search, filter }: Filters): UseQueryResult<StatusCounts> {
+  const query = { search, filter };
   return useQuery({
-    queryKey: [...queryKeys.authorizations, 'counts', search],
+    queryKey: [...queryKeys.authorizations, 'counts', query],
     queryFn: ({ signal }) =>
-      getData(api.GET('/company/status-counts', { params: { query: { search } }, signal })),
+      getData(api.GET('/company/status-counts', { params: { query }, signal })),
     placeholderData: keepPreviousData,
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: COUNTS_POLL_INTERVAL_MS,
   });
 }
 
@@ -56,7 +60,7 @@ function findListedAuthorization(id: string): Authorization | undefined {
 export function useAuthorization(id: string): UseQueryResult<Authorization> {
   return useQuery({
     queryKey: [...queryKeys.authorizations, 'detail', id],
-    queryFn: () => getData(api.GET('/company/authorizations/{id}', { params: { path: { id } } })),
+    queryFn: () => fetchAuthorization(id),
     placeholderData: () => findListedAuthorization(id),
     gcTime: 0,
     refetchInterval: (query) => query.state.data && POLL_INTERVAL_MS,

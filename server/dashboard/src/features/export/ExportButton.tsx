@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { DownloadButton } from '../../components/DownloadButton';
 import { showErrorToast } from '../../lib/toasts';
-import type { Filters } from '../authorizations/useFilters';
+import type { Filters } from '../authorizations/table/useTableView';
 import { downloadExport } from './exportService';
 
 interface ExportButtonProps {

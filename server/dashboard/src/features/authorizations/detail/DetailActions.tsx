@@ -1,53 +1,80 @@
 import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { IoRefresh } from 'react-icons/io5';
-import { useOutletContext } from 'react-router';
-import { hasErrorCode } from '../../../api/apiError';
+import { IoBan, IoCalendarOutline, IoRefresh } from 'react-icons/io5';
 import type { Authorization } from '../../../api/types';
-import { showErrorToast, showSuccessToast } from '../../../lib/toasts';
-import { changeExpiry, revokeAuthorization } from '../authorizationService';
-import type { OpenIssueDialog } from '../AuthorizationsPage';
-import { EditActions } from '../EditActions';
+import { Dialog } from '../../../components/Dialog';
+import { useCompany } from '../../../hooks/useCompany';
+import { showSuccessToast } from '../../../lib/toasts';
+import { revokeAuthorization } from '../authorizationService';
+import { ExpiryForm } from '../expiry/ExpiryForm';
+import { restoreLostFocus } from '../focus';
+import { usePageDialogs } from '../pageDialogs';
+import { RevokeForm } from '../RevokeForm';
 import { isOpenAuthorization } from '../statuses';
 
-async function reportChange(change: Promise<Authorization>, successMessage: string): Promise<void> {
-  try {
-    await change;
-    showSuccessToast(successMessage);
-  } catch (error) {
-    // The dialog that would show this error unmounts once the authorization is no longer open.
-    if (!hasErrorCode(error, 'invalid_transition')) throw error;
-    showErrorToast(error);
-  }
-}
-
+/** The dialogs stay mounted in every status, so that a concurrent change cannot close one. */
 export function DetailActions({ authorization }: { authorization: Authorization }): ReactNode {
-  const openIssueDialog = useOutletContext<OpenIssueDialog>();
-  const [hasRequestedRevoke, setHasRequestedRevoke] = useState(false);
-  const { id, rep_name, expires_at } = authorization;
+  const { suspension } = useCompany();
+  const { openIssueDialog } = usePageDialogs();
+  const [openDialog, setOpenDialog] = useState<'expiry' | 'revoke'>();
+  const isOpen = isOpenAuthorization(authorization);
+  const subject = `${authorization.rep_name}’s authorization`;
 
-  function submitRevocation(reason: string): Promise<void> {
-    setHasRequestedRevoke(true);
-    return reportChange(revokeAuthorization(id, reason), 'Authorization revoked');
+  function closeDialog(): void {
+    setOpenDialog(undefined);
   }
 
-  if (!isOpenAuthorization(authorization)) {
-    return (
-      <Button
-        autoFocus={hasRequestedRevoke}
-        leftSection={<IoRefresh />}
-        onClick={() => openIssueDialog(authorization)}
-      >
-        Issue again
-      </Button>
-    );
+  async function submitRevocation(reason: string): Promise<void> {
+    await revokeAuthorization(authorization.id, reason);
+    showSuccessToast('Authorization revoked');
+    closeDialog();
   }
+
   return (
-    <EditActions
-      subject={`${rep_name}’s authorization`}
-      currentExpiry={expires_at}
-      onChangeExpiry={(expiresAt) => reportChange(changeExpiry(id, expiresAt), 'Expiry changed')}
-      onRevoke={submitRevocation}
-    />
+    <>
+      {!isOpen && !suspension && (
+        <Button leftSection={<IoRefresh />} onClick={() => openIssueDialog(authorization)}>
+          Issue again
+        </Button>
+      )}
+      {isOpen && !suspension && (
+        <Button
+          variant="default"
+          leftSection={<IoCalendarOutline size={18} />}
+          onClick={() => setOpenDialog('expiry')}
+        >
+          Change expiry
+        </Button>
+      )}
+      {isOpen && (
+        <Button
+          variant="outline"
+          color="danger"
+          leftSection={<IoBan size={18} />}
+          onClick={() => setOpenDialog('revoke')}
+        >
+          Revoke
+        </Button>
+      )}
+      <Dialog
+        isOpen={openDialog === 'expiry'}
+        onClose={closeDialog}
+        onClosed={restoreLostFocus}
+        title={`Change the expiry of ${subject}`}
+        icon={IoCalendarOutline}
+      >
+        <ExpiryForm authorization={authorization} onClose={closeDialog} />
+      </Dialog>
+      <Dialog
+        isOpen={openDialog === 'revoke'}
+        onClose={closeDialog}
+        onClosed={restoreLostFocus}
+        title={`Revoke ${subject}?`}
+        icon={IoBan}
+        tone="danger"
+      >
+        <RevokeForm onRevoke={submitRevocation} />
+      </Dialog>
+    </>
   );
 }

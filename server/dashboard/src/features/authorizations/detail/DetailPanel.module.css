@@ -10,6 +10,11 @@
   outline: none;
   background: var(--color-surface);
 
+  /* Focusing a control with a scroll margin would scroll the table beside this sticky panel. */
+  button[type] {
+    scroll-margin-bottom: 0;
+  }
+
   @media (width < 78em) {
     width: 100%;
     height: calc(100dvh - var(--top-bar-height) - var(--tab-bar-height));
@@ -46,11 +51,17 @@
 
 .footer {
   display: flex;
+  flex-wrap: wrap;
   gap: 0.5rem;
   padding-block: 1rem;
   border-top: var(--border);
 
+  &:empty {
+    display: none;
+  }
+
   > button {
     flex: auto;
+    padding-inline: 0.75rem;
   }
 }

@@ -2,6 +2,7 @@ import { ActionIcon } from '@mantine/core';
 import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { IoClose } from 'react-icons/io5';
 import { useLocation, useNavigate, useParams } from 'react-router';
+import { DETAIL_ELEMENT_ID } from '../focus';
 import { DetailContent } from './DetailContent';
 import classes from './DetailPanel.module.css';
 
@@ -25,6 +26,7 @@ export function DetailPanel(): ReactNode {
   return (
     <aside
       ref={panelRef}
+      id={DETAIL_ELEMENT_ID}
       aria-label="Authorization details"
       tabIndex={-1}
       className={classes.panel}

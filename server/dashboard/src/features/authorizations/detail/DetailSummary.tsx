@@ -1,15 +1,26 @@
 import { Group, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { IoLockClosedOutline } from 'react-icons/io5';
-import type { Authorization } from '../../../api/types';
+import { IoFlagOutline, IoImageOutline, IoLockClosedOutline } from 'react-icons/io5';
+import type { Authorization, EffectiveStatus } from '../../../api/types';
 import { CopyField } from '../../../components/CopyField';
 import { FactList } from '../../../components/FactList';
 import { Notice } from '../../../components/Notice';
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { formatDate, formatDateTime } from '../../../lib/dates';
+import { formatExpiry } from '../expiry/expiry';
 import { ExpiryBadge } from '../expiry/ExpiryBadge';
+import { ReviewPhotosButton } from '../photos/ReviewPhotosButton';
 import { StatusPill } from '../StatusPill';
+import { CorrectionActions } from './CorrectionActions';
 import { PendingNotice } from './PendingNotice';
+
+const EXPIRY_LABELS: Record<EffectiveStatus, string> = {
+  active: 'Expires',
+  pending: 'Expires',
+  expired: 'Expired',
+  revoked: 'Was due to end',
+  rejected: 'Was due to end',
+};
 
 export function DetailSummary({ authorization }: { authorization: Authorization }): ReactNode {
   const {
@@ -40,15 +51,32 @@ export function DetailSummary({ authorization }: { authorization: Authorization 
       </Group>
       <CopyField label="ID" variant="id" value={authorization.public_id} />
       {status === 'pending' && <PendingNotice authorization={authorization} />}
+      {authorization.is_reported && (
+        <Notice tone="danger" icon={IoFlagOutline}>
+          Reported, or checked after it ended, in the last 30 days. See the history below.
+        </Notice>
+      )}
+      {authorization.pending_photo_url && (
+        <Notice tone="warning" icon={IoImageOutline}>
+          <div>Photo to review. People who check won’t see the new one until you approve it.</div>
+          <ReviewPhotosButton
+            first={authorization}
+            size="xs"
+            variant="outline"
+            color="warning"
+            mt="xs"
+          >
+            Review photo
+          </ReviewPhotosButton>
+        </Notice>
+      )}
       <FactList
         facts={{
           Email: authorization.rep_email,
           Issued: formatDate(authorization.issued_at),
           [status === 'rejected' ? 'Rejected' : 'Accepted']:
             responded_at && formatDate(responded_at),
-          [status === 'expired' ? 'Expired' : 'Expires']: expires_at
-            ? formatDateTime(expires_at)
-            : 'No end date',
+          [EXPIRY_LABELS[status]]: formatExpiry(expires_at),
           Revoked: revoked_at && formatDateTime(revoked_at),
         }}
       />
@@ -60,6 +88,7 @@ export function DetailSummary({ authorization }: { authorization: Authorization 
           <bdi>{authorization.revoke_reason}</bdi>
         </Notice>
       )}
+      <CorrectionActions authorization={authorization} />
     </>
   );
 }

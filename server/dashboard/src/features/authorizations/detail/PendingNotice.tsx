@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { IoMailOutline } from 'react-icons/io5';
 import type { Authorization } from '../../../api/types';
 import { Notice } from '../../../components/Notice';
+import { useCompany } from '../../../hooks/useCompany';
 import { useResendEmail } from '../useResendEmail';
 
 const MESSAGES: Record<Authorization['email_status'], string> = {
@@ -12,14 +13,24 @@ const MESSAGES: Record<Authorization['email_status'], string> = {
 };
 
 export function PendingNotice({ authorization }: { authorization: Authorization }): ReactNode {
+  const { suspension } = useCompany();
   const { resend, isPending } = useResendEmail(authorization);
   const tone = authorization.email_status === 'failed' ? 'danger' : 'warning';
   return (
     <Notice tone={tone} icon={IoMailOutline}>
       <div>{MESSAGES[authorization.email_status]}</div>
-      <Button size="xs" variant="outline" color={tone} mt="xs" loading={isPending} onClick={resend}>
-        Resend email
-      </Button>
+      {!suspension && (
+        <Button
+          size="xs"
+          variant="outline"
+          color={tone}
+          mt="xs"
+          loading={isPending}
+          onClick={resend}
+        >
+          Resend email
+        </Button>
+      )}
     </Notice>
   );
 }

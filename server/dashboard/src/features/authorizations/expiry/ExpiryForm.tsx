@@ -1,37 +1,37 @@
-import { Checkbox, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
+import type { Authorization } from '../../../api/types';
 import { DialogForm } from '../../../components/DialogForm';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
-import { getFieldMessage } from '../../../lib/fieldMessages';
-import { toExpiryValue, toTimestamp } from './expiry';
-import { ExpiryInput } from './ExpiryInput';
+import { showSuccessToast } from '../../../lib/toasts';
+import { editAuthorization } from '../authorizationService';
+import { toExpiryValue, toTimestamp, validateRequiredExpiry, type ExpiryValue } from './expiry';
+import { ExpiryChoice } from './ExpiryChoice';
 
 interface ExpiryFormProps {
-  currentExpiry?: string | null;
-  onSave: (expiresAt: string | null) => Promise<void>;
+  authorization: Authorization;
   onClose: () => void;
 }
 
-export function ExpiryForm({ currentExpiry = null, onSave, onClose }: ExpiryFormProps): ReactNode {
-  // Removing an expiry requires a checkbox, so that an empty date cannot do it by accident.
-  const form = useForm({
-    initialValues: { expires_at: toExpiryValue(currentExpiry), hasNoExpiry: false },
-    validate: ({ expires_at, hasNoExpiry }) => ({
-      expires_at: expires_at.date || hasNoExpiry ? null : getFieldMessage('expires_at', 'required'),
-    }),
+export function ExpiryForm({ authorization, onClose }: ExpiryFormProps): ReactNode {
+  const form = useForm<{ expires_at: ExpiryValue | null }>({
+    initialValues: { expires_at: toExpiryValue(authorization.expires_at) },
+    validate: { expires_at: validateRequiredExpiry },
   });
-  const submission = useFormSubmission(form, ({ expires_at, hasNoExpiry }) =>
-    onSave(hasNoExpiry ? null : toTimestamp(expires_at)).then(onClose),
-  );
+  const submission = useFormSubmission(form, async ({ expires_at }) => {
+    // The inputs have no seconds, so sending an untouched value could still move the expiry.
+    if (form.isDirty()) {
+      await editAuthorization(authorization.id, { expires_at: toTimestamp(expires_at) });
+      showSuccessToast('Expiry saved');
+    }
+    onClose();
+  });
 
   return (
     <DialogForm submission={submission} submitLabel="Save expiry">
-      <Text c="dimmed">IDs and cards stay the same, and nobody has to accept again.</Text>
-      {!form.values.hasNoExpiry && (
-        <ExpiryInput label="Expiry date" {...form.getInputProps('expires_at')} />
-      )}
-      <Checkbox label="No end date" {...form.getInputProps('hasNoExpiry', { type: 'checkbox' })} />
+      <Text c="dimmed">The ID and card stay the same, and they don’t have to accept again.</Text>
+      <ExpiryChoice {...form.getInputProps('expires_at')} />
     </DialogForm>
   );
 }

@@ -1,6 +1,6 @@
 import { Button, Group, Stack, Text, TextInput } from '@mantine/core';
-import { useId, type ReactNode } from 'react';
-import { describeExpiry, getExpiryInMonths, NO_EXPIRY, type ExpiryValue } from './expiry';
+import { useId, useState, type ReactNode } from 'react';
+import { describeExpiry, getExpiryInMonths, EMPTY_EXPIRY, type ExpiryValue } from './expiry';
 
 const PRESETS = [
   { label: 'In 1 month', monthCount: 1 },
@@ -11,7 +11,7 @@ const PRESETS = [
 /** Without a maximum, browsers accept six digits for the year. */
 const MAX_DATE = '9999-12-31';
 
-interface ExpiryInputProps {
+export interface ExpiryInputProps {
   label: string;
   value?: ExpiryValue;
   onChange: (value: ExpiryValue) => void;
@@ -22,15 +22,23 @@ interface ExpiryInputProps {
 /** A half-typed date or time reads as empty; the browser's own validation blocks that submission. */
 export function ExpiryInput({
   label,
-  value = NO_EXPIRY,
+  value = EMPTY_EXPIRY,
   onChange,
   error,
   'data-path': dataPath,
 }: ExpiryInputProps): ReactNode {
   const hintId = useId();
+  // React cannot see a half-typed value, so only a remount removes it.
+  const [inputsKey, setInputsKey] = useState(0);
+
+  function replaceValue(newValue: ExpiryValue): void {
+    setInputsKey(inputsKey + 1);
+    onChange(newValue);
+  }
+
   return (
     <Stack role="group" aria-label="Expiry" aria-describedby={hintId} gap="xs">
-      <Group gap="xs" align="flex-start">
+      <Group key={inputsKey} gap="xs" align="flex-start">
         <TextInput
           type="date"
           label={label}
@@ -57,16 +65,14 @@ export function ExpiryInput({
             size="xs"
             px="xs"
             variant="light"
-            onClick={() => onChange(getExpiryInMonths(preset.monthCount))}
+            onClick={() => replaceValue(getExpiryInMonths(preset.monthCount))}
           >
             {preset.label}
           </Button>
         ))}
-        {(value.date || value.time) && (
-          <Button size="xs" px="xs" variant="subtle" onClick={() => onChange(NO_EXPIRY)}>
-            Clear
-          </Button>
-        )}
+        <Button size="xs" px="xs" variant="subtle" onClick={() => replaceValue(EMPTY_EXPIRY)}>
+          Clear
+        </Button>
       </Group>
       <Text id={hintId} size="xs" c="dimmed">
         {describeExpiry(value)}

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { formatDate, formatDateTime, getDayOffset, getTimeZone } from '../../../lib/dates';
+import { getFieldMessage } from '../../../lib/fieldMessages';
 
 /** The values of a date input and a time input, in the browser's time zone. Either may be empty. */
 export interface ExpiryValue {
@@ -7,18 +8,20 @@ export interface ExpiryValue {
   time: string;
 }
 
-export const NO_EXPIRY: ExpiryValue = { date: '', time: '' };
+export const EMPTY_EXPIRY: ExpiryValue = { date: '', time: '' };
 
 const dayFormat = new Intl.RelativeTimeFormat('en', { numeric: 'auto' });
 
-/** Returns null while `date` is empty or invalid, as when its year is still being typed. */
-export function toTimestamp({ date, time }: ExpiryValue): string | null {
+/** Also returns null while the date is empty or invalid, as when its year is still being typed. */
+export function toTimestamp(value: ExpiryValue | null): string | null {
+  if (!value) return null;
+  const { date, time } = value;
   const expiry = time ? DateTime.fromISO(`${date}T${time}`) : DateTime.fromISO(date).endOf('day');
   return expiry.toUTC().toISO();
 }
 
 export function toExpiryValue(timestamp: string | null): ExpiryValue {
-  if (!timestamp) return NO_EXPIRY;
+  if (!timestamp) return EMPTY_EXPIRY;
   const expiry = DateTime.fromISO(timestamp);
   const isEndOfDay = expiry.hasSame(expiry.endOf('day'), 'second');
   return { date: expiry.toFormat('yyyy-MM-dd'), time: isEndOfDay ? '' : expiry.toFormat('HH:mm') };
@@ -29,10 +32,21 @@ export function getExpiryInMonths(monthCount: number): ExpiryValue {
   return { date: DateTime.now().plus({ months: monthCount }).toISODate(), time: '' };
 }
 
+/** A Mantine form rule for ExpiryChoice, whose null means that "No end date" was chosen. */
+export function validateRequiredExpiry(value: ExpiryValue | null): string | null {
+  return value?.date === '' ? getFieldMessage('expires_at', 'required') : null;
+}
+
+/** A null timestamp means no end date. */
+export function isShortening(currentExpiry: string | null, newExpiry: string | null): boolean {
+  if (!newExpiry) return false;
+  return !currentExpiry || new Date(currentExpiry) > new Date(newExpiry);
+}
+
 export function describeExpiry(value: ExpiryValue): string {
   const timeZone = `your time zone (${getTimeZone().replaceAll('_', ' ')})`;
   const timestamp = toTimestamp(value);
-  if (!timestamp) return `A date alone means the end of that day in ${timeZone}.`;
+  if (!timestamp) return `No date is set. A date alone means the end of that day in ${timeZone}.`;
   if (new Date(timestamp) < new Date()) return `That has already passed in ${timeZone}.`;
   return value.time
     ? `Expires on ${formatDateTime(timestamp)} in ${timeZone}.`
@@ -41,4 +55,8 @@ export function describeExpiry(value: ExpiryValue): string {
 
 export function formatTimeLeft(timestamp: string): string {
   return dayFormat.format(getDayOffset(timestamp), 'day');
+}
+
+export function formatExpiry(timestamp: string | null): string {
+  return timestamp ? formatDateTime(timestamp) : 'No end date';
 }

@@ -2,24 +2,28 @@ import { useState, type ReactNode } from 'react';
 import { IoIdCardOutline } from 'react-icons/io5';
 import type { Authorization } from '../../../api/types';
 import { Dialog } from '../../../components/Dialog';
-import type { Representative } from '../authorizationService';
-import { NO_EXPIRY, toExpiryValue } from '../expiry/expiry';
+import { EMPTY_EXPIRY, toExpiryValue, type ExpiryValue } from '../expiry/expiry';
 import { IssueForm, type IssueValues } from './IssueForm';
 import { IssueSummary } from './IssueSummary';
 
 interface IssueStepsProps {
-  /** The source of the form's initial values. */
-  representative?: Representative;
+  /** An ended authorization to issue again. */
+  previous?: Authorization;
   onClose: () => void;
 }
 
-function IssueSteps({ representative, onClose }: IssueStepsProps): ReactNode {
+function carryOverExpiry({ expires_at }: Authorization): ExpiryValue {
+  const isInFuture = expires_at !== null && new Date(expires_at) > new Date();
+  return isInFuture ? toExpiryValue(expires_at) : EMPTY_EXPIRY;
+}
+
+function IssueSteps({ previous, onClose }: IssueStepsProps): ReactNode {
   const [issued, setIssued] = useState<Authorization>();
   const [initialValues, setInitialValues] = useState<IssueValues>({
-    rep_name: representative?.rep_name ?? '',
-    rep_email: representative?.rep_email ?? '',
-    role: representative?.role ?? '',
-    expires_at: NO_EXPIRY,
+    rep_name: previous?.rep_name ?? '',
+    rep_email: previous?.rep_email ?? '',
+    role: previous?.role ?? '',
+    expires_at: previous ? carryOverExpiry(previous) : EMPTY_EXPIRY,
   });
 
   // People who are added one after another usually share a role and an expiry.
@@ -35,7 +39,12 @@ function IssueSteps({ representative, onClose }: IssueStepsProps): ReactNode {
       onClose={onClose}
     />
   ) : (
-    <IssueForm initialValues={initialValues} onIssued={setIssued} onClose={onClose} />
+    <IssueForm
+      initialValues={initialValues}
+      isExpiryRequired={previous !== undefined}
+      onIssued={setIssued}
+      onClose={onClose}
+    />
   );
 }
 

@@ -1,7 +1,6 @@
-import { Anchor, Autocomplete, TextInput } from '@mantine/core';
+import { Anchor } from '@mantine/core';
 import { useForm, type FormErrors } from '@mantine/form';
 import type { ReactNode } from 'react';
-import { IoBriefcaseOutline, IoPersonOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { hasErrorCode } from '../../../api/apiError';
 import type { Authorization } from '../../../api/types';
@@ -11,33 +10,45 @@ import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { getErrorMessage } from '../../../lib/errorMessages';
 import { getFieldMessages, validateRequired } from '../../../lib/fieldMessages';
 import { issueAuthorization, type Representative } from '../authorizationService';
-import { toTimestamp, type ExpiryValue } from '../expiry/expiry';
+import { toTimestamp, validateRequiredExpiry, type ExpiryValue } from '../expiry/expiry';
+import { ExpiryChoice } from '../expiry/ExpiryChoice';
 import { ExpiryInput } from '../expiry/ExpiryInput';
-import { useRoles } from '../queries';
+import { NameField, RoleField } from '../representativeFields';
 
 export interface IssueValues extends Representative {
-  expires_at: ExpiryValue;
+  expires_at: ExpiryValue | null;
 }
 
 interface IssueFormProps {
   initialValues: IssueValues;
+  /** Requires a date or "No end date", instead of taking an empty date for the latter. */
+  isExpiryRequired: boolean;
   onIssued: (authorization: Authorization) => void;
   onClose: () => void;
 }
 
-export function IssueForm({ initialValues, onIssued, onClose }: IssueFormProps): ReactNode {
-  const roles = useRoles();
+function validateOptionalExpiry(value: ExpiryValue | null): string | null {
+  return value?.time && !value.date ? 'Choose a date for this time.' : null;
+}
+
+export function IssueForm({
+  initialValues,
+  isExpiryRequired,
+  onIssued,
+  onClose,
+}: IssueFormProps): ReactNode {
   const form = useForm<IssueValues>({
     initialValues,
     validate: {
       rep_name: validateRequired,
       rep_email: validateRequired,
       role: validateRequired,
-      expires_at: ({ date, time }) => (time && !date ? 'Choose a date for this time.' : null),
+      expires_at: isExpiryRequired ? validateRequiredExpiry : validateOptionalExpiry,
     },
   });
 
   function getFieldErrors(error: unknown): FormErrors {
+    if (hasErrorCode(error, 'authorization_limit')) return { rep_email: getErrorMessage(error) };
     if (!hasErrorCode(error, 'duplicate_authorization')) return getFieldMessages(error);
     const existingId = error.details.authorization_id;
     return {
@@ -69,24 +80,14 @@ export function IssueForm({ initialValues, onIssued, onClose }: IssueFormProps):
 
   return (
     <DialogForm submission={submission} submitLabel="Issue and email">
-      <TextInput
-        label="Full name"
-        description="As on their photo ID. People who check will see this name."
-        autoComplete="off"
-        autoFocus
-        data-autofocus
-        leftSection={<IoPersonOutline />}
-        {...form.getInputProps('rep_name')}
-      />
+      <NameField autoFocus data-autofocus {...form.getInputProps('rep_name')} />
       <EmailField {...form.getInputProps('rep_email')} />
-      <Autocomplete
-        label="Role"
-        data={roles}
-        limit={4}
-        leftSection={<IoBriefcaseOutline />}
-        {...form.getInputProps('role')}
-      />
-      <ExpiryInput label="Expiry date (optional)" {...form.getInputProps('expires_at')} />
+      <RoleField {...form.getInputProps('role')} />
+      {isExpiryRequired ? (
+        <ExpiryChoice {...form.getInputProps('expires_at')} />
+      ) : (
+        <ExpiryInput label="Expiry date (optional)" {...form.getInputProps('expires_at')} />
+      )}
     </DialogForm>
   );
 }

@@ -7,7 +7,7 @@
   display: flex;
   flex-wrap: wrap;
   gap: 0.25rem 0.5rem;
-  width: min(100% - 1rem, 42rem);
+  width: min(100% - 1rem, 52rem);
   margin: 0 auto 0.75rem;
   padding: 0.5rem;
   border: 1px solid var(--color-primary);
@@ -15,6 +15,23 @@
   background: var(--color-surface);
   box-shadow: var(--shadow-floating);
   animation: slide-up 160ms ease-out;
+
+  /* Focusing a control with a scroll margin would scroll the page under this sticky bar. */
+  button[type] {
+    scroll-margin-bottom: 0;
+  }
+
+  @container page (width < 48rem) {
+    [data-position='left'] {
+      display: none;
+    }
+  }
+
+  @container page (width < 27rem) {
+    [data-position='right'] {
+      display: none;
+    }
+  }
 }
 
 .summary {
@@ -27,7 +44,7 @@
 }
 
 .actions > button {
-  padding-inline: 0.875rem 1rem;
+  padding-inline: 0.875rem;
 }
 
 @keyframes slide-up {

@@ -1,41 +1,54 @@
-import { ActionIcon, Group, Text } from '@mantine/core';
+import { ActionIcon, Button, Group } from '@mantine/core';
+import { useDidUpdate, useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { IoClose } from 'react-icons/io5';
-import type { StatusCounts } from '../../../api/types';
+import { IoChevronUp, IoClose } from 'react-icons/io5';
 import { formatNumber } from '../../../lib/counts';
-import type { Filters } from '../useFilters';
+import { restoreLostFocus } from '../focus';
 import { BulkActions } from './BulkActions';
-import { SelectAllButton } from './SelectAllButton';
 import classes from './SelectionBar.module.css';
+import { SelectionDialog } from './SelectionDialog';
 import type { Selection } from './useSelection';
 
 interface SelectionBarProps {
   selection: Selection;
-  filters: Filters;
-  counts: StatusCounts | undefined;
+  /** Shown after the count. */
+  children: ReactNode;
 }
 
-export function SelectionBar({ selection, filters, counts }: SelectionBarProps): ReactNode {
-  if (selection.ids.size === 0) return null;
+export function SelectionBar({ selection, children }: SelectionBarProps): ReactNode {
+  const [isDialogOpen, dialog] = useDisclosure();
+  const { targets } = selection;
 
-  function clearSelection(): void {
-    selection.replaceIds([]);
-  }
+  useDidUpdate(restoreLostFocus, [targets.length]);
 
   return (
-    <section aria-label="Selection" className={classes.bar}>
-      <Group gap={4} wrap="nowrap" className={classes.summary}>
-        <ActionIcon aria-label="Clear selection" onClick={clearSelection}>
-          <IoClose />
-        </ActionIcon>
-        <Text role="status" fw={600} flex="none">
-          {formatNumber(selection.ids.size)} selected
-        </Text>
-        {counts && <SelectAllButton selection={selection} filters={filters} counts={counts} />}
-      </Group>
-      <Group gap="xs" wrap="nowrap" className={classes.actions}>
-        <BulkActions ids={[...selection.ids]} onDone={clearSelection} />
-      </Group>
-    </section>
+    <>
+      {targets.length > 0 && (
+        <section aria-label="Selection" className={classes.bar}>
+          <Group gap={0} className={classes.summary}>
+            <ActionIcon
+              aria-label="Clear selection"
+              onClick={() => selection.removeTargets(targets)}
+            >
+              <IoClose />
+            </ActionIcon>
+            <Button
+              variant="light"
+              px="sm"
+              aria-haspopup="dialog"
+              rightSection={<IoChevronUp size={16} />}
+              onClick={dialog.open}
+            >
+              <span aria-live="polite">{formatNumber(targets.length)} selected</span>
+            </Button>
+            {children}
+          </Group>
+          <Group gap="xs" className={classes.actions}>
+            <BulkActions selection={selection} />
+          </Group>
+        </section>
+      )}
+      <SelectionDialog isOpen={isDialogOpen} selection={selection} onClose={dialog.close} />
+    </>
   );
 }

@@ -16,15 +16,13 @@ export function SelectionCheckbox({
   authorizations,
   selection,
 }: SelectionCheckboxProps): ReactNode {
-  const ids = authorizations
-    .filter(
-      (authorization) => isOpenAuthorization(authorization) || selection.ids.has(authorization.id),
-    )
-    .map(({ id }) => id);
-  if (ids.length === 0) return null;
+  const targets = authorizations.filter(
+    (authorization) => isOpenAuthorization(authorization) || selection.isSelected(authorization),
+  );
+  if (targets.length === 0) return null;
 
-  const selectedCount = ids.filter((id) => selection.ids.has(id)).length;
-  const isChecked = selectedCount === ids.length;
+  const selectedCount = targets.filter(selection.isSelected).length;
+  const isChecked = selectedCount === targets.length;
   return (
     <Center component="label" pos="absolute" inset={0}>
       <Checkbox
@@ -32,7 +30,9 @@ export function SelectionCheckbox({
         size="1.125rem"
         checked={isChecked}
         indeterminate={selectedCount > 0 && !isChecked}
-        onChange={() => (isChecked ? selection.removeIds(ids) : selection.addIds(ids))}
+        onChange={() =>
+          isChecked ? selection.removeTargets(targets) : selection.addTargets(targets)
+        }
       />
     </Center>
   );

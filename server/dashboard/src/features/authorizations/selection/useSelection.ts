@@ -1,25 +1,38 @@
-import { useScopedState } from '../../../hooks/useScopedState';
-import type { Filters } from '../useFilters';
+import { useState } from 'react';
+import type { BulkTarget } from '../bulk/bulkService';
 
 export interface Selection {
-  ids: ReadonlySet<string>;
-  addIds: (ids: string[]) => void;
-  removeIds: (ids: string[]) => void;
-  replaceIds: (ids: string[]) => void;
+  /** Each row as it was when it was selected, in that order. */
+  targets: BulkTarget[];
+  isSelected: (target: BulkTarget) => boolean;
+  addTargets: (targets: BulkTarget[]) => void;
+  removeTargets: (targets: BulkTarget[]) => void;
 }
 
-/** Persists across pages but not across filters, so that no action affects a filtered-out row. */
-export function useSelection(filters: Filters): Selection {
-  const [selectedIds, setSelectedIds] = useScopedState(JSON.stringify(filters), new Set<string>());
+/** Independent of the table's filters and page. */
+export function useSelection(): Selection {
+  const [targetsById, setTargetsById] = useState(new Map<string, BulkTarget>());
 
-  function replaceIds(ids: string[]): void {
-    setSelectedIds(new Set(ids));
+  function addTargets(targets: BulkTarget[]): void {
+    setTargetsById((current) => {
+      const next = new Map(current);
+      for (const target of targets) next.set(target.id, target);
+      return next;
+    });
+  }
+
+  function removeTargets(targets: BulkTarget[]): void {
+    setTargetsById((current) => {
+      const next = new Map(current);
+      for (const { id } of targets) next.delete(id);
+      return next;
+    });
   }
 
   return {
-    ids: selectedIds,
-    addIds: (ids) => replaceIds([...selectedIds, ...ids]),
-    removeIds: (ids) => replaceIds([...selectedIds].filter((id) => !ids.includes(id))),
-    replaceIds,
+    targets: [...targetsById.values()],
+    isSelected: ({ id }) => targetsById.has(id),
+    addTargets,
+    removeTargets,
   };
 }

@@ -1,69 +1,72 @@
-import { Box, Divider, Stack } from '@mantine/core';
+import { Box, Divider } from '@mantine/core';
 import type { ReactNode } from 'react';
-import type { StatusCounts } from '../../../api/types';
 import { ErrorState } from '../../../components/ErrorState';
 import { ListSkeleton } from '../../../components/ListSkeleton';
 import { Pager } from '../../../components/Pager';
-import { SelectionBar } from '../selection/SelectionBar';
-import { useSelection } from '../selection/useSelection';
+import { useLoadError } from '../../../hooks/useLoadError';
+import type { Selection } from '../selection/useSelection';
 import { StaleDataNotice } from '../StaleDataNotice';
-import { useFilters } from '../useFilters';
 import { AuthorizationTable } from './AuthorizationTable';
 import { NoMatches } from './NoMatches';
 import type { Paging } from './usePagedAuthorizations';
 
 interface AuthorizationListProps {
   paging: Paging;
-  counts: StatusCounts | undefined;
+  selection: Selection;
+  totalCount: number | undefined;
 }
 
-export function AuthorizationList({ paging, counts }: AuthorizationListProps): ReactNode {
-  const [filters] = useFilters();
-  const selection = useSelection(filters);
+export function AuthorizationList({
+  paging,
+  selection,
+  totalCount,
+}: AuthorizationListProps): ReactNode {
   const { data, error, refetch, isPlaceholderData, dataUpdatedAt } = paging.query;
+  const loadError = useLoadError(paging.query);
 
-  if (!data && error)
+  if (loadError) {
     return (
       <>
         <Divider />
-        <ErrorState error={error} onRetry={refetch} />
+        <ErrorState error={loadError} onRetry={refetch} />
       </>
     );
-  if (!data || (isPlaceholderData && data.items.length === 0)) {
-    return (
-      <Box p="md">
-        <ListSkeleton rowCount={8} />
-      </Box>
-    );
   }
-  if (data.items.length === 0)
+  if (data?.items.length === 0 && data.offset === 0 && !isPlaceholderData) {
     return (
       <>
         <Divider />
         <NoMatches />
       </>
     );
+  }
+  if (!data?.items.length) {
+    return (
+      <Box p="md">
+        <ListSkeleton rowCount={8} />
+      </Box>
+    );
+  }
 
   return (
-    <Stack gap={0}>
+    <>
       {error && (
         <Box px="md" pb="md">
           <StaleDataNotice updatedAt={dataUpdatedAt} />
         </Box>
       )}
-      <SelectionBar selection={selection} filters={filters} counts={counts} />
       <AuthorizationTable
         authorizations={data.items}
         selection={selection}
         isStale={isPlaceholderData}
       />
       <Pager
-        offset={paging.offset}
+        offset={data.offset}
         rowCount={data.items.length}
-        totalCount={counts?.[filters.status ?? 'total']}
+        totalCount={totalCount}
         onPrevious={paging.showPreviousPage}
         onNext={paging.showNextPage}
       />
-    </Stack>
+    </>
   );
 }

@@ -1,11 +1,15 @@
 import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
-import { useDidUpdate } from '@mantine/hooks';
+import { upperFirst, useDidUpdate } from '@mantine/hooks';
 import { useRef, type MouseEvent, type ReactNode } from 'react';
+import { IoFlagOutline, IoImageOutline } from 'react-icons/io5';
 import { Link, useLocation, useParams } from 'react-router';
 import type { Authorization } from '../../../api/types';
 import { PersonAvatar } from '../../../components/PersonAvatar';
-import { formatDate } from '../../../lib/dates';
+import { formatDate, formatDateTime } from '../../../lib/dates';
+import { AttentionLabel } from '../AttentionLabel';
+import { formatTimeLeft } from '../expiry/expiry';
 import { ExpiryBadge } from '../expiry/ExpiryBadge';
+import { ReviewPhotosButton } from '../photos/ReviewPhotosButton';
 import { SelectionCheckbox } from '../selection/SelectionCheckbox';
 import type { Selection } from '../selection/useSelection';
 import { StatusPill } from '../StatusPill';
@@ -17,8 +21,19 @@ interface AuthorizationRowProps {
   selection: Selection;
 }
 
+function ExpiryText({ authorization }: { authorization: Authorization }): ReactNode {
+  const { expires_at, expires_soon } = authorization;
+  if (!expires_at) return 'No end date';
+  if (!expires_soon) return formatDate(expires_at);
+  return (
+    <Text c="warning" title={formatDateTime(expires_at)}>
+      {upperFirst(formatTimeLeft(expires_at))}
+    </Text>
+  );
+}
+
 export function AuthorizationRow({ authorization, selection }: AuthorizationRowProps): ReactNode {
-  const { id, rep_name, rep_email, role, expires_at } = authorization;
+  const { id, rep_name, rep_email, role } = authorization;
   const { search } = useLocation();
   const isOpen = useParams().id === id;
   const linkRef = useRef<HTMLAnchorElement>(null);
@@ -72,12 +87,33 @@ export function AuthorizationRow({ authorization, selection }: AuthorizationRowP
       </td>
       <td className={classes.roleColumn}>
         <Text lineClamp={2}>{role}</Text>
+        <Text size="xs" c="dimmed" className={classes.inlineId}>
+          {authorization.public_id}
+        </Text>
       </td>
       <td className={classes.statusColumn}>
         <Stack gap={2} align="flex-start">
           <StatusPill status={authorization.effective_status} />
           <EmailStatus authorization={authorization} />
-          <ExpiryBadge authorization={authorization} />
+          {authorization.is_reported && (
+            <AttentionLabel tone="danger" icon={IoFlagOutline}>
+              Reported
+            </AttentionLabel>
+          )}
+          {authorization.pending_photo_url && (
+            <ReviewPhotosButton
+              first={authorization}
+              variant="transparent"
+              size="xs"
+              className={classes.reviewButton}
+            >
+              <IoImageOutline size={13} />
+              Photo to review
+            </ReviewPhotosButton>
+          )}
+          <div className={classes.inlineExpiry}>
+            <ExpiryBadge authorization={authorization} />
+          </div>
         </Stack>
       </td>
       <td className={classes.idColumn}>
@@ -85,7 +121,7 @@ export function AuthorizationRow({ authorization, selection }: AuthorizationRowP
       </td>
       <td className={classes.issuedColumn}>{formatDate(authorization.issued_at)}</td>
       <td className={classes.expiresColumn}>
-        {expires_at ? formatDate(expires_at) : 'No end date'}
+        <ExpiryText authorization={authorization} />
       </td>
     </tr>
   );

@@ -1,3 +1,26 @@
+.list {
+  display: flex;
+  flex-direction: column;
+  outline: none;
+}
+
+.sortButton {
+  display: flex;
+  align-items: center;
+  gap: 0.25rem;
+  width: 100%;
+  margin-block: -0.75rem;
+  padding-block: 0.75rem;
+  border-radius: var(--mantine-radius-sm);
+  font: inherit;
+  outline-offset: -2px;
+
+  &:hover,
+  [aria-sort] > & {
+    color: var(--color-text);
+  }
+}
+
 .row {
   cursor: pointer;
 
@@ -20,6 +43,23 @@
   width: fit-content;
   max-width: 100%;
   color: inherit;
+}
+
+.reviewButton {
+  height: auto;
+  min-height: 1.5rem;
+  padding: 0;
+  border: 0;
+  border-radius: var(--mantine-radius-sm);
+  font-weight: 500;
+
+  span {
+    gap: 0.1875rem;
+    line-height: 1rem;
+    text-align: start;
+    text-decoration: underline;
+    white-space: normal;
+  }
 }
 
 .selectionColumn {
@@ -46,7 +86,9 @@
   color: var(--color-text-secondary);
 }
 
-.inlineRole {
+.inlineRole,
+.inlineId,
+.inlineExpiry {
   display: none;
 }
 
@@ -56,20 +98,28 @@
   }
 }
 
-@container page (width < 54rem) {
-  .expiresColumn {
-    display: none;
-  }
-}
-
-/* The ID is hidden before the role, so that rows keep their height beside the detail panel. */
-@container page (width < 44rem) {
+/* The ID moves under the role, so that rows keep their height beside the detail panel. */
+@container page (width < 56rem) {
   .idColumn {
     display: none;
   }
 
+  .inlineId {
+    display: block;
+  }
+
   .roleColumn {
     width: 24%;
+  }
+}
+
+@container page (width < 44rem) {
+  .expiresColumn {
+    display: none;
+  }
+
+  .inlineExpiry:not(:empty) {
+    display: block;
   }
 }
 

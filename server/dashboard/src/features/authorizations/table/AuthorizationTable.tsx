@@ -5,10 +5,12 @@ import { SelectionCheckbox } from '../selection/SelectionCheckbox';
 import type { Selection } from '../selection/useSelection';
 import { AuthorizationRow } from './AuthorizationRow';
 import classes from './AuthorizationTable.module.css';
+import { SortableHeader } from './SortableHeader';
 
 interface AuthorizationTableProps {
   authorizations: Authorization[];
   selection: Selection;
+  /** Dims and disables rows that are about to be replaced. */
   isStale: boolean;
 }
 
@@ -18,25 +20,29 @@ export function AuthorizationTable({
   isStale,
 }: AuthorizationTableProps): ReactNode {
   return (
-    <DataTable label="Authorizations" isStale={isStale}>
+    <DataTable label="Authorizations">
       <thead>
         <tr>
-          <th className={classes.selectionColumn} aria-label="Selection">
+          <th className={classes.selectionColumn} aria-label="Selection" inert={isStale}>
             <SelectionCheckbox
               label="Select this page"
               authorizations={authorizations}
               selection={selection}
             />
           </th>
-          <th>Representative</th>
+          <SortableHeader field="rep_name">Representative</SortableHeader>
           <th className={classes.roleColumn}>Role</th>
           <th className={classes.statusColumn}>Status</th>
           <th className={classes.idColumn}>ID</th>
-          <th className={classes.issuedColumn}>Issued</th>
-          <th className={classes.expiresColumn}>Expires</th>
+          <SortableHeader field="issued_at" className={classes.issuedColumn}>
+            Issued
+          </SortableHeader>
+          <SortableHeader field="expires_at" className={classes.expiresColumn}>
+            Expires
+          </SortableHeader>
         </tr>
       </thead>
-      <tbody>
+      <tbody inert={isStale}>
         {authorizations.map((authorization) => (
           <AuthorizationRow
             key={authorization.id}

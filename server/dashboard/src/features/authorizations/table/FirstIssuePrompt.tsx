@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { StepList } from '../../../components/StepList';
 import { useCompany } from '../../../hooks/useCompany';
+import { usePageDialogs } from '../pageDialogs';
 
 const STEPS = [
   {
@@ -21,8 +22,9 @@ const STEPS = [
   },
 ];
 
-export function FirstIssuePrompt({ onIssue }: { onIssue: () => void }): ReactNode {
+export function FirstIssuePrompt(): ReactNode {
   const company = useCompany();
+  const { openIssueDialog } = usePageDialogs();
   return (
     <Card>
       <EmptyState
@@ -30,9 +32,11 @@ export function FirstIssuePrompt({ onIssue }: { onIssue: () => void }): ReactNod
         title="No authorizations yet"
         description={`Start with someone who visits customers for ${company.name}.`}
       >
-        <Button leftSection={<IoAdd />} onClick={onIssue}>
-          Issue your first authorization
-        </Button>
+        {!company.suspension && (
+          <Button leftSection={<IoAdd />} onClick={() => openIssueDialog()}>
+            Issue your first authorization
+          </Button>
+        )}
       </EmptyState>
       <Divider mb="lg" />
       <StepList steps={STEPS} direction="row" />

@@ -33,8 +33,8 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
     <TextInput
       ref={inputRef}
       role="searchbox"
-      aria-label="Search by name, email or ID"
-      placeholder="Name, email or ID"
+      aria-label="Search by name, email, role or ID"
+      placeholder="Name, email, role or ID"
       enterKeyHint="search"
       autoComplete="off"
       spellCheck={false}

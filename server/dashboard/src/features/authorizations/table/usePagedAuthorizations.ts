@@ -1,35 +1,37 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useScopedState } from '../../../hooks/useScopedState';
+import { useEffect, useEffectEvent } from 'react';
 import { PAGE_SIZE, useAuthorizationPage, type AuthorizationPage } from '../queries';
-import type { Filters } from '../useFilters';
+import { useTableView } from './useTableView';
 
 export interface Paging {
   query: UseQueryResult<AuthorizationPage>;
-  offset: number;
   showPreviousPage: (() => void) | undefined;
   showNextPage: (() => void) | undefined;
 }
 
-export function usePagedAuthorizations(filters: Filters): Paging {
-  // The API pages forward only, so going back needs the cursors of the earlier pages.
-  const [cursors, setCursors] = useScopedState<string[]>(JSON.stringify(filters), []);
-  const query = useAuthorizationPage(filters, cursors.at(-1));
-  const nextCursor = query.data?.next_cursor;
+export function usePagedAuthorizations(totalCount: number = 0): Paging {
+  const [view, changeView] = useTableView();
+  const { pageNumber } = view;
+  const query = useAuthorizationPage(view);
 
-  const isPastLastPage =
-    cursors.length > 0 && !query.isPlaceholderData && query.data?.items.length === 0;
-  if (isPastLastPage) setCursors(cursors.slice(0, -1));
+  const showLastPage = useEffectEvent((emptyPageNumber: number) => {
+    const lastPageNumber = Math.min(emptyPageNumber - 1, Math.ceil(totalCount / PAGE_SIZE));
+    changeView({ pageNumber: lastPageNumber }, { replace: true });
+  });
+  const isEmpty = !query.isPlaceholderData && !query.isFetching && query.data?.items.length === 0;
+  useEffect(() => {
+    if (isEmpty && pageNumber > 1) showLastPage(pageNumber);
+  }, [isEmpty, pageNumber]);
 
-  function showPage(pageCursors: string[]): void {
+  function showPage(nextPageNumber: number): void {
     if (query.isPlaceholderData) return;
-    setCursors(pageCursors);
+    changeView({ pageNumber: nextPageNumber });
     window.scrollTo({ top: 0 });
   }
 
   return {
     query,
-    offset: cursors.length * PAGE_SIZE,
-    showPreviousPage: cursors.length > 0 ? () => showPage(cursors.slice(0, -1)) : undefined,
-    showNextPage: nextCursor ? () => showPage([...cursors, nextCursor]) : undefined,
+    showPreviousPage: pageNumber > 1 ? () => showPage(pageNumber - 1) : undefined,
+    showNextPage: query.data?.next_cursor ? () => showPage(pageNumber + 1) : undefined,
   };
 }

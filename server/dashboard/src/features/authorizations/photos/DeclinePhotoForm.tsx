@@ -1,0 +1,41 @@
+import { Text } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import type { ReactNode } from 'react';
+import type { Authorization } from '../../../api/types';
+import { DialogForm } from '../../../components/DialogForm';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
+import { showSuccessToast } from '../../../lib/toasts';
+import { PhotoFigure } from './PhotoFigure';
+import classes from './Photos.module.css';
+import { reviewPhoto } from './photoService';
+
+interface DeclinePhotoFormProps {
+  authorization: Authorization;
+  onClose: () => void;
+}
+
+/** Declines the photo that was visible when the form opened. */
+export function DeclinePhotoForm({ authorization, onClose }: DeclinePhotoFormProps): ReactNode {
+  const form = useForm({ initialValues: { photoUrl: authorization.rep_photo_url ?? '' } });
+  const submission = useFormSubmission(form, async ({ photoUrl }) => {
+    await reviewPhoto(authorization.id, { photo_url: photoUrl, decision: 'decline' });
+    showSuccessToast('Photo declined');
+    onClose();
+  });
+
+  return (
+    <DialogForm submission={submission} submitLabel="Decline photo" tone="danger">
+      <div className={classes.comparison}>
+        <PhotoFigure
+          name={authorization.rep_name}
+          photoUrl={form.values.photoUrl}
+          caption="People see now"
+        />
+        <Text c="dimmed">
+          People who check will see initials until you approve another photo. This covers all their
+          authorizations, which stay active. We’ll email them.
+        </Text>
+      </div>
+    </DialogForm>
+  );
+}

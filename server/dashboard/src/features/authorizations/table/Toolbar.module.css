@@ -1,0 +1,20 @@
+.chip {
+  height: calc(var(--control-height) - 0.5rem);
+  padding-inline: 0.75rem;
+  font-weight: 500;
+
+  &[aria-pressed='false'] {
+    color: var(--color-text);
+  }
+}
+
+.chipLabel {
+  gap: 0.375rem;
+}
+
+.sortButton {
+  /* From this width, every sortable column has its header. */
+  @container page (width >= 64rem) {
+    display: none;
+  }
+}
