@@ -94,13 +94,46 @@ describe('a stored photo', () => {
 });
 
 describe('a stored logo', () => {
-  it('keeps its transparency', async () => {
+  const NAVY = [0x1e, 0x2b, 0x6b, 255];
+
+  function drawRectangle(attributes) {
+    const rectangle = `<rect x="20" y="10" width="60" height="30" ${attributes} />`;
+    return sharp(Buffer.from(`<svg width="100" height="50">${rectangle}</svg>`));
+  }
+
+  async function storeLogo(image) {
     const { admin } = await createCompany();
-    const upload = await createImage(64, 64, 'transparent').png().toBuffer();
+    const response = await uploadLogo(admin, await image.png().toBuffer()).expect(200);
+    return downloadImage(response.body.logo_url);
+  }
 
-    const { body } = await uploadLogo(admin, upload);
+  async function readCornerPixel(image) {
+    return [...(await image.ensureAlpha().raw().toBuffer()).subarray(0, 4)];
+  }
 
-    const logo = await downloadImage(body.logo_url);
+  it.each([
+    ['is dark', 'fill="teal"'],
+    ['is white with a dark outline', 'fill="white" stroke="black" stroke-width="2"'],
+    ['is dark with a white outline', 'fill="black" stroke="white" stroke-width="2"'],
+    ['is empty', 'fill="none"'],
+  ])('keeps its transparency when it %s', async (_description, attributes) => {
+    const logo = await storeLogo(drawRectangle(attributes));
+
     expect((await logo.stats()).isOpaque).toBe(false);
+  });
+
+  it.each(['srgb', 'rgb16', 'b-w'])(
+    'gets a navy background when it is white on transparent in %s',
+    async (colorSpace) => {
+      const logo = await storeLogo(drawRectangle('fill="white"').toColorspace(colorSpace));
+
+      expect(await readCornerPixel(logo)).toEqual(NAVY);
+    },
+  );
+
+  it('keeps an opaque white background', async () => {
+    const logo = await storeLogo(createImage(64, 64, 'white').removeAlpha());
+
+    expect(await readCornerPixel(logo)).toEqual([255, 255, 255, 255]);
   });
 });

@@ -2,6 +2,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
 import { runImageTask } from '../../lib/cpuLimit.ts';
 import { ApiError } from '../../lib/errors.ts';
+import { addBackgroundToWhiteLogo } from './logoBackground.ts';
 
 const MAX_PIXEL_COUNT = 25_000_000;
 const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/apng'];
@@ -13,21 +14,21 @@ export interface ImageKind {
   directory: string;
   extension: string;
   maxSidePixels: number;
-  setOutputFormat(image: Sharp): Sharp;
+  encode(image: Sharp): Promise<Buffer>;
 }
 
 export const PHOTO: ImageKind = {
   directory: 'photos',
   extension: 'jpg',
   maxSidePixels: 800,
-  setOutputFormat: (image) => image.flatten({ background: 'white' }).jpeg({ quality: 82 }),
+  encode: (image) => image.flatten({ background: 'white' }).jpeg({ quality: 82 }).toBuffer(),
 };
 
 export const LOGO: ImageKind = {
   directory: 'logos',
   extension: 'png',
   maxSidePixels: 384,
-  setOutputFormat: (image) => image.png(),
+  encode: (image) => image.png().toBuffer().then(addBackgroundToWhiteLogo),
 };
 
 /** Reads only the header. */
@@ -52,7 +53,7 @@ async function convertImage(kind: ImageKind, upload: Buffer): Promise<Buffer> {
     fit: 'inside',
     withoutEnlargement: true,
   });
-  return kind.setOutputFormat(image).toBuffer();
+  return kind.encode(image);
 }
 
 /** Returns the image upright, scaled down to fit and without its metadata. */
