@@ -16,7 +16,7 @@ for (const [name, openScreen] of Object.entries(SCREENS)) {
     });
   }
 
-  test(`${name} does not scroll sideways at 360 px`, async ({ page }) => {
+  test(`${name} does not scroll sideways at 320 px`, async ({ page }) => {
     await openScreen(page);
 
     await page.setViewportSize(VIEWPORTS.narrowBrowser);

@@ -10,7 +10,7 @@ type CaptureOptions = Pick<PageScreenshotOptions, 'fullPage'> & { extraViewports
 
 const PHONE_PROJECTS = ['app', 'check-page'];
 const PHONE_VIEWPORTS = [VIEWPORTS.smallPhone, VIEWPORTS.phone];
-const BROWSER_VIEWPORTS = [VIEWPORTS.narrowBrowser, VIEWPORTS.desktop];
+const BROWSER_VIEWPORTS = [VIEWPORTS.narrowBrowser, VIEWPORTS.smallLaptop, VIEWPORTS.desktop];
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 const MAX_RETAKE_COUNT = 4;
 
