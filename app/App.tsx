@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ToastHost } from '@/components/common/ToastHost';
 import { createDependencies } from '@/lib/dependencies';
 import type { Device } from '@/lib/device/types';
+import { restoreState } from '@/lib/session/restoreState';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -14,15 +15,17 @@ type AppProps = { apiUrl: string; device: Device };
 
 export function App({ apiUrl, device }: AppProps): ReactElement {
   const [dependencies] = useState(() => createDependencies(apiUrl, device));
-  const [isSessionRestored, setIsSessionRestored] = useState(false);
+  const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    void dependencies.session.restore().then(() => setIsSessionRestored(true));
+    restoreState(dependencies)
+      .catch((error) => console.warn('Restoring the saved state failed', error))
+      .finally(() => setIsRestored(true));
   }, [dependencies]);
 
   return (
     <AppProviders dependencies={dependencies}>
-      <SplashGate isReady={isSessionRestored}>
+      <SplashGate isReady={isRestored}>
         <ErrorBoundary onError={device.reportCrash}>
           <NavigationProvider>
             <RootNavigator />

@@ -1,11 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 
+import { ACCOUNT_DELETED_MESSAGE } from '@/lib/account/describeAccountDeletion';
 import { createApiClient, type ApiClient } from '@/lib/api/client';
 import { createQueryClient, USER_KEY_PREFIX } from '@/lib/api/queryClient';
-import { showErrorToast } from '@/lib/common/toast';
+import { showErrorToast, showToast } from '@/lib/common/toast';
 import type { Device } from '@/lib/device/types';
 import { createAuthenticatedApi } from '@/lib/session/authenticatedApi';
+import { clearUserStorage } from '@/lib/session/installation';
+import { createResumeStore, EMPTY_RESUME_STATE, type ResumeStore } from '@/lib/session/resumeStore';
 import { Session } from '@/lib/session/session';
 
 export type Dependencies = {
@@ -15,16 +17,24 @@ export type Dependencies = {
   publicApi: ApiClient;
   authenticatedApi: ApiClient;
   queryClient: QueryClient;
+  resumeStore: ResumeStore;
   session: Session;
 };
+
+function reportEndedSession(wasDeletionPending: boolean): void {
+  if (wasDeletionPending) showToast(ACCOUNT_DELETED_MESSAGE);
+  else showErrorToast('You’ve been signed out. Sign in again from the Account tab.');
+}
 
 export function createDependencies(apiUrl: string, device: Device): Dependencies {
   const publicApi = createApiClient(apiUrl);
   const queryClient = createQueryClient();
+  const resumeStore = createResumeStore();
 
   async function clearUserData(): Promise<void> {
     queryClient.removeQueries({ queryKey: [USER_KEY_PREFIX] });
-    await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+    resumeStore.setState(EMPTY_RESUME_STATE);
+    await clearUserStorage();
     await device.photoStorage.clear();
   }
 
@@ -32,9 +42,9 @@ export function createDependencies(apiUrl: string, device: Device): Dependencies
     publicApi,
     secureStorage: device.secureStorage,
     clearUserData,
-    onExpired: () => showErrorToast('You’ve been signed out. Sign in again from the Account tab.'),
+    onExpired: reportEndedSession,
   });
   const authenticatedApi = createAuthenticatedApi(publicApi, session);
 
-  return { apiUrl, device, publicApi, authenticatedApi, queryClient, session };
+  return { apiUrl, device, publicApi, authenticatedApi, queryClient, resumeStore, session };
 }

@@ -2,29 +2,47 @@ import type { ReactElement } from 'react';
 
 import { restartAuthFlow } from '@/app/navigation/restartAuthFlow';
 import type { RootScreenProps } from '@/app/navigation/types';
+import { CodeAndPasswordForm } from '@/components/auth/CodeAndPasswordForm';
 import { CodeForm } from '@/components/auth/CodeForm';
 import { CodeScreen } from '@/components/auth/CodeScreen';
+import { useRedeemCode } from '@/hooks/auth/useRedeemCode';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { confirmEmail, signUp } from '@/services/authApi';
 
 export function ConfirmEmailScreen({
   navigation,
-  route: { params },
+  route,
 }: RootScreenProps<'ConfirmEmail'>): ReactElement {
-  const { publicApi, session } = useDependencies();
+  const { publicApi } = useDependencies();
+  const redeemCode = useRedeemCode(confirmEmail);
+  const { email, password, isPasswordRequired } = route.params;
+
+  function resendCode(): Promise<void> {
+    return signUp(publicApi, { email });
+  }
 
   return (
     <CodeScreen
-      email={params.email}
+      email={email}
       fallback="SignIn"
-      onFallback={() => restartAuthFlow(navigation, 'SignIn', params.email)}
+      onFallback={() => restartAuthFlow(navigation, 'SignIn', email)}
       onBack={navigation.goBack}
     >
-      <CodeForm
-        submitLabel="Confirm email"
-        onSubmit={async (code) => session.start(await confirmEmail(publicApi, { ...params, code }))}
-        onResend={() => signUp(publicApi, params)}
-      />
+      {isPasswordRequired ? (
+        <CodeAndPasswordForm
+          passwordLabel="Enter your password again"
+          passwordHint="The app restarted, and it never keeps your password on this phone."
+          submitLabel="Confirm email"
+          onSubmit={(values) => redeemCode({ email, ...values })}
+          onResend={resendCode}
+        />
+      ) : (
+        <CodeForm
+          submitLabel="Confirm email"
+          onSubmit={(code) => redeemCode({ email, code, password })}
+          onResend={resendCode}
+        />
+      )}
     </CodeScreen>
   );
 }

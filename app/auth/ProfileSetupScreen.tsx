@@ -5,9 +5,13 @@ import { TextLink } from '@/components/auth/TextLink';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useSignOut } from '@/hooks/account/useAccountActions';
 import { useProfileForm } from '@/hooks/account/useProfileForm';
+import { useAuthorizations } from '@/hooks/authorization/useAuthorizations';
+import { isOpenStatus } from '@/lib/authorization/authorizationGroups';
 
 export function ProfileSetupScreen(): ReactElement {
-  const profileForm = useProfileForm();
+  const { data: authorizations } = useAuthorizations();
+  const issuedName = authorizations?.find((item) => isOpenStatus(item.effective_status))?.rep_name;
+  const profileForm = useProfileForm(issuedName);
   const signOut = useSignOut();
 
   return (

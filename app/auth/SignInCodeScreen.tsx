@@ -4,6 +4,7 @@ import { restartAuthFlow } from '@/app/navigation/restartAuthFlow';
 import type { RootScreenProps } from '@/app/navigation/types';
 import { CodeForm } from '@/components/auth/CodeForm';
 import { CodeScreen } from '@/components/auth/CodeScreen';
+import { useRedeemCode } from '@/hooks/auth/useRedeemCode';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { requestCode, signInWithCode } from '@/services/authApi';
 
@@ -11,7 +12,8 @@ export function SignInCodeScreen({
   navigation,
   route,
 }: RootScreenProps<'SignInCode'>): ReactElement {
-  const { publicApi, session } = useDependencies();
+  const { publicApi } = useDependencies();
+  const redeemCode = useRedeemCode(signInWithCode);
   const { email } = route.params;
 
   return (
@@ -23,7 +25,7 @@ export function SignInCodeScreen({
     >
       <CodeForm
         submitLabel="Sign in"
-        onSubmit={async (code) => session.start(await signInWithCode(publicApi, { email, code }))}
+        onSubmit={(code) => redeemCode({ email, code })}
         onResend={() => requestCode(publicApi, email)}
       />
     </CodeScreen>

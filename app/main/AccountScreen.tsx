@@ -9,7 +9,11 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
   const user = useCurrentUser();
 
   return user ? (
-    <SignedInAccount user={user} onEditProfile={() => navigation.navigate('EditProfile')} />
+    <SignedInAccount
+      user={user}
+      onEditProfile={() => navigation.navigate('EditProfile')}
+      onPasswordCodeSent={() => navigation.navigate('ChangePassword', { email: user.email })}
+    />
   ) : (
     <SignedOutAccount
       onSignIn={() => navigation.navigate('SignIn')}

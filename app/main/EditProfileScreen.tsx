@@ -5,15 +5,27 @@ import type { RootScreenProps } from '@/app/navigation/types';
 import { ProfileForm } from '@/components/account/ProfileForm';
 import { ConfirmationSheet } from '@/components/common/ConfirmationSheet';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useProfileForm } from '@/hooks/account/useProfileForm';
-import { showToast } from '@/lib/common/toast';
+import { useProfileForm, type ProfileFormState } from '@/hooks/account/useProfileForm';
+import { showErrorToast, showToast } from '@/lib/common/toast';
+
+function describeDiscard({ hasUploadedPhoto, hasUnknownOutcome }: ProfileFormState): string {
+  const sentences = [
+    hasUploadedPhoto && 'Your new photo is already saved, and stays.',
+    hasUnknownOutcome &&
+      'Your last save may have worked, so check your profile when you’re connected.',
+  ];
+  return sentences.filter(Boolean).join(' ') || 'Your profile stays as it was.';
+}
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>): ReactElement {
   const profileForm = useProfileForm();
-  const { hasChanges, isSaved } = profileForm;
+  const { hasChanges, isSaving, isSaved } = profileForm;
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges || isSaving, ({ data }) => {
+    if (isSaving) showErrorToast('Still saving your profile. Wait a moment.');
+    else setBlockedAction(data.action);
+  });
 
   useEffect(() => {
     if (!isSaved) return;
@@ -39,7 +51,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
         isVisible={blockedAction !== null}
         icon="arrow-undo-outline"
         title="Discard your changes?"
-        message="Your profile stays as it was."
+        message={describeDiscard(profileForm)}
         confirmLabel="Discard changes"
         cancelLabel="Keep editing"
         onConfirm={discardChanges}

@@ -11,31 +11,29 @@ import { RemovedCardsSheet } from '@/components/card/RemovedCardsSheet';
 import { Gradient } from '@/components/common/Gradient';
 import { useAuthorizationList } from '@/hooks/authorization/useAuthorizationList';
 import { useRaisedBrightness } from '@/hooks/card/useRaisedBrightness';
+import { useSelectedCard } from '@/hooks/card/useSelectedCard';
 import { groupAuthorizations } from '@/lib/authorization/authorizationGroups';
 
-// Together with the request timeout, this removes a revoked card within 30 seconds.
-const POLL_INTERVAL_MS = 15_000;
+// Every open card polls, so this sets the server's load. A scan shows a revocation at once anyway.
+const POLL_INTERVAL_MS = 60_000;
 
-export function MyCardScreen({ navigation, route }: TabScreenProps<'MyCard'>): ReactElement {
-  const { authorizations, failure, refetch } = useAuthorizationList(POLL_INTERVAL_MS);
-  const { active: cards, pending } = groupAuthorizations(authorizations);
+export function MyCardScreen({ navigation }: TabScreenProps<'MyCard'>): ReactElement {
+  const { authorizations, savedAt, failure, refetch } = useAuthorizationList(POLL_INTERVAL_MS);
+  const { selectedCardId, selectCard } = useSelectedCard();
+  const cards = groupAuthorizations(authorizations).active;
   const hasCards = cards.length > 0;
   useRaisedBrightness(hasCards);
 
   function renderContent(): ReactElement {
     if (hasCards) {
-      return (
-        <CardCarousel
-          cards={cards}
-          selectedId={route.params?.authorizationId}
-          onSelect={(authorizationId) => navigation.setParams({ authorizationId })}
-        />
-      );
+      return <CardCarousel cards={cards} selectedId={selectedCardId} onSelect={selectCard} />;
     }
     if (authorizations) {
       return (
         <NoCards
-          hasPending={pending.length > 0}
+          authorizations={authorizations}
+          savedAt={savedAt}
+          isStale={failure !== null}
           onOpenAuthorizations={() => navigation.navigate('Authorizations')}
         />
       );
@@ -50,9 +48,10 @@ export function MyCardScreen({ navigation, route }: TabScreenProps<'MyCard'>): R
   return (
     <Gradient style={styles.screen}>
       <MyCardHeader
-        hasCards={hasCards}
+        cards={cards}
+        savedAt={savedAt}
         failure={failure}
-        onAddPhoto={() => navigation.navigate('EditProfile')}
+        onEditPhoto={() => navigation.navigate('EditProfile')}
       />
       {renderContent()}
       <RemovedCardsSheet authorizations={authorizations} />

@@ -10,6 +10,7 @@ import { SignInCodeScreen } from '@/app/auth/SignInCodeScreen';
 import { SignInScreen } from '@/app/auth/SignInScreen';
 import { SignUpScreen } from '@/app/auth/SignUpScreen';
 import { AuthorizationDetailScreen } from '@/app/main/AuthorizationDetailScreen';
+import { ChangePasswordScreen } from '@/app/main/ChangePasswordScreen';
 import { EditProfileScreen } from '@/app/main/EditProfileScreen';
 import { VerificationResultScreen } from '@/app/main/VerificationResultScreen';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
@@ -51,6 +52,7 @@ export function RootNavigator(): ReactElement {
         <>
           <Stack.Screen name="AuthorizationDetail" component={AuthorizationDetailScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         </>
       )}
       {!user && (

@@ -6,7 +6,7 @@ import type { IdDraft } from '@/components/verification/PublicIdForm';
 
 export type TabParamList = {
   Verify: { draft: IdDraft } | undefined;
-  MyCard: { authorizationId: string } | undefined;
+  MyCard: undefined;
   Authorizations: undefined;
   Account: undefined;
 };
@@ -19,12 +19,13 @@ export type RootStackParamList = {
   SignIn: { email: string } | undefined;
   SignInCode: { email: string };
   SignUp: { email: string } | undefined;
-  // The server stores the password only with the code. Navigation state is never persisted.
-  ConfirmEmail: { email: string; password?: string };
+  // The server stores the password only with the code. After a restart it is required again.
+  ConfirmEmail: { email: string; password?: string; isPasswordRequired?: boolean };
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
   ProfileSetup: undefined;
   EditProfile: undefined;
+  ChangePassword: { email: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,10 +1,14 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 
+import { getInitialState, saveCodeRoute } from '@/app/navigation/resumableRoutes';
+import { useDependencies } from '@/hooks/common/useDependencies';
 import { useTheme } from '@/hooks/common/useTheme';
 
 export function NavigationProvider({ children }: PropsWithChildren): ReactElement {
+  const { resumeStore } = useDependencies();
+  const [initialState] = useState(() => getInitialState(resumeStore));
   const { colors, isDark } = useTheme();
   const { primary, background, surface, text, border, danger } = colors;
   const theme: Theme = {
@@ -18,5 +22,13 @@ export function NavigationProvider({ children }: PropsWithChildren): ReactElemen
     void setBackgroundColorAsync(background);
   }, [background]);
 
-  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      onStateChange={(state) => saveCodeRoute(resumeStore, state)}
+    >
+      {children}
+    </NavigationContainer>
+  );
 }

@@ -14,7 +14,8 @@ import { createResolver, DELETE_CONFIRMATION, deleteAccountSchema } from '@/lib/
 type DeleteAccountSheetProps = { isVisible: boolean; onClose: () => void };
 
 export function DeleteAccountSheet({ isVisible, onClose }: DeleteAccountSheetProps): ReactElement {
-  const { data: authorizations } = useAuthorizations();
+  const list = useAuthorizations({ enabled: isVisible });
+  const currentAuthorizations = list.isSuccess && !list.isFetching ? list.data : undefined;
   const deletion = useDeleteAccount();
   const form = useForm({
     resolver: createResolver(deleteAccountSchema),
@@ -32,7 +33,7 @@ export function DeleteAccountSheet({ isVisible, onClose }: DeleteAccountSheetPro
       isVisible={isVisible}
       icon="trash-outline"
       title="Delete your account?"
-      message={describeAccountDeletion(authorizations)}
+      message={describeAccountDeletion(currentAuthorizations)}
       confirmLabel="Delete account"
       cancelLabel="Keep my account"
       isConfirmDisabled={!form.formState.isValid}

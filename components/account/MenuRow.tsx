@@ -8,21 +8,34 @@ import { spacing } from '@/constants/spacing';
 
 import { IconTile } from './IconTile';
 
-type MenuRowProps = { icon: IconName; label: string; isDestructive?: boolean; onPress: () => void };
+type MenuRowProps = {
+  icon: IconName;
+  label: string;
+  isDestructive?: boolean;
+  /** Opens a page in the browser. */
+  isLink?: boolean;
+  onPress: () => void;
+};
 
 export function MenuRow({
   icon,
   label,
   isDestructive = false,
+  isLink = false,
   onPress,
 }: MenuRowProps): ReactElement {
   return (
-    <AppPressable aria-label={label} onPress={onPress} style={styles.row}>
+    <AppPressable
+      role={isLink ? 'link' : 'button'}
+      aria-label={label}
+      onPress={onPress}
+      style={styles.row}
+    >
       <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
       <AppText weight="medium" color={isDestructive ? 'danger' : 'text'} style={styles.label}>
         {label}
       </AppText>
-      <Icon name="chevron-forward" color="textSecondary" />
+      <Icon name={isLink ? 'open-outline' : 'chevron-forward'} color="textSecondary" />
     </AppPressable>
   );
 }

@@ -8,24 +8,35 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconCircle } from '@/components/common/IconCircle';
 import { Notice } from '@/components/common/Notice';
 import { radii, spacing } from '@/constants/spacing';
-import { useOwnPhotoUri } from '@/hooks/account/useOwnPhotoUri';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import type { PhotoPicker } from '@/hooks/account/usePhotoPicker';
+import { useSavedPhotoUri } from '@/hooks/account/useSavedPhotoUri';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
-import { useTheme } from '@/hooks/common/useTheme';
+import { ColorSchemeOverride, useTheme } from '@/hooks/common/useTheme';
 
 const SOURCES = [
   { source: 'camera', label: 'Take photo', icon: 'camera-outline' },
   { source: 'library', label: 'Choose photo', icon: 'images-outline' },
 ] as const;
 
-type PhotoFieldProps = { name: string; picker: PhotoPicker; isDisabled: boolean };
+type PhotoFieldProps = {
+  name: string;
+  picker: PhotoPicker;
+  hasUnsavedPhoto: boolean;
+  isDisabled: boolean;
+};
 
-export function PhotoField({ name, picker, isDisabled }: PhotoFieldProps): ReactElement {
+export function PhotoField({
+  name,
+  picker,
+  hasUnsavedPhoto,
+  isDisabled,
+}: PhotoFieldProps): ReactElement {
   const { device } = useDependencies();
   const { colors } = useTheme();
   const isSmallScreen = useIsSmallScreen();
-  const currentPhotoUri = useOwnPhotoUri();
+  const currentPhotoUri = useSavedPhotoUri(useCurrentUser()?.photo_url ?? null);
   const photoUri = picker.photo?.uri ?? currentPhotoUri;
   const size = isSmallScreen ? 88 : 120;
 
@@ -33,11 +44,14 @@ export function PhotoField({ name, picker, isDisabled }: PhotoFieldProps): React
     <View style={styles.field}>
       <View style={styles.photo}>
         {photoUri || name ? (
-          <Avatar name={name || 'you'} photoUrl={photoUri} size={size} shape="circle" />
+          // The transparent parts of a picked photo are saved as white.
+          <ColorSchemeOverride value={picker.photo && 'light'}>
+            <Avatar name={name || 'you'} photoUrl={photoUri} size={size} shape="circle" />
+          </ColorSchemeOverride>
         ) : (
           <IconCircle icon="person" size={size} />
         )}
-        {picker.photo && !isDisabled && (
+        {hasUnsavedPhoto && !isDisabled && (
           <View style={[styles.discard, { borderColor: colors.surface }]}>
             <IconButton
               icon="close"

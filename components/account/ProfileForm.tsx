@@ -1,22 +1,28 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
 import { FormError } from '@/components/form/FormError';
 import { FormField } from '@/components/form/FormField';
 import type { ProfileFormState } from '@/hooks/account/useProfileForm';
 
+import { PhotoChangeNotice } from './PhotoChangeNotice';
 import { PhotoField } from './PhotoField';
 
 type ProfileFormProps = { form: ProfileFormState; submitLabel: string };
 
 export function ProfileForm({ form, submitLabel }: ProfileFormProps): ReactElement {
-  const { control, picker, isSaving, saveProfile } = form;
-  const name = useWatch({ control, name: 'display_name' });
+  const { control, name, picker, hasUnsavedPhoto, isSaving, saveProfile } = form;
+  const isOnlyPhotoSaved = form.hasUploadedPhoto && !hasUnsavedPhoto && form.hasChanges;
 
   return (
     <>
-      <PhotoField name={name.trim()} picker={picker} isDisabled={isSaving} />
+      <PhotoField
+        name={name}
+        picker={picker}
+        hasUnsavedPhoto={hasUnsavedPhoto}
+        isDisabled={isSaving}
+      />
       <FormField
         control={control}
         name="display_name"
@@ -28,6 +34,13 @@ export function ProfileForm({ form, submitLabel }: ProfileFormProps): ReactEleme
         autoCorrect={false}
         enterKeyHint="done"
       />
+      {hasUnsavedPhoto && <PhotoChangeNotice />}
+      {isOnlyPhotoSaved && (
+        <Notice
+          icon="checkmark-circle-outline"
+          message="Your new photo is saved. Your name isn’t yet."
+        />
+      )}
       <FormError control={control} />
       <Button
         label={submitLabel}

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { spacing } from '@/constants/spacing';
-import { useOwnPhotoUri } from '@/hooks/account/useOwnPhotoUri';
+import { useSavedPhotoUri } from '@/hooks/account/useSavedPhotoUri';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 import type { User } from '@/lib/api/types';
 
 export function ProfileSummary({ user }: { user: User }): ReactElement {
-  const photoUri = useOwnPhotoUri();
+  const photoUri = useSavedPhotoUri(user.photo_url);
   const isSmallScreen = useIsSmallScreen();
   const name = user.display_name ?? user.email;
 

@@ -19,7 +19,7 @@ export function RemovePhotoSheet({ isVisible, onClose }: RemovePhotoSheetProps):
       isVisible={isVisible}
       icon="image-outline"
       title="Remove your photo?"
-      message="It’s erased from Sentby. People who check your card will see your initials, and may ask for photo ID."
+      message="It’s erased from Sentby. People who check your card will see your initials, and may ask for photo ID. A photo you add later needs approval from each of your companies."
       confirmLabel="Remove photo"
       cancelLabel="Keep my photo"
       isLoading={removal.isPending}

@@ -3,20 +3,35 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmationSheet } from '@/components/common/ConfirmationSheet';
 import { Notice } from '@/components/common/Notice';
 import { useSignOut } from '@/hooks/account/useAccountActions';
+import { useProfileRefresh } from '@/hooks/account/useProfileRefresh';
 import type { User } from '@/lib/api/types';
 
 import { AccountLayout } from './AccountLayout';
 import { AccountSection } from './AccountSection';
+import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { MenuRow } from './MenuRow';
+import { PhotoApprovalSection } from './PhotoApprovalSection';
+import { PrivacySection } from './PrivacySection';
 import { ProfileSummary } from './ProfileSummary';
 import { RemovePhotoSheet } from './RemovePhotoSheet';
 
-type SignedInAccountProps = { user: User; onEditProfile: () => void };
+type SheetName = 'removePhoto' | 'changePassword' | 'signOut' | 'deleteAccount';
 
-export function SignedInAccount({ user, onEditProfile }: SignedInAccountProps): ReactElement {
-  const [sheet, setSheet] = useState<'removePhoto' | 'signOut' | 'deleteAccount' | null>(null);
+type SignedInAccountProps = {
+  user: User;
+  onEditProfile: () => void;
+  onPasswordCodeSent: () => void;
+};
+
+export function SignedInAccount({
+  user,
+  onEditProfile,
+  onPasswordCodeSent,
+}: SignedInAccountProps): ReactElement {
+  const [sheet, setSheet] = useState<SheetName | null>(null);
   const signOut = useSignOut();
+  useProfileRefresh();
 
   function closeSheet(): void {
     setSheet(null);
@@ -37,7 +52,13 @@ export function SignedInAccount({ user, onEditProfile }: SignedInAccountProps): 
             <MenuRow icon="camera-outline" label="Add a photo" onPress={onEditProfile} />
           )}
         </AccountSection>
+        <PhotoApprovalSection />
         <AccountSection title="Account">
+          <MenuRow
+            icon="key-outline"
+            label="Set a new password"
+            onPress={() => setSheet('changePassword')}
+          />
           <MenuRow icon="log-out-outline" label="Sign out" onPress={() => setSheet('signOut')} />
           <MenuRow
             icon="trash-outline"
@@ -46,6 +67,7 @@ export function SignedInAccount({ user, onEditProfile }: SignedInAccountProps): 
             onPress={() => setSheet('deleteAccount')}
           />
         </AccountSection>
+        <PrivacySection />
         <Notice
           icon="lock-closed-outline"
           message="Sentby keeps only your name, email and photo. People who check your card never see your email."
@@ -53,6 +75,12 @@ export function SignedInAccount({ user, onEditProfile }: SignedInAccountProps): 
       </AccountLayout>
 
       <RemovePhotoSheet isVisible={sheet === 'removePhoto'} onClose={closeSheet} />
+      <ChangePasswordSheet
+        email={user.email}
+        isVisible={sheet === 'changePassword'}
+        onCodeSent={onPasswordCodeSent}
+        onClose={closeSheet}
+      />
       <ConfirmationSheet
         isVisible={sheet === 'signOut'}
         tone="primary"

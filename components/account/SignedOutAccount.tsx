@@ -10,6 +10,7 @@ import { AccountLayout } from './AccountLayout';
 import { AccountSection } from './AccountSection';
 import { CardIllustration } from './CardIllustration';
 import { IconTile } from './IconTile';
+import { PrivacySection } from './PrivacySection';
 
 const STEPS = [
   { icon: 'mail-outline', text: 'Your company issues an authorization to your work email.' },
@@ -55,6 +56,7 @@ export function SignedOutAccount({ onSignIn, onSignUp }: SignedOutAccountProps):
           </View>
         ))}
       </AccountSection>
+      <PrivacySection />
     </AccountLayout>
   );
 }

@@ -10,10 +10,14 @@ import { useTheme } from '@/hooks/common/useTheme';
 import { parseCodeInput } from '@/lib/forms/codeInput';
 import { CODE_LENGTH } from '@/lib/forms/schemas';
 
-type CodeFieldProps<Values extends FieldValues> = FieldBinding<Values> & { onComplete: () => void };
+type CodeFieldProps<Values extends FieldValues> = FieldBinding<Values> & {
+  onEdit: () => void;
+  onComplete: () => void;
+};
 
 /** One invisible input covers the digit boxes, so paste, autofill and backspace work natively. */
 export function CodeField<Values extends FieldValues>({
+  onEdit,
   onComplete,
   ...binding
 }: CodeFieldProps<Values>): ReactElement {
@@ -28,6 +32,7 @@ export function CodeField<Values extends FieldValues>({
   function changeCode(text: string): void {
     const nextCode = parseCodeInput(text, code);
     onChange(nextCode);
+    onEdit();
     if (nextCode.length === CODE_LENGTH && nextCode !== code) onComplete();
   }
 

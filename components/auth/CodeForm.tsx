@@ -16,21 +16,26 @@ type CodeFormProps = {
 };
 
 export function CodeForm({ submitLabel, onSubmit, onResend }: CodeFormProps): ReactElement {
-  const form = useForm({ resolver: createResolver(codeSchema), defaultValues: { code: '' } });
+  const form = useForm({
+    resolver: createResolver(codeSchema),
+    defaultValues: { code: '' },
+    // By default, a second code would be called incomplete while it is being typed.
+    reValidateMode: 'onSubmit',
+  });
   const submission = useFormMutation(form, ({ code }) => onSubmit(code));
   const submitForm = form.handleSubmit(submission.mutate);
 
-  async function resendCode(): Promise<void> {
-    await onResend();
-    form.resetField('code');
-  }
-
   return (
     <>
-      <CodeField control={form.control} name="code" onComplete={submitForm} />
+      <CodeField
+        control={form.control}
+        name="code"
+        onEdit={() => form.clearErrors('code')}
+        onComplete={submitForm}
+      />
       <FormError control={form.control} />
       <Button label={submitLabel} isLoading={submission.isPending} onPress={submitForm} />
-      <ResendCode onResend={resendCode} />
+      <ResendCode onResend={() => onResend().then(() => form.resetField('code'))} />
     </>
   );
 }

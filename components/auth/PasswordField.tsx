@@ -7,12 +7,15 @@ import { FormField, type FieldBinding } from '@/components/form/FormField';
 type PasswordFieldProps<Values extends FieldValues> = FieldBinding<Values> & {
   label?: string;
   isNewPassword?: boolean;
+  hint?: string;
+  onChange?: () => void;
   onSubmitEditing: () => void;
 };
 
 export function PasswordField<Values extends FieldValues>({
   label = 'Password',
   isNewPassword = false,
+  hint = isNewPassword ? 'At least 8 characters.' : undefined,
   ...fieldProps
 }: PasswordFieldProps<Values>): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
@@ -21,7 +24,7 @@ export function PasswordField<Values extends FieldValues>({
     <FormField
       label={label}
       icon="lock-closed-outline"
-      hint={isNewPassword ? 'At least 8 characters.' : undefined}
+      hint={hint}
       secureTextEntry={!isVisible}
       autoComplete={isNewPassword ? 'new-password' : 'current-password'}
       autoCapitalize="none"

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { spacing, TOUCH_TARGET_SIZE } from '@/constants/spacing';
 import { useCountdown } from '@/hooks/auth/useCountdown';
+import { useClearOnReconnect } from '@/hooks/common/useClearOnReconnect';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { showToast } from '@/lib/common/toast';
 
@@ -23,6 +24,7 @@ export function ResendCode({ onResend }: ResendCodeProps): ReactElement {
       showToast('We sent a new code');
     },
   });
+  useClearOnReconnect(resend.error, resend.reset);
 
   return (
     <View style={styles.container}>

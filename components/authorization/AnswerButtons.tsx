@@ -12,9 +12,17 @@ import type { RepresentativeAuthorization } from '@/lib/api/types';
 
 import { AuthorizationSummary } from './AuthorizationSummary';
 
-type AnswerButtonsProps = { authorization: RepresentativeAuthorization; isCompact?: boolean };
+type AnswerButtonsProps = {
+  authorization: RepresentativeAuthorization;
+  isCompact?: boolean;
+  isAcceptDisabled?: boolean;
+};
 
-export function AnswerButtons({ authorization, isCompact }: AnswerButtonsProps): ReactElement {
+export function AnswerButtons({
+  authorization,
+  isCompact,
+  isAcceptDisabled,
+}: AnswerButtonsProps): ReactElement {
   const {
     mutate,
     reset,
@@ -51,6 +59,7 @@ export function AnswerButtons({ authorization, isCompact }: AnswerButtonsProps):
           accessibilityLabel={`Accept ${subject}`}
           isCompact={isCompact}
           isLoading={isPending && answer === 'accept'}
+          isDisabled={isAcceptDisabled}
           onPress={() => mutate('accept')}
           style={styles.button}
         />

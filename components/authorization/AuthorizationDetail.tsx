@@ -8,28 +8,32 @@ import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { spacing } from '@/constants/spacing';
 import type { AuthorizationList } from '@/hooks/authorization/useAuthorizationList';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
-import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { isOpenStatus } from '@/lib/authorization/authorizationGroups';
+import { isOpenStatus, type ListedAuthorization } from '@/lib/authorization/authorizationGroups';
+import { hasUnapprovedPhoto } from '@/lib/authorization/photoApproval';
 
 import { AboutCompany } from './AboutCompany';
 import { AnswerButtons } from './AnswerButtons';
 import { AuthorizationFields } from './AuthorizationFields';
 import { AuthorizationHeading } from './AuthorizationHeading';
+import { PhotoStatusNotice } from './PhotoStatusNotice';
 import { PublicIdCard } from './PublicIdCard';
 import { PullToRefresh } from './PullToRefresh';
 import { StatusAdvice } from './StatusAdvice';
 import { SyncNotice } from './SyncNotice';
 
-type AuthorizationDetailProps = Pick<AuthorizationList, 'failure' | 'refetch'> & {
-  authorization: RepresentativeAuthorization;
+type AuthorizationDetailProps = Pick<AuthorizationList, 'savedAt' | 'failure' | 'refetch'> & {
+  authorization: ListedAuthorization;
   onShowCard: () => void;
+  onChangePhoto: () => void;
 };
 
 export function AuthorizationDetail({
   authorization,
+  savedAt,
   failure,
   refetch,
   onShowCard,
+  onChangePhoto,
 }: AuthorizationDetailProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isSmallScreen = useIsSmallScreen();
@@ -43,8 +47,11 @@ export function AuthorizationDetail({
         refreshControl={<PullToRefresh refetch={refetch} />}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
-        {failure && <SyncNotice failure={failure} />}
+        {failure && <SyncNotice failure={failure} savedAt={savedAt} />}
         <StatusAdvice authorization={authorization} />
+        {hasUnapprovedPhoto(authorization) && (
+          <PhotoStatusNotice card={authorization} onChangePhoto={onChangePhoto} />
+        )}
         <AuthorizationHeading authorization={authorization} />
         <PublicIdCard publicId={authorization.public_id} />
         <AuthorizationFields authorization={authorization} />

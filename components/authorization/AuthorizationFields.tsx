@@ -2,10 +2,18 @@ import type { ReactElement } from 'react';
 
 import { DetailRow } from '@/components/common/DetailRow';
 import { ListCard } from '@/components/common/ListCard';
-import type { RepresentativeAuthorization } from '@/lib/api/types';
+import type { ListedAuthorization } from '@/lib/authorization/authorizationGroups';
 import { formatDate, formatExpiry, formatRecentDateTime } from '@/lib/common/formatDate';
 
-type AuthorizationFieldsProps = { authorization: RepresentativeAuthorization };
+const EXPIRY_LABELS = {
+  pending: 'Expires',
+  active: 'Expires',
+  revoked: 'Was due to end',
+  rejected: 'Was due to end',
+  expired: 'Ended',
+};
+
+type AuthorizationFieldsProps = { authorization: ListedAuthorization };
 
 export function AuthorizationFields({ authorization }: AuthorizationFieldsProps): ReactElement {
   const {
@@ -28,7 +36,7 @@ export function AuthorizationFields({ authorization }: AuthorizationFieldsProps)
       ) : null}
       {revokedAt ? <DetailRow label="Revoked" value={formatDate(revokedAt)} /> : null}
       <DetailRow
-        label={status === 'expired' ? 'Ended' : 'Expires'}
+        label={authorization.isExpiryUnconfirmed ? 'Saved end date' : EXPIRY_LABELS[status]}
         value={formatExpiry(authorization.expires_at)}
       />
       <DetailRow

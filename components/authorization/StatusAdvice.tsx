@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
-import type { RepresentativeAuthorization } from '@/lib/api/types';
+import type { ListedAuthorization } from '@/lib/authorization/authorizationGroups';
+import { UNCONFIRMED_EXPIRY_MESSAGE } from '@/lib/authorization/authorizationMessages';
 import { getDomainStatus } from '@/lib/common/companyDomain';
 
 const UNCONFIRMED_WARNING =
@@ -15,7 +16,7 @@ const ADVICE = {
   expired: 'This authorization has ended. If you still work for the company, ask for a new one.',
 };
 
-type StatusAdviceProps = { authorization: RepresentativeAuthorization };
+type StatusAdviceProps = { authorization: ListedAuthorization };
 
 export function StatusAdvice({ authorization }: StatusAdviceProps): ReactElement | null {
   const {
@@ -28,5 +29,6 @@ export function StatusAdvice({ authorization }: StatusAdviceProps): ReactElement
   if (status === 'pending' && getDomainStatus(website, verifiedDomain) !== 'confirmed') {
     return <Notice tone="warning" message={UNCONFIRMED_WARNING} />;
   }
-  return <Notice icon="information-circle-outline" message={ADVICE[status]} />;
+  const message = authorization.isExpiryUnconfirmed ? UNCONFIRMED_EXPIRY_MESSAGE : ADVICE[status];
+  return <Notice icon="information-circle-outline" message={message} />;
 }

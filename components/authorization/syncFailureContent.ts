@@ -2,7 +2,7 @@ export const SYNC_FAILURE_CONTENTS = {
   offline: {
     icon: 'cloud-offline-outline',
     label: 'Offline',
-    notice: 'You’re offline. This is a saved copy.',
+    notice: 'You’re offline.',
     title: 'You’re offline',
     advice: 'Connect once to load your authorizations. After that, your cards work without signal.',
   },

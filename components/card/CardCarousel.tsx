@@ -16,7 +16,7 @@ const SNAP_MOMENTUM_SECONDS = 0.2;
 type CardCarouselProps = {
   cards: RepresentativeAuthorization[];
   /** The first card is shown when no card has this ID. */
-  selectedId: string | undefined;
+  selectedId: string | null;
   onSelect: (authorizationId: string) => void;
 };
 

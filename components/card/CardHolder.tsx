@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import type { TextSize } from '@/constants/fonts';
 import { spacing } from '@/constants/spacing';
-import { useOwnPhotoUri } from '@/hooks/account/useOwnPhotoUri';
+import { useSavedPhotoUri } from '@/hooks/account/useSavedPhotoUri';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 
 import { LONG_TEXT_LENGTH } from './cardLayout';
@@ -12,7 +12,7 @@ import { CardText } from './CardText';
 
 const MAX_TITLE_LENGTH = 18;
 
-type CardHolderProps = { name: string; role: string };
+type CardHolderProps = { name: string; role: string; photoUrl: string | null };
 
 function getNameSize(name: string, isSmallScreen: boolean): TextSize {
   if (name.length > LONG_TEXT_LENGTH) return isSmallScreen ? 'caption' : 'small';
@@ -20,8 +20,8 @@ function getNameSize(name: string, isSmallScreen: boolean): TextSize {
   return isSmallScreen ? 'subtitle' : 'title';
 }
 
-export function CardHolder({ name, role }: CardHolderProps): ReactElement {
-  const photoUri = useOwnPhotoUri();
+export function CardHolder({ name, role, photoUrl }: CardHolderProps): ReactElement {
+  const photoUri = useSavedPhotoUri(photoUrl);
   const isSmallScreen = useIsSmallScreen();
   const hasLongText = Math.max(name.length, role.length) > LONG_TEXT_LENGTH;
   const roleSize = isSmallScreen ? 'small' : 'body';

@@ -5,28 +5,38 @@ import { SYNC_FAILURE_CONTENTS } from '@/components/authorization/syncFailureCon
 import { Notice } from '@/components/common/Notice';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { radii, spacing } from '@/constants/spacing';
-import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import type { SyncFailure } from '@/hooks/authorization/useSyncFailure';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
+import type { RepresentativeAuthorization } from '@/lib/api/types';
+import { formatDateTime } from '@/lib/common/formatDate';
 
-import { AddPhotoButton } from './AddPhotoButton';
 import { MAX_CARD_FONT_SCALE } from './cardLayout';
+import { PhotoButton } from './PhotoButton';
 
-type MyCardHeaderProps = { hasCards: boolean; failure: SyncFailure | null; onAddPhoto: () => void };
+type MyCardHeaderProps = {
+  cards: RepresentativeAuthorization[];
+  savedAt: string | null;
+  failure: SyncFailure | null;
+  onEditPhoto: () => void;
+};
 
 type HeaderContent = { subtitle?: string; trailing?: ReactElement };
 
 /** Notices sit beside the title, where they take no height from the QR code. */
-export function MyCardHeader({ hasCards, failure, onAddPhoto }: MyCardHeaderProps): ReactElement {
-  const user = useCurrentUser();
+export function MyCardHeader({
+  cards,
+  savedAt,
+  failure,
+  onEditPhoto,
+}: MyCardHeaderProps): ReactElement {
   const isSmallScreen = useIsSmallScreen();
 
   function getContent(): HeaderContent {
-    if (!hasCards) return {};
+    if (cards.length === 0) return {};
     if (failure) {
       const { icon, label } = SYNC_FAILURE_CONTENTS[failure];
       return {
-        subtitle: 'Saved card, ready to scan',
+        subtitle: savedAt ? `Saved ${formatDateTime(savedAt)}` : 'Saved card, ready to scan',
         trailing: (
           <Notice
             tone="onHeader"
@@ -38,10 +48,16 @@ export function MyCardHeader({ hasCards, failure, onAddPhoto }: MyCardHeaderProp
         ),
       };
     }
-    if (!user?.photo_url) {
+    if (cards.some((card) => card.photo_status === 'declined')) {
+      return {
+        subtitle: 'Try another photo',
+        trailing: <PhotoButton label="New photo" onPress={onEditPhoto} />,
+      };
+    }
+    if (cards.every((card) => card.photo_status === 'none')) {
       return {
         subtitle: 'A photo shows it’s you',
-        trailing: <AddPhotoButton onPress={onAddPhoto} />,
+        trailing: <PhotoButton label="Add photo" onPress={onEditPhoto} />,
       };
     }
     return { subtitle: 'Ask them to check it on their own phone' };

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { PhotoStatusLine } from '@/components/authorization/PhotoStatusLine';
 import { CompanyLogo } from '@/components/common/CompanyLogo';
 import { PublicIdText } from '@/components/common/PublicIdText';
 import { spacing } from '@/constants/spacing';
 import { useDependencies } from '@/hooks/common/useDependencies';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
+import { hasUnapprovedPhoto } from '@/lib/authorization/photoApproval';
 
 import { CardFrame } from './CardFrame';
 import { CardHolder } from './CardHolder';
@@ -35,18 +37,26 @@ export function QrCard({ card }: { card: RepresentativeAuthorization }): ReactEl
             logoUrl={card.company_logo_url}
             size={isSmallScreen ? 32 : 40}
           />
-          <CardText
-            size={card.company_name.length > LONG_TEXT_LENGTH ? 'caption' : companySize}
-            weight="semiBold"
-            numberOfLines={isSmallScreen ? 2 : 4}
-            style={styles.companyName}
-          >
-            {card.company_name}
-          </CardText>
+          <View style={styles.company}>
+            <CardText
+              size={card.company_name.length > LONG_TEXT_LENGTH ? 'caption' : companySize}
+              weight="semiBold"
+              numberOfLines={isSmallScreen ? 2 : 4}
+            >
+              {card.company_name}
+            </CardText>
+            {hasUnapprovedPhoto(card) && (
+              <PhotoStatusLine
+                status={card.photo_status}
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
+              />
+            )}
+          </View>
         </>
       }
     >
-      <CardHolder name={card.rep_name} role={card.role} />
+      <CardHolder name={card.rep_name} role={card.role} photoUrl={card.rep_photo_url} />
       <CardQrCode publicId={card.public_id} />
       <PublicIdText
         publicId={card.public_id}
@@ -66,6 +76,6 @@ export function QrCard({ card }: { card: RepresentativeAuthorization }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  companyName: { flex: 1 },
+  company: { flex: 1 },
   publicId: { marginBottom: spacing.xs },
 });

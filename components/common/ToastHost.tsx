@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import type { Tone } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
+import { CONTROL_HEIGHT, spacing } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+
+// A toast clears the tab bar or a footer's button. At the top it would cover Back.
+const BOTTOM_BAR_HEIGHT = CONTROL_HEIGHT + spacing.xl;
 
 type ToastCardProps = { icon: IconName; tone: Tone; text1?: string; isVisible: boolean };
 
@@ -36,7 +40,18 @@ const TOAST_CONFIG: ToastConfig = {
 /** Renders the `text1` of each `Toast.show` call. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  // The library's own `avoidKeyboard` works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const bottomOffset = Math.max(insets.bottom + BOTTOM_BAR_HEIGHT, keyboardHeight) + spacing.sm;
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      avoidKeyboard={false}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

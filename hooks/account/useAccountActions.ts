@@ -1,9 +1,13 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { useReloadAuthorizations } from '@/hooks/authorization/useAuthorizations';
+import { useClearOnReconnect } from '@/hooks/common/useClearOnReconnect';
 import { useDependencies } from '@/hooks/common/useDependencies';
+import { ACCOUNT_DELETED_MESSAGE } from '@/lib/account/describeAccountDeletion';
+import { hasErrorCode } from '@/lib/api/apiError';
 import { showToast } from '@/lib/common/toast';
 import { deleteAccount, removePhoto } from '@/services/accountApi';
-import { revokeSession } from '@/services/authApi';
+import { requestCode, revokeSession } from '@/services/authApi';
 
 type AccountMutation = UseMutationResult<void, Error, void>;
 
@@ -20,24 +24,45 @@ export function useSignOut(): () => void {
   return mutate;
 }
 
+function useAccountMutation(mutationFn: () => Promise<void>): AccountMutation {
+  const mutation = useMutation({ mutationFn });
+  useClearOnReconnect(mutation.error, mutation.reset);
+  return mutation;
+}
+
+export function useRequestPasswordCode(email: string): AccountMutation {
+  const { publicApi } = useDependencies();
+  return useAccountMutation(() => requestCode(publicApi, email));
+}
+
 export function useRemovePhoto(): AccountMutation {
   const { authenticatedApi, device, session } = useDependencies();
-  return useMutation({
-    mutationFn: async () => {
-      session.updateUser(await removePhoto(authenticatedApi));
-      await device.photoStorage.clear();
-      showToast('Photo removed');
-    },
+  const reloadAuthorizations = useReloadAuthorizations();
+
+  return useAccountMutation(async () => {
+    session.updateUser(await removePhoto(authenticatedApi));
+    reloadAuthorizations();
+    await device.photoStorage.clear();
+    showToast('Photo removed');
   });
 }
 
 export function useDeleteAccount(): AccountMutation {
   const { authenticatedApi, session } = useDependencies();
-  return useMutation({
-    mutationFn: async () => {
+
+  return useAccountMutation(async () => {
+    // This proves that the session is valid, so its end from here on means that the account is gone.
+    await session.refreshAccessToken();
+    session.setDeletionPending(true);
+    try {
       await deleteAccount(authenticatedApi);
-      await session.end();
-      showToast('Your account has been deleted');
-    },
+    } catch (error) {
+      if (hasErrorCode(error, 'unknown_outcome'))
+        await session.refreshAccessToken().catch(() => {});
+      else session.setDeletionPending(false);
+      throw error;
+    }
+    await session.end();
+    showToast(ACCOUNT_DELETED_MESSAGE);
   });
 }

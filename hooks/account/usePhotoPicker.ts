@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useDependencies } from '@/hooks/common/useDependencies';
 import type { PhotoSource, PickedPhoto } from '@/lib/device/types';
@@ -15,14 +15,18 @@ export type PhotoPicker = {
 };
 
 export function usePhotoPicker(): PhotoPicker {
-  const { device } = useDependencies();
-  const [photo, setPhoto] = useState<PickedPhoto | null>(null);
+  const { device, resumeStore } = useDependencies();
+  const [photo, setPhoto] = useState(resumeStore.getState().recoveredPhoto);
   const pick = useMutation({
     mutationFn: (source: PhotoSource) => device.pickPhoto(source),
     onSuccess: (result) => {
       if (typeof result === 'object') setPhoto(result);
     },
   });
+
+  useEffect(() => {
+    resumeStore.setState({ recoveredPhoto: null });
+  }, [resumeStore]);
 
   return {
     photo,

@@ -25,3 +25,10 @@ export function useAuthorizations({
     refetchInterval,
   });
 }
+
+/** Returns a function that reloads the list in the background, after a change that affects it. */
+export function useReloadAuthorizations(): () => void {
+  const { queryClient } = useDependencies();
+  const queryKey = getAuthorizationsKey(useCurrentUser());
+  return () => void queryClient.invalidateQueries({ queryKey });
+}

@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import type { RepresentativeAuthorization } from '@/lib/api/types';
-import { isOpenStatus } from '@/lib/authorization/authorizationGroups';
+import { isOpenStatus, type ListedAuthorization } from '@/lib/authorization/authorizationGroups';
 
 const CLOCK_INTERVAL_MS = 1000;
 
@@ -21,7 +21,7 @@ function getExpiryTime({ effective_status, expires_at }: RepresentativeAuthoriza
 export function useLocalExpiry(
   authorizations: RepresentativeAuthorization[] | undefined,
   confirmedAt: number,
-): RepresentativeAuthorization[] | undefined {
+): ListedAuthorization[] | undefined {
   // Unlike the current time, this snapshot causes a render only when an expiry passes.
   const latestPassedExpiry = useSyncExternalStore(subscribeToClock, () =>
     Math.max(0, ...(authorizations ?? []).map(getExpiryTime).filter((time) => time <= Date.now())),
@@ -32,7 +32,9 @@ export function useLocalExpiry(
       authorizations?.map((authorization) => {
         const expiryTime = getExpiryTime(authorization);
         const isExpired = expiryTime > confirmedAt && expiryTime <= latestPassedExpiry;
-        return isExpired ? { ...authorization, effective_status: 'expired' } : authorization;
+        return isExpired
+          ? { ...authorization, effective_status: 'expired', isExpiryUnconfirmed: true }
+          : authorization;
       }),
     [authorizations, confirmedAt, latestPassedExpiry],
   );

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { useClearOnReconnect } from '@/hooks/common/useClearOnReconnect';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { findFieldError } from '@/lib/forms/fieldMessages';
 
@@ -23,7 +24,11 @@ export function useFormMutation<Values extends FieldValues, Input = Values>(
   function showError(error: unknown): void {
     const fieldError = findFieldError(error);
     if (fieldError && fieldError.field in form.getValues()) {
-      form.setError(fieldError.field as FieldPath<Values>, { message: fieldError.message });
+      form.setError(
+        fieldError.field as FieldPath<Values>,
+        { message: fieldError.message },
+        { shouldFocus: true },
+      );
     } else {
       form.setError('root', { message: describeError(error) });
     }
@@ -36,6 +41,7 @@ export function useFormMutation<Values extends FieldValues, Input = Values>(
       isRunningRef.current = false;
     },
   });
+  useClearOnReconnect(mutation.error, () => form.clearErrors('root'));
 
   function mutate(input: Input): void {
     if (isRunningRef.current) return;

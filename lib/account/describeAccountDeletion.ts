@@ -1,7 +1,9 @@
 import type { RepresentativeAuthorization } from '@/lib/api/types';
 import { groupAuthorizations } from '@/lib/authorization/authorizationGroups';
 
-/** `authorizations` is undefined while the list has not loaded. */
+export const ACCOUNT_DELETED_MESSAGE = 'Your account has been deleted';
+
+/** `authorizations` is undefined while no current list is available. */
 export function describeAccountDeletion(authorizations?: RepresentativeAuthorization[]): string {
   const revocation = authorizations
     ? describeRevocation(authorizations)

@@ -1,7 +1,15 @@
 import type { ErrorBody } from './types';
 
-/** `unexpected_response` is a response that the API did not write, such as a proxy's error page. */
-export type ApiErrorCode = ErrorBody['code'] | 'network_error' | 'timeout' | 'unexpected_response';
+export type ApiErrorCode =
+  | ErrorBody['code']
+  | 'network_error'
+  | 'timeout'
+  // A response that the API did not write, such as a proxy's error page.
+  | 'unexpected_response'
+  // A change got no response, and may have been applied.
+  | 'unknown_outcome'
+  // An emailed code was refused after an attempt with an unknown outcome.
+  | 'used_code';
 
 type ApiErrorDetails = {
   fieldErrors?: ErrorBody['field_errors'];

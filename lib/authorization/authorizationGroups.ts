@@ -1,17 +1,24 @@
 import type { EffectiveStatus, RepresentativeAuthorization } from '@/lib/api/types';
 
-type AuthorizationGroups = Record<'pending' | 'active' | 'past', RepresentativeAuthorization[]>;
+export type ListedAuthorization = RepresentativeAuthorization & {
+  /** Expired by the phone's clock only. The company may have renewed it since the list was saved. */
+  isExpiryUnconfirmed?: boolean;
+};
+
+type AuthorizationGroups = Record<'pending' | 'active' | 'past', ListedAuthorization[]>;
 
 export function isOpenStatus(status: EffectiveStatus): status is 'pending' | 'active' {
   return status === 'pending' || status === 'active';
 }
 
+/** The authorizations in `heldIds` stay in the pending group, whatever their status. */
 export function groupAuthorizations(
-  authorizations: RepresentativeAuthorization[] = [],
+  authorizations: ListedAuthorization[] = [],
+  heldIds: string[] = [],
 ): AuthorizationGroups {
   const groups: AuthorizationGroups = { pending: [], active: [], past: [] };
   for (const authorization of authorizations) {
-    const status = authorization.effective_status;
+    const status = heldIds.includes(authorization.id) ? 'pending' : authorization.effective_status;
     groups[isOpenStatus(status) ? status : 'past'].push(authorization);
   }
   return groups;

@@ -1,4 +1,16 @@
 import type { RepresentativeAuthorization } from '@/lib/api/types';
+import { formatDateTime } from '@/lib/common/formatDate';
+
+import type { ListedAuthorization } from './authorizationGroups';
+
+export const UNCONFIRMED_EXPIRY_MESSAGE =
+  'The saved end date has passed. If the company has renewed this authorization, it comes back when you’re connected.';
+
+export function describeSavedCopy(savedAt: string | null): string {
+  return savedAt
+    ? `This copy was saved on ${formatDateTime(savedAt)} and may be out of date.`
+    : 'This saved copy may be out of date.';
+}
 
 export function describePendingCount(pendingCount: number): string {
   return `${pendingCount} ${pendingCount === 1 ? 'is' : 'are'} waiting for your answer`;
@@ -7,7 +19,7 @@ export function describePendingCount(pendingCount: number): string {
 /** Describes the change to `authorization`, according to the newer list `currentAuthorizations`. */
 export function describeStatusChange(
   authorization: RepresentativeAuthorization,
-  currentAuthorizations: RepresentativeAuthorization[] = [],
+  currentAuthorizations: ListedAuthorization[] = [],
 ): string {
   const current = currentAuthorizations.find(({ id }) => id === authorization.id);
 
@@ -15,7 +27,9 @@ export function describeStatusChange(
     case 'revoked':
       return `${authorization.company_name} has revoked this authorization.`;
     case 'expired':
-      return 'This authorization has expired.';
+      return current.isExpiryUnconfirmed
+        ? UNCONFIRMED_EXPIRY_MESSAGE
+        : 'This authorization has expired.';
     case 'active':
       return 'You’ve already accepted this authorization.';
     case 'rejected':

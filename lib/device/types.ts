@@ -44,11 +44,13 @@ export type PickedPhoto = {
 
 export type PhotoPickResult = PickedPhoto | 'cancelled' | 'permission_denied';
 
-/** Stores one photo: the signed-in user's own. */
+/** Stores the signed-in user's own photos: the profile's, and the one on each card. */
 export type PhotoStorage = {
   /** Downloads `url` unless it is already saved, and resolves to the URI of the local copy. */
   save(url: string, signal: AbortSignal): Promise<string>;
-  /** Deletes the saved photo and every other image that the app has cached. */
+  /** Deletes the saved photos whose URL is not in `keptUrls`. */
+  prune(keptUrls: string[]): Promise<void>;
+  /** Deletes the saved photos and every other image that the app has cached. */
   clear(): Promise<void>;
 };
 
@@ -60,6 +62,8 @@ export type Device = {
   photoStorage: PhotoStorage;
   /** A picked photo is already resized and compressed for upload. */
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  /** The photo of a `pickPhoto` call that a restart interrupted. It is returned only once. */
+  recoverPhoto(): Promise<PickedPhoto | null>;
   copyToClipboard(text: string): void;
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<unknown>;

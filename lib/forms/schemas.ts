@@ -51,7 +51,7 @@ export const signInSchema = object({ email: emailField, password: passwordField 
 export const signUpSchema = object({ email: emailField, password: newPasswordField });
 export const emailSchema = object({ email: emailField });
 export const codeSchema = object({ code: codeField });
-export const resetPasswordSchema = object({ code: codeField, password: newPasswordField });
+export const codeAndPasswordSchema = object({ code: codeField, password: newPasswordField });
 export const profileSchema = object({ display_name: displayNameField });
 export const deleteAccountSchema = object({
   confirmation: refine(trimmed(string()), 'confirmation', (text) => text === DELETE_CONFIRMATION),

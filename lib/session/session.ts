@@ -10,7 +10,7 @@ type SessionOptions = {
   secureStorage: SecureStorage;
   clearUserData: () => Promise<void>;
   /** Called when the server, not the user, ended the session. */
-  onExpired: () => void;
+  onExpired: (wasDeletionPending: boolean) => void;
 };
 
 export class Session {
@@ -30,17 +30,27 @@ export class Session {
 
   start({ user, access_token, refresh_token }: SessionResponse): void {
     if (!refresh_token) throw new ApiError('unexpected_response', 'refresh_token is missing');
-    this.store.setState({ user, accessToken: access_token, refreshToken: refresh_token });
+    this.store.setState({
+      user,
+      accessToken: access_token,
+      refreshToken: refresh_token,
+      isDeletionPending: false,
+    });
   }
 
   async end(): Promise<void> {
-    this.store.setState(SIGNED_OUT_STATE);
-    await this.options.clearUserData();
+    // With `persist`, `setState` returns the promise of its write to secure storage.
+    await Promise.all([this.store.setState(SIGNED_OUT_STATE), this.options.clearUserData()]);
   }
 
   updateUser(user: User): void {
     // A response can arrive after its user has signed out.
     if (this.store.getState().user?.id === user.id) this.store.setState({ user });
+  }
+
+  /** The next refresh shows the outcome: it succeeds only if the account still exists. */
+  setDeletionPending(isDeletionPending: boolean): void {
+    this.store.setState({ isDeletionPending });
   }
 
   /** Concurrent callers share one request. */
@@ -67,8 +77,9 @@ export class Session {
       return response.access_token;
     } catch (error) {
       if (hasErrorCode(error, 'invalid_refresh_token') && isCurrentSession()) {
+        const { isDeletionPending } = this.store.getState();
         await this.end();
-        this.options.onExpired();
+        this.options.onExpired(isDeletionPending);
       }
       throw error;
     }

@@ -7,6 +7,8 @@ import type { SecureStorage } from '@/lib/device/types';
 type PersistedState = {
   user: User | null;
   refreshToken: string | null;
+  /** A request to delete the account was sent, and its outcome is not known yet. */
+  isDeletionPending: boolean;
 };
 
 type SessionState = PersistedState & {
@@ -17,7 +19,12 @@ export type SessionStore = Mutate<StoreApi<SessionState>, [['zustand/persist', P
 
 const SESSION_STORAGE_KEY = 'sentby.session';
 
-export const SIGNED_OUT_STATE: SessionState = { user: null, refreshToken: null, accessToken: null };
+export const SIGNED_OUT_STATE: SessionState = {
+  user: null,
+  refreshToken: null,
+  accessToken: null,
+  isDeletionPending: false,
+};
 
 export function createSessionStore(secureStorage: SecureStorage): SessionStore {
   return createStore<SessionState>()(
@@ -25,7 +32,11 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
       name: SESSION_STORAGE_KEY,
       storage: createJSONStorage<PersistedState>(() => secureStorage),
       // The user is stored with the token so that the app can start signed in without a network.
-      partialize: ({ user, refreshToken }) => ({ user, refreshToken }),
+      partialize: ({ user, refreshToken, isDeletionPending }) => ({
+        user,
+        refreshToken,
+        isDeletionPending,
+      }),
       skipHydration: true,
     }),
   );

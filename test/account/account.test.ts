@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { confirmInSheet, openTab, pressButton, renderApp } from '@/test/support/renderApp';
@@ -36,12 +36,12 @@ it('shows initials after the photo is removed', async () => {
 
 it('deletes the saved copy of a removed photo', async () => {
   const { device } = await openAccount();
-  expect(device.photoStorage.savedUrl).not.toBeNull();
+  expect(device.photoStorage.savedUrls.size).toBe(1);
 
   await removePhoto();
 
   await screen.findByText('Photo removed');
-  expect(device.photoStorage.savedUrl).toBeNull();
+  expect(device.photoStorage.savedUrls.size).toBe(0);
 });
 
 it('keeps the photo when its removal fails', async () => {
@@ -52,4 +52,37 @@ it('keeps the photo when its removal fails', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Try again/);
   expect(screen.getByLabelText('Photo of Maya Okafor')).toBeOnTheScreen();
+});
+
+it('finds out that the photo was removed when the response is lost', async () => {
+  server.injectFault('DELETE /me/photo', 'lose_response');
+  await openAccount();
+
+  await removePhoto();
+
+  expect(await screen.findByText('Photo removed')).toBeOnTheScreen();
+});
+
+it("shows another phone's change on returning to the tab", async () => {
+  const { user } = await openAccount();
+  await waitFor(() => expect(server.getRequests('GET /me')).toHaveLength(1));
+  await openTab('Authorizations');
+  await screen.findByText('No authorizations yet.');
+  user.photo_url = null;
+
+  await openTab('Account');
+
+  expect(await screen.findByText('MO')).toBeOnTheScreen();
+});
+
+it.each([
+  ['signed in', true],
+  ['signed out', false],
+])('opens the privacy page when %s', async (_label, isSignedIn) => {
+  const { device } = await renderApp(server, { user: isSignedIn ? server.addUser() : undefined });
+  await openTab('Account');
+
+  await userEvent.press(screen.getByRole('link', { name: 'Privacy policy' }));
+
+  expect(device.openUrl).toHaveBeenCalledWith(`${server.url}/privacy`);
 });

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import {
@@ -14,9 +14,10 @@ const SHEET_TITLE = 'Delete your account?';
 const FIELD_LABEL = 'Type DELETE to confirm';
 
 async function openDeleteSheet() {
-  await renderApp(server, { user: server.addUser() });
+  const app = await renderApp(server, { user: server.addUser() });
   await openTab('Account');
   await pressButton('Delete account');
+  return app;
 }
 
 it.each(['', 'DELET', 'delete'])('disables deletion while the field contains %j', async (text) => {
@@ -68,4 +69,72 @@ it('requires the confirmation again after the sheet was closed', async () => {
   await pressButton('Delete account');
 
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('');
+});
+
+it('counts the authorizations again each time the sheet opens', async () => {
+  server.addAuthorization();
+  await openDeleteSheet();
+  await screen.findByText(/Your 1 active/);
+  await pressButton('Keep my account');
+  server.addAuthorization();
+
+  await pressButton('Delete account');
+
+  expect(await screen.findByText(/Your 2 active/)).toBeOnTheScreen();
+});
+
+it('states no count when the list cannot be reloaded', async () => {
+  server.addAuthorization();
+  await openDeleteSheet();
+  await screen.findByText(/Your 1 active/);
+  await pressButton('Keep my account');
+  server.isReachable = false;
+
+  await pressButton('Delete account');
+
+  expect(await screen.findByText(/Any active or pending authorizations/)).toBeOnTheScreen();
+});
+
+describe('a deletion without a response', () => {
+  async function confirmDeletion() {
+    await fillField(FIELD_LABEL, 'DELETE');
+    await confirmInSheet(SHEET_TITLE, 'Delete account');
+  }
+
+  it('is reported as done when it took effect', async () => {
+    server.injectFault('DELETE /account', 'lose_response');
+    await openDeleteSheet();
+
+    await confirmDeletion();
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+  });
+
+  it('is reported as done once the connection returns', async () => {
+    server.injectFault('DELETE /account', 'lose_response');
+    const release = server.deferResponses('DELETE /account');
+    const { device } = await openDeleteSheet();
+    await confirmDeletion();
+    await waitFor(() => expect(server.getRequests('DELETE /account')).toHaveLength(1));
+    server.injectFault('POST /auth/refresh', 'disconnect');
+    release();
+    await screen.findByText(/may have worked/);
+    await device.network.setConnected(false);
+
+    server.clearFaults();
+    await device.network.setConnected(true);
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+  });
+
+  it('is not reported as done when the session had ended before it', async () => {
+    server.injectFault('DELETE /account', 'disconnect');
+    await openDeleteSheet();
+    await screen.findByText('Your profile and photo are erased. This can’t be undone.');
+    server.state.endSessions();
+
+    await confirmDeletion();
+
+    expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
+  });
 });

@@ -101,3 +101,15 @@ it('returns to Verify on sign-out', async () => {
 
   expect(await findSelectedTab('Verify')).toBeOnTheScreen();
 });
+
+it('suggests the name that the company issued', async () => {
+  server.addAuthorization({ effective_status: 'pending', rep_name: 'Maya A. Okafor' });
+  const user = server.addUser({ display_name: null });
+  await renderApp(server, { user });
+  await screen.findByDisplayValue('Maya A. Okafor');
+
+  await pressButton('Save and continue');
+
+  await findSelectedTab('Authorizations');
+  expect(user.display_name).toBe('Maya A. Okafor');
+});

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillCredentials } from '@/test/auth/steps';
 import { setUpApiServer } from '@/test/support/apiServer';
+import { createFakeDevice } from '@/test/support/fakeDevice';
 import {
   confirmInSheet,
   findSelectedTab,
@@ -40,15 +41,15 @@ it('stays signed out after a restart when the server was unreachable', async () 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
-it('deletes everything that is saved on the device', async () => {
+it('deletes everything that is saved about the user', async () => {
   const user = server.addUser({ photo_url: 'https://sentby.example/media/maya.jpg' });
   const { device } = await renderApp(server, { user });
   await AsyncStorage.setItem('any key', 'any value');
 
   await signOut();
 
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
-  expect(device.photoStorage.savedUrl).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual(['sentby.installation']);
+  expect(device.photoStorage.savedUrls.size).toBe(0);
   expect([...device.secureStorage.items.values()].join()).not.toContain(user.email);
 });
 
@@ -66,4 +67,16 @@ it("shows the next user none of the previous user's authorizations", async () =>
 
   await findSelectedTab('Authorizations');
   expect(screen.queryByText('Field Technician')).toBeNull();
+});
+
+it('aborts a photo download that is under way', async () => {
+  const device = createFakeDevice();
+  device.photoStorage.save = jest.fn(() => new Promise(() => {}));
+  const user = server.addUser({ photo_url: 'https://sentby.example/media/maya.jpg' });
+  await renderApp(server, { user, device });
+
+  await signOut();
+
+  const [, signal] = device.photoStorage.save.mock.lastCall;
+  expect(signal.aborted).toBe(true);
 });

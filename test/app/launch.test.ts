@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
-import { createFakeDevice, SAVED_PHOTO_URI } from '@/test/support/fakeDevice';
+import { createFakeDevice, getSavedPhotoUri } from '@/test/support/fakeDevice';
 import { findSelectedTab, getTabs, openTab, renderApp } from '@/test/support/renderApp';
 
 const server = setUpApiServer();
@@ -20,7 +20,7 @@ it('keeps the session and the saved photo on an offline launch', async () => {
   await openTab('Account');
 
   expect(screen.getByLabelText('Photo of Maya Okafor')).toHaveProp('source', [
-    { uri: SAVED_PHOTO_URI },
+    { uri: getSavedPhotoUri(user.photo_url) },
   ]);
 });
 

@@ -21,7 +21,7 @@ beforeEach(async () => {
 it('changes the password and signs in', async () => {
   await enterEmailedCode(server, EMAIL);
 
-  await pressButton('Change password');
+  await pressButton('Save password');
 
   expect(await findSelectedTab('Authorizations')).toBeOnTheScreen();
   expect(server.state.passwordsByEmail.get(EMAIL)).toBe(NEW_PASSWORD);
@@ -30,8 +30,29 @@ it('changes the password and signs in', async () => {
 it('keeps the new password after a wrong code', async () => {
   await fillField('6-digit code', '000000');
 
-  await pressButton('Change password');
+  await pressButton('Save password');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/wrong or has expired/);
   expect(screen.getByLabelText('New password')).toHaveDisplayValue(NEW_PASSWORD);
+});
+
+describe('when the response is lost', () => {
+  beforeEach(async () => {
+    server.injectFault('POST /auth/reset-password', 'lose_response');
+    await enterEmailedCode(server, EMAIL);
+    await pressButton('Save password');
+    await screen.findByRole('alert');
+  });
+
+  it('says that it may have worked', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/may have worked/);
+  });
+
+  it('signs in on a retry, although the code is used up', async () => {
+    server.clearFaults();
+
+    await pressButton('Save password');
+
+    expect(await findSelectedTab('Authorizations')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { fillField, findSelectedTab, pressButton } from '@/test/support/renderApp';
@@ -48,6 +48,41 @@ it('suggests a new code after a wrong one', async () => {
   await fillField('6-digit code', '000000');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/wrong or has expired.*new code/);
+});
+
+describe('after a wrong code', () => {
+  beforeEach(async () => {
+    await requestCode(server.addUser().email);
+    await fillField('6-digit code', '000000');
+    await screen.findByRole('alert');
+  });
+
+  it('signs in when the right one is typed, with nothing deleted', async () => {
+    const [code] = server.state.codesByEmail.values();
+
+    await userEvent.type(screen.getByLabelText('6-digit code'), code);
+
+    expect(await findSelectedTab('Authorizations')).toBeOnTheScreen();
+  });
+
+  it('shows no error while the next one is being typed', async () => {
+    await userEvent.type(screen.getByLabelText('6-digit code'), '48');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+});
+
+it('says that an attempt without a response may have used up the code', async () => {
+  const { email } = server.addUser();
+  server.injectFault('POST /auth/otp/verify', 'lose_response');
+  await requestCode(email);
+  await enterEmailedCode(server, email);
+  await screen.findByRole('alert');
+  server.clearFaults();
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByText(/your earlier try used it up/)).toBeOnTheScreen();
 });
 
 it('states the duration of a lockout', async () => {

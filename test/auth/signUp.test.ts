@@ -13,7 +13,11 @@ function findProfileSetup() {
   return screen.findByRole('heading', { name: 'Set up your profile' });
 }
 
-beforeEach(() => openSignUp(server));
+let device;
+
+beforeEach(async () => {
+  ({ device } = await openSignUp(server));
+});
 
 it('sends the password together with the confirmation code', async () => {
   await fillCredentials(EMAIL);
@@ -76,4 +80,22 @@ it('finishes an unconfirmed sign-up with a sign-in code', async () => {
   await enterEmailedCode(server, EMAIL);
 
   expect(await findProfileSetup()).toBeOnTheScreen();
+});
+
+it('opens the privacy page', async () => {
+  await pressButton(/Privacy policy/);
+
+  expect(device.openUrl).toHaveBeenCalledWith(`${server.url}/privacy`);
+});
+
+it('clears a connection error when the connection returns', async () => {
+  server.isReachable = false;
+  await device.network.setConnected(false);
+  await fillCredentials(EMAIL);
+  await pressButton('Create account');
+  await screen.findByText(/Can’t reach Sentby/);
+
+  await device.network.setConnected(true);
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });

@@ -12,9 +12,10 @@ export async function openSignIn(server: ApiServer) {
 }
 
 export async function openSignUp(server: ApiServer) {
-  await renderApp(server);
+  const app = await renderApp(server);
   await openTab('Account');
   await pressButton('Create an account');
+  return app;
 }
 
 export async function fillCredentials(email: string, password = PASSWORD) {

@@ -1,9 +1,10 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { pressButton } from '@/test/support/renderApp';
+import { advanceTime, enableFakeTimers } from '@/test/support/timers';
 
-import { findRow, openAuthorizations } from './steps';
+import { findRow, openAuthorizations, pullToRefresh } from './steps';
 
 const ACCEPT_ROUTE = 'POST /authorizations/{id}/accept';
 const REJECT_ROUTE = 'POST /authorizations/{id}/reject';
@@ -22,7 +23,7 @@ it('moves an accepted row to Active', async () => {
 
   await pressButton(/^Accept/);
 
-  expect(await findRow('Active')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Active' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Accept/ })).not.toBeOnTheScreen();
 });
 
@@ -46,6 +47,83 @@ it('keeps the row pending and says why when Accept cannot connect', async () => 
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Check your connection/);
   expect(await findRow('Pending')).toBeOnTheScreen();
+});
+
+it('finds out that Accept worked when its response is lost', async () => {
+  await openPendingRow();
+  server.injectFault(ACCEPT_ROUTE, 'lose_response');
+
+  await pressButton(/^Accept/);
+
+  expect(await screen.findByText('Accepted. Your card is ready.')).toBeOnTheScreen();
+});
+
+describe('when the server stops answering', () => {
+  beforeEach(async () => {
+    await openPendingRow();
+    server.isReachable = false;
+    await pressButton(/^Accept/);
+    await screen.findByRole('alert');
+  });
+
+  it('says that Accept may have worked', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/may have worked/);
+  });
+
+  it('clears the error once the list loads again', async () => {
+    server.isReachable = true;
+
+    pullToRefresh();
+
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
+  });
+});
+
+describe('with two pending rows', () => {
+  function getRowLabels() {
+    return screen.getAllByLabelText(/^(Cedar|Harbor), /).map((row) => row.props.accessibilityLabel);
+  }
+
+  beforeEach(async () => {
+    enableFakeTimers();
+    for (const name of ['Cedar', 'Harbor']) {
+      server.addAuthorization({
+        effective_status: 'pending',
+        company_name: name,
+        role: 'Installer',
+      });
+    }
+    await openAuthorizations(server);
+  });
+
+  it('keeps an accepted row in position, marked as accepted', async () => {
+    await pressButton('Accept Installer at Cedar');
+
+    await screen.findByText('Accepted');
+    expect(getRowLabels()).toEqual(['Cedar, Installer, Active', 'Harbor, Installer, Pending']);
+  });
+
+  it('moves no row while another answer is under way', async () => {
+    const harborButton = await screen.findByLabelText('Accept Installer at Harbor');
+    server.deferResponses(ACCEPT_ROUTE);
+    await userEvent.press(harborButton);
+    await waitFor(() => expect(server.getRequests(ACCEPT_ROUTE)).toHaveLength(1));
+    server.clearFaults();
+    await pressButton('Accept Installer at Cedar');
+    await screen.findByText('Accepted');
+
+    await advanceTime(3000);
+
+    expect(screen.queryByRole('heading', { name: 'Active' })).not.toBeOnTheScreen();
+  });
+
+  it('disables Accept behind a rejection sheet that has just closed', async () => {
+    await pressButton('Reject Installer at Cedar');
+
+    await pressButton('Reject authorization');
+
+    await waitFor(() => expect(screen.getByLabelText('Accept Installer at Harbor')).toBeDisabled());
+  });
 });
 
 it('moves a row to Past once Reject is confirmed', async () => {

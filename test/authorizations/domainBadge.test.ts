@@ -46,3 +46,11 @@ it('does not warn about a confirmed company', async () => {
   expect(screen.getByText('northgate.example · confirmed')).toBeOnTheScreen();
   expect(screen.queryByText(WARNING)).not.toBeOnTheScreen();
 });
+
+it("says on an unconfirmed company's row that it will see the photo", async () => {
+  server.addAuthorization({ effective_status: 'pending', company_verified_domain: null });
+
+  await openAuthorizations(server);
+
+  expect(await screen.findByText(/This company will see your photo/)).toBeOnTheScreen();
+});

@@ -58,6 +58,16 @@ it('counts the pending authorizations in the header', async () => {
   expect(await screen.findByText('2 are waiting for your answer')).toBeOnTheScreen();
 });
 
+it('says that older past authorizations are left out once there are 100', async () => {
+  for (let count = 0; count < 100; count += 1) {
+    server.addAuthorization({ effective_status: 'expired' });
+  }
+
+  await openAuthorizations(server);
+
+  expect(await screen.findByText(/Only your most recent past/)).toBeOnTheScreen();
+});
+
 it('explains an empty list', async () => {
   await openAuthorizations(server);
 

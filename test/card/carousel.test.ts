@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
-import { openTab, pressButton } from '@/test/support/renderApp';
+import { openTab, pressButton, restartApp } from '@/test/support/renderApp';
 
 import { findQrCode, openMyCard } from './steps';
 
@@ -10,8 +10,9 @@ const server = setUpApiServer();
 
 async function openCards(roles = ['Installer', 'Surveyor', 'Assessor']) {
   roles.forEach((role) => server.addAuthorization({ role }));
-  await openMyCard(server);
+  const app = await openMyCard(server);
   await findQrCode();
+  return app;
 }
 
 it('has no pager for a single card', async () => {
@@ -72,6 +73,16 @@ it('keeps the selected card when an earlier one is removed', async () => {
 
   await screen.findByRole('img', { name: 'Card 1 of 2' });
   expect(screen.getByText('Surveyor')).toBeOnTheScreen();
+});
+
+it('keeps the selected card after a restart', async () => {
+  const { device } = await openCards();
+  await pressButton('Next card');
+
+  await restartApp(server, device);
+  await openTab('My Card');
+
+  expect(await screen.findByText('Surveyor')).toBeOnTheScreen();
 });
 
 it('replaces the dots with a count when there are too many', async () => {

@@ -45,9 +45,10 @@ it('prints the address of the verification page', async () => {
 });
 
 it('shows the photo of a holder who has one', async () => {
-  server.addAuthorization();
+  const photoUrl = `${server.url}/media/maya.jpg`;
+  server.addAuthorization({ rep_photo_url: photoUrl });
 
-  await openMyCard(server, { photo_url: `${server.url}/media/maya.jpg` });
+  await openMyCard(server, { photo_url: photoUrl });
 
   expect(await screen.findByLabelText('Photo of Maya Okafor')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add photo' })).not.toBeOnTheScreen();

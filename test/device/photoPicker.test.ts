@@ -1,25 +1,28 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { pickPhoto } from '@/lib/device/native/photoPicker';
+import { pickPhoto, recoverPhoto } from '@/lib/device/native/photoPicker';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 const COMPRESSED_URI = 'file:///cache/ImageManipulator/compressed.jpg';
 
-function stubLibraryPhoto(width = 3000, height = 4000) {
+function stubLibraryPhoto(width = 3000, height = 4000, mimeType = 'image/heic') {
   const saveAsync = jest.fn(async () => ({ uri: COMPRESSED_URI }));
   const resize = jest.fn();
-  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets: [{ uri: 'file:///a.heic' }] });
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValue({ assets: [{ uri: 'file:///photo', mimeType }] });
   jest
     .mocked(ImageManipulator.manipulate)
     .mockReturnValue({ resize, renderAsync: async () => ({ width, height, saveAsync }) });
@@ -61,6 +64,42 @@ it('encodes the photo as a compressed JPEG', async () => {
 
   expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
 });
+
+it('keeps a PNG as a PNG, whose transparent pixels would turn black in a JPEG', async () => {
+  const { saveAsync } = stubLibraryPhoto(400, 400, 'image/png');
+
+  await pickPhoto('library');
+
+  expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'png' }));
+});
+
+it('shrinks a PNG until it fits the upload limit', async () => {
+  const { resize, saveAsync } = stubLibraryPhoto(2000, 2000, 'image/png');
+  const oversizedFile = new File(Paths.cache, 'oversized.png');
+  oversizedFile.write(new Uint8Array(1024 * 1024 + 1));
+  saveAsync.mockResolvedValueOnce({ uri: oversizedFile.uri });
+
+  const { uri } = await pickPhoto('library');
+
+  expect(resize.mock.calls).toEqual([[{ width: 800 }], [{ width: 600 }]]);
+  expect(uri).toBe(COMPRESSED_URI);
+});
+
+it('recovers the compressed photo of an interrupted pick', async () => {
+  stubLibraryPhoto();
+  jest.mocked(getPendingResultAsync).mockResolvedValue({ assets: [{ uri: 'file:///photo' }] });
+
+  expect(await recoverPhoto()).toMatchObject({ uri: COMPRESSED_URI });
+});
+
+it.each([null, { canceled: true, assets: null }, { code: 'ERR', message: 'Failed' }])(
+  'recovers no photo from the pending result %j',
+  async (result) => {
+    jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+
+    expect(await recoverPhoto()).toBeNull();
+  },
+);
 
 it('reports a cancelled pick', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });

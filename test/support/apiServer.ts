@@ -12,7 +12,8 @@ import { HttpError, matchRoute, type ReceivedRequest, type Route } from './serve
 import { ServerState } from './server/state';
 import { createVerificationHandlers } from './server/verificationHandlers';
 
-type Fault = HttpResponse | 'disconnect';
+/** `disconnect` drops the connection before the request is handled, and `lose_response` after. */
+type Fault = HttpResponse | 'disconnect' | 'lose_response';
 type ErrorOptions = { fieldErrors?: ErrorBody['field_errors']; retryAfterSeconds?: number };
 
 /** An in-memory implementation of the routes that the app calls, served over loopback HTTP. */
@@ -103,8 +104,9 @@ export class ApiServer {
 
     const fault = this.isReachable ? this.faults.get(request.route) : 'disconnect';
     if (fault === 'disconnect') return response.destroy();
-    if (fault) return sendResponse(response, fault);
+    if (typeof fault === 'object') return sendResponse(response, fault);
     const body = handlers[request.route](request);
+    if (fault === 'lose_response') return response.destroy();
     sendResponse(response, { status: body === undefined ? 204 : 200, body });
   }
 }

@@ -1,6 +1,12 @@
 import { act } from '@testing-library/react-native';
 
-import type { CameraPermission, Device, PhotoPickResult, PhotoSource } from '@/lib/device/types';
+import type {
+  CameraPermission,
+  Device,
+  PhotoPickResult,
+  PhotoSource,
+  PickedPhoto,
+} from '@/lib/device/types';
 
 import { buildPickedPhoto } from './factories';
 import { createFakeScanner } from './fakeScanner';
@@ -44,20 +50,23 @@ function createFakeNetwork(isInitiallyConnected: boolean) {
   };
 }
 
-export const SAVED_PHOTO_URI = 'file:///documents/profile-photo.jpg';
+export function getSavedPhotoUri(url: string) {
+  return `file:///documents${new URL(url).pathname}`;
+}
 
 function createFakePhotoStorage() {
-  const photoStorage = {
-    savedUrl: null as string | null,
+  const savedUrls = new Set<string>();
+  return {
+    savedUrls,
     save: async (url: string) => {
-      photoStorage.savedUrl = url;
-      return SAVED_PHOTO_URI;
+      savedUrls.add(url);
+      return getSavedPhotoUri(url);
     },
-    clear: async () => {
-      photoStorage.savedUrl = null;
+    prune: async (keptUrls: string[]) => {
+      for (const url of savedUrls) if (!keptUrls.includes(url)) savedUrls.delete(url);
     },
+    clear: async () => savedUrls.clear(),
   };
-  return photoStorage;
 }
 
 type FakeDeviceOptions = { cameraPermission?: CameraPermission; isConnected?: boolean };
@@ -73,6 +82,7 @@ export function createFakeDevice({
     network: createFakeNetwork(isConnected),
     photoStorage: createFakePhotoStorage(),
     pickPhoto: jest.fn<Promise<PhotoPickResult>, [PhotoSource]>(async () => buildPickedPhoto()),
+    recoverPhoto: jest.fn<Promise<PickedPhoto | null>, []>(async () => null),
     copyToClipboard: jest.fn(),
     openSettings: jest.fn(async () => {}),
     openUrl: jest.fn(async () => {}),

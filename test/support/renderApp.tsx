@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
 import type { User } from '@/lib/api/types';
+import { recordInstallation } from '@/lib/session/installation';
 import { createSessionStore } from '@/lib/session/sessionStore';
 
 import type { ApiServer } from './apiServer';
@@ -18,7 +19,6 @@ const PHONE_METRICS = {
 type RenderAppOptions = {
   /** Starts the app with this user's session in secure storage. */
   user?: User;
-  /** Pass an earlier render's device to simulate a restart. */
   device?: FakeDevice;
 };
 
@@ -29,6 +29,7 @@ export async function renderApp(
   if (user) {
     const refreshToken = server.state.createSession(user).refresh_token;
     createSessionStore(device.secureStorage).setState({ user, refreshToken });
+    await recordInstallation();
   }
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
@@ -39,6 +40,11 @@ export async function renderApp(
   await act(async () => {});
   await screen.findAllByText(/./);
   return { device };
+}
+
+export async function restartApp(server: ApiServer, device: FakeDevice) {
+  await screen.unmountAsync();
+  await renderApp(server, { device });
 }
 
 export async function pressButton(name: string | RegExp) {

@@ -32,6 +32,7 @@ export function createBrowserDevice(cameraState: string | null): Device {
     photoStorage,
     pickPhoto: async (source) =>
       source === 'camera' && cameraState === 'denied' ? 'permission_denied' : pickPhotoFile(),
+    recoverPhoto: async () => null,
     copyToClipboard: (text) => void navigator.clipboard.writeText(text),
     openSettings: async () => window.alert('On a phone, this opens the system settings.'),
     openUrl: async (url) => window.open(url, '_blank', 'noopener'),

@@ -5,7 +5,7 @@ import type { Device } from '../types';
 import { createBrightness } from './brightness';
 import { reportCrash } from './crashReporting';
 import { createNetwork } from './network';
-import { pickPhoto } from './photoPicker';
+import { pickPhoto, recoverPhoto } from './photoPicker';
 import { photoStorage } from './photoStorage';
 import { scanner } from './scanner';
 import { secureStorage } from './secureStorage';
@@ -18,6 +18,7 @@ export function createNativeDevice(): Device {
     network: createNetwork(),
     photoStorage,
     pickPhoto,
+    recoverPhoto,
     copyToClipboard: (text) => Clipboard.setString(text),
     openSettings,
     openUrl: openURL,

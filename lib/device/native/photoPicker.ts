@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { compressPhoto } from '../compressPhoto';
-import type { PhotoPickResult, PhotoSource } from '../types';
+import type { PhotoPickResult, PhotoSource, PickedPhoto } from '../types';
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: 'images',
@@ -10,6 +10,11 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   aspect: [1, 1],
   cameraType: ImagePicker.CameraType.front,
 };
+
+// expo/fetch rejects React Native's `{ uri, name, type }` form parts.
+async function openFile(uri: string): Promise<Blob> {
+  return new File(uri);
+}
 
 export async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
   // The system's library picker runs outside the app and needs no permission.
@@ -20,9 +25,12 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const asset = (await launchPicker(PICKER_OPTIONS)).assets?.[0];
-  if (!asset) return 'cancelled';
+  return asset ? compressPhoto(asset, openFile) : 'cancelled';
+}
 
-  const uri = await compressPhoto(asset.uri);
-  // expo/fetch rejects React Native's `{ uri, name, type }` form parts.
-  return { uri, file: new File(uri) };
+/** Android may destroy the activity while the camera is open. The picker then keeps its result. */
+export async function recoverPhoto(): Promise<PickedPhoto | null> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+  return asset ? compressPhoto(asset, openFile) : null;
 }

@@ -5,17 +5,16 @@ import type { ServerState } from './state';
 
 export function createAccountHandlers(state: ServerState): Handlers {
   return {
+    'GET /me': ({ accessToken }) => state.authenticate(accessToken),
     'PATCH /me': ({ accessToken, body }) => Object.assign(state.authenticate(accessToken), body),
     'PUT /me/photo': ({ accessToken, body }: { accessToken?: string; body: unknown }) => {
       const user = state.authenticate(accessToken);
       if (!(body instanceof FormData && body.get('file') instanceof Blob)) {
         throw new HttpError(415, 'unsupported_image');
       }
-      user.photo_url = `https://sentby.example/media/${randomUUID()}.jpg`;
-      return user;
+      return state.setPhoto(user, `https://sentby.example/media/${randomUUID()}.jpg`);
     },
-    'DELETE /me/photo': ({ accessToken }) =>
-      Object.assign(state.authenticate(accessToken), { photo_url: null }),
+    'DELETE /me/photo': ({ accessToken }) => state.setPhoto(state.authenticate(accessToken), null),
     'DELETE /account': ({ accessToken }) => {
       const { email } = state.authenticate(accessToken);
       state.users = state.users.filter((user) => user.email !== email);

@@ -13,7 +13,11 @@ export function createAuthHandlers(state: ServerState): Handlers {
     },
     'POST /auth/confirm-email': ({ body }) => state.redeemCode(body),
     'POST /auth/otp/verify': ({ body }) => state.redeemCode(body),
-    'POST /auth/reset-password': ({ body }) => state.redeemCode(body),
+    'POST /auth/reset-password': ({ body }) => {
+      const { user } = state.redeemCode(body);
+      state.endSessions();
+      return state.createSession(user);
+    },
     'POST /auth/login': ({ body: { email, password } }) => {
       const user = state.findUser(email);
       if (!user || state.passwordsByEmail.get(email) !== password) {

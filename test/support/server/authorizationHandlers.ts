@@ -3,8 +3,7 @@ import type { ServerState } from './state';
 
 export function createAuthorizationHandlers(state: ServerState): Handlers {
   function listOwnAuthorizations({ accessToken }: ReceivedRequest) {
-    const { email } = state.authenticate(accessToken);
-    return state.authorizations.filter((authorization) => authorization.rep_email === email);
+    return state.listAuthorizations(state.authenticate(accessToken));
   }
 
   function answerAuthorization(request: ReceivedRequest, status: 'active' | 'rejected') {

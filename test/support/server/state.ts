@@ -17,6 +17,25 @@ export class ServerState {
     return this.users.find((user) => user.email === email);
   }
 
+  listAuthorizations({ email }: User) {
+    return this.authorizations.filter((authorization) => authorization.rep_email === email);
+  }
+
+  /** A first photo and a removal apply at once. Any other photo waits for each company. */
+  setPhoto(user: User, photoUrl: string | null) {
+    user.photo_url = photoUrl;
+    const cards = this.listAuthorizations(user).filter(
+      (item) => item.effective_status === 'active',
+    );
+    for (const card of cards) {
+      if (!photoUrl || !card.requires_photo_review) card.rep_photo_url = photoUrl;
+      if (!photoUrl) card.photo_status = 'none';
+      else card.photo_status = card.requires_photo_review ? 'pending_review' : 'visible';
+      card.requires_photo_review ||= photoUrl !== null;
+    }
+    return user;
+  }
+
   authenticate(accessToken = '') {
     const user = this.usersByAccessToken.get(accessToken);
     if (!user) throw new HttpError(401, 'unauthenticated');

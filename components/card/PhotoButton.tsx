@@ -6,10 +6,12 @@ import { IconButton } from '@/components/common/IconButton';
 
 import { MAX_CARD_FONT_SCALE } from './cardLayout';
 
+type PhotoButtonProps = { label: string; onPress: () => void };
+
 /** With large text it shows only its icon, which leaves room for the title beside it. */
-export function AddPhotoButton({ onPress }: { onPress: () => void }): ReactElement {
+export function PhotoButton({ label, onPress }: PhotoButtonProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const buttonProps = { label: 'Add photo', icon: 'camera-outline', onPress } as const;
+  const buttonProps = { label, icon: 'camera-outline', onPress } as const;
 
   return fontScale > MAX_CARD_FONT_SCALE ? (
     <IconButton {...buttonProps} />
