@@ -1,4 +1,4 @@
-import { getPhotoPath } from '@/dev/images';
+import { getLogoPath, getPhotoPath } from '@/dev/images';
 import {
   createAccount,
   createAuthorization,
@@ -7,6 +7,8 @@ import {
   findAccessibilityViolations,
   getUrl,
   openApp,
+  readNextCode,
+  requireSuccess,
   scanQrCode,
   test,
 } from '@/e2e/support';
@@ -15,9 +17,11 @@ import {
   choosePhoto,
   deleteAccount,
   fillCredentials,
+  getField,
   openAccount,
   pressButton,
 } from './accountSteps';
+import { signInToTab } from './representativeSteps';
 
 const PHOTO = { name: 'Photo of Maya Okafor' };
 
@@ -76,7 +80,62 @@ test('an added photo appears on the result', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Verify' }).click();
   await scanQrCode(page, authorization.public_id);
-  await expect(page.getByText('Check that this photo matches')).toBeVisible();
+  await expect(page.getByText('Compare this photo with their face')).toBeVisible();
+});
+
+test('a transparent PNG is saved on white', async ({ page }) => {
+  await openAccount(page, await createAccount());
+  await pressButton(page, 'Add a photo');
+  await choosePhoto(page, getLogoPath('transparent'));
+  const upload = page.waitForResponse(getUrl('server', '/me/photo'));
+
+  await pressButton(page, 'Save');
+
+  const cornerPixel = await page.evaluate(
+    async (url) => {
+      const context = new OffscreenCanvas(1, 1).getContext('2d')!;
+      context.drawImage(await createImageBitmap(await (await fetch(url)).blob()), 0, 0);
+      return [...context.getImageData(0, 0, 1, 1).data];
+    },
+    (await (await upload).json()).photo_url,
+  );
+  expect(cornerPixel).toEqual([255, 255, 255, 255]);
+});
+
+test('a new password signs out the other devices', async ({ page }) => {
+  const account = await createAccount();
+  await openAccount(page, account);
+  await pressButton(page, 'Set a new password');
+  await pressButton(page, 'Email me a code');
+
+  await getField(page, '6-digit code').fill(await readNextCode(account.email));
+  await getField(page, 'New password').fill('seven green doors');
+  await pressButton(page, 'Save password');
+
+  await expect(page.getByText('Password saved.')).toBeVisible();
+  expect((await account.client.GET('/me')).response.status).toBe(401);
+});
+
+test('a deletion whose response is lost is reported as done', async ({ page }) => {
+  await openAccount(page, await createAccount());
+  await page.route(getUrl('server', '/account'), async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await deleteAccount(page);
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+});
+
+test("a new account does not list a deleted account's authorizations", async ({ page }) => {
+  const representative = await createAccount();
+  await createAuthorization({ representative });
+  await requireSuccess(representative.client.DELETE('/account'));
+
+  await signInToTab(page, await createAccount({ email: representative.email }), 'Authorizations');
+
+  await expect(page.getByText('No authorizations yet.')).toBeVisible();
 });
 
 test('a failed upload can be retried without choosing the photo again', async ({ page }) => {

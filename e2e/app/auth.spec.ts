@@ -48,6 +48,22 @@ test('signs up with a password, confirms the email and sets up a profile', async
   expect(await getLoginStatus(email, NEW_PASSWORD)).toBe(200);
 });
 
+test('keeps a sign-up and its password over a restart', async ({ page }) => {
+  const email = generateEmail();
+  await openSignUp(page);
+  await fillCredentials(page, { email, password: NEW_PASSWORD });
+  await pressButton(page, 'Create account');
+  await getField(page, '6-digit code').waitFor();
+
+  await page.reload();
+  await enterEmailedCode(page, email);
+  await getField(page, 'Enter your password again').fill(NEW_PASSWORD);
+  await pressButton(page, 'Confirm email');
+
+  await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+  expect(await getLoginStatus(email, NEW_PASSWORD)).toBe(200);
+});
+
 test('signs up with a code only', async ({ page }) => {
   const email = generateEmail();
   await openSignUp(page);
@@ -88,6 +104,20 @@ test('signs in with an emailed code', async ({ page }) => {
   await expectSignedIn(page);
 });
 
+test('takes the right code typed straight after a wrong one', async ({ page }) => {
+  const { email } = await createAccount();
+  await openSignIn(page);
+  await getField(page, 'Work email').fill(email);
+  await pressButton(page, 'Email me a code');
+  const code = await readNextCode(email);
+  await getField(page, '6-digit code').fill(code === '000000' ? '111111' : '000000');
+  await page.getByRole('alert').waitFor();
+
+  await page.keyboard.type(code);
+
+  await expectSignedIn(page);
+});
+
 test('finishes an abandoned sign-up with a sign-in code', async ({ page }) => {
   const email = generateEmail();
   await createApiClient().POST('/auth/signup', { body: { email, password: NEW_PASSWORD } });
@@ -110,7 +140,7 @@ test('resets a forgotten password', async ({ page }) => {
   await pressButton(page, 'Send code');
   await enterEmailedCode(page, email);
   await getField(page, 'New password').fill(NEW_PASSWORD);
-  await pressButton(page, 'Change password');
+  await pressButton(page, 'Save password');
 
   await expectSignedIn(page);
   expect(await getLoginStatus(email, NEW_PASSWORD)).toBe(200);

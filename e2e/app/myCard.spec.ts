@@ -22,7 +22,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
     createPage,
   }) => {
     const representative = await createAccount({ photo: 'maya' });
-    await createAuthorization({ representative });
+    const company = await createCompany();
+    await createAuthorization({ company, representative });
     await page.emulateMedia({ colorScheme });
     await signInToTab(page, representative, 'My Card');
     await expect(getQrCode(page)).toBeVisible();
@@ -34,7 +35,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expect(verifierPage.getByRole('heading', { name: 'Active' })).toBeVisible();
     await expect(verifierPage.getByText('Maya Okafor')).toBeVisible();
     await expect(verifierPage.getByText('Field Technician')).toBeVisible();
-    await expect(verifierPage.getByRole('img', { name: 'Northgate Energy logo' })).toBeVisible();
+    await expect(verifierPage.getByRole('img', { name: `${company.name} logo` })).toBeVisible();
     await expect(verifierPage.locator('body')).not.toContainText(representative.email);
   });
 }

@@ -40,6 +40,16 @@ test('account and its sheets', async ({ page }) => {
   await captureScreen(page, 'account-delete');
 });
 
+test('new password', async ({ page }) => {
+  await openAccount(page, await createAccount());
+  await pressButton(page, 'Set a new password');
+  await captureScreen(page, 'account-password');
+
+  await pressButton(page, 'Email me a code');
+  await getField(page, '6-digit code').fill('482713');
+  await captureScreen(page, 'account-password-code');
+});
+
 test('account of a last admin', async ({ page }) => {
   await openAccount(page, (await createCompany()).admin);
   await deleteAccount(page);

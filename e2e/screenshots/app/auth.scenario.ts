@@ -60,6 +60,10 @@ test('sign up', async ({ page }) => {
   await pressButton(page, 'Create account');
   await getField(page, '6-digit code').fill('4827');
   await captureScreen(page, 'confirm-email');
+
+  await page.reload();
+  await getField(page, '6-digit code').fill('482713');
+  await captureScreen(page, 'confirm-email-resumed');
 });
 
 test('reset password', async ({ page }) => {

@@ -35,15 +35,26 @@ test('authorization detail', async ({ page }) => {
   }
 });
 
-test('authorization accepted, revoked, then deleted with its company', async ({ page }) => {
-  const company = await createCompany({ isDomainVerified: true });
+test('authorization just accepted', async ({ page }) => {
   const representative = await createAccount();
-  await createAuthorization({ status: 'pending', company, representative, role: 'Surveyor' });
-  const { id } = await createAuthorization({ status: 'pending', company, representative });
+  const company = await createCompany({ isDomainVerified: true });
+  await createAuthorization({ status: 'pending', representative, role: 'Surveyor' });
+  await createAuthorization({ status: 'pending', company, representative });
   await signInToTab(page, representative, 'Authorizations');
+  // An answer that is under way keeps the accepted row in position.
+  await page.route(getUrl('server', '/authorizations/*/accept'), () => {}, { times: 1 });
+  await page.getByRole('button', { name: /^Accept Surveyor/ }).click();
   await page.getByRole('button', { name: /^Accept Field Technician/ }).click();
   await getRow(page, 'Active').waitFor();
   await captureScreen(page, 'authorizations-accepted');
+});
+
+test('authorization revoked, then deleted with its company', async ({ page }) => {
+  const company = await createCompany({ isDomainVerified: true });
+  const representative = await createAccount();
+  const { id } = await createAuthorization({ company, representative });
+  await signInToTab(page, representative, 'Authorizations');
+  await getRow(page, 'Active').waitFor();
 
   await company.admin.client.POST('/authorizations/{id}/revoke', {
     params: { path: { id } },

@@ -32,8 +32,27 @@ test('my card without a photo, then revoked', async ({ page }) => {
     params: { path: { id } },
     body: {},
   });
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
   await page.getByText('Card removed').waitFor();
   await captureScreen(page, 'card-removed');
+});
+
+test('a saved card past its end date', async ({ page, context }) => {
+  const representative = await createAccount();
+  const expiresAt = new Date(Date.now() + 3_600_000);
+  await createAuthorization({ representative, expiresAt });
+  await signInToTab(page, representative, 'Authorizations');
+  await getRow(page, 'Active').waitFor();
+  await context.setOffline(true);
+  await page.clock.setSystemTime(expiresAt);
+
+  await getRow(page, 'Expired').click();
+  await captureScreen(page, 'detail-offline-expired');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openTab(page, 'My Card');
+  await captureScreen(page, 'card-offline-expired');
 });
 
 for (const { label, name, role, company: companyOptions } of EXTREME_CASES) {
