@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { authorizationEvents } from '../../src/database/schema/authorizations.ts';
 import { addDuration } from '../../src/lib/time.ts';
 import {
+  createAdmin,
   createAuthorization,
   createCompany,
   createUser,
@@ -13,6 +14,8 @@ import {
   NOW,
   request,
   requestAs,
+  revokeAuthorization,
+  runConcurrently,
   TOMORROW,
 } from '../support/index.ts';
 
@@ -76,6 +79,41 @@ describe('GET /company/authorizations/:id/events', () => {
     expect(await fetchAllItems(authorization, { time_zone: 'UTC' })).toMatchObject([
       { at: '2030-06-02T00:00:00.000Z', count: 1 },
       { at: '2030-06-01T23:59:59.999Z', count: 2 },
+    ]);
+  });
+
+  it('counts the checks after the end apart from the others of that day', async () => {
+    const authorization = await createAuthorization({ status: 'active' });
+    await fetchStatus(authorization);
+    await revokeAuthorization(authorization);
+    await runConcurrently(4, () => fetchStatus(authorization));
+
+    expect(await fetchAllItems(authorization)).toMatchObject([
+      { kind: 'viewed_by_verifier', is_after_end: true, count: 4 },
+      { kind: 'revoked' },
+      { kind: 'viewed_by_verifier', is_after_end: false, count: 1 },
+    ]);
+  });
+
+  it('lists a report with its reason and no actor', async () => {
+    const authorization = await createAuthorization();
+    await request()
+      .post(`/verify/${authorization.publicId}/reports`)
+      .send({ reason: 'misconduct' });
+
+    expect(await fetchAllItems(authorization)).toMatchObject([
+      { kind: 'reported', report_reason: 'misconduct', actor_email: null, is_actor_deleted: false },
+    ]);
+  });
+
+  it('marks an actor whose account was deleted', async () => {
+    const authorization = await createAuthorization();
+    const admin = await createAdmin(authorization.company);
+    await requestAs(admin).post(`/authorizations/${authorization.id}/revoke`);
+    await requestAs(admin).delete('/account');
+
+    expect(await fetchAllItems(authorization)).toMatchObject([
+      { kind: 'revoked', actor_email: null, is_actor_deleted: true },
     ]);
   });
 

@@ -23,13 +23,54 @@ describe('search', () => {
     ['İpek Yılmaz', 'ipek'],
     ['İpek Yılmaz', 'YILMAZ'],
     ['李明', '李'],
+    ['Łukasz Nowak', 'lukasz'],
+    ['Lukasz Nowak', 'Łukasz'],
+    ['Søren Ødegård', 'soren odegard'],
+    ['Đặng Văn Đức', 'dang van duc'],
+    ['Jürgen Weiß', 'weiss'],
+    ['Zoë O’Neil', 'oneil'],
+    ['John Smith', 'Smith, John'],
+    ['John Smith', '"Smith,John";'],
   ])('finds the name %s by "%s"', async (repName, search) => {
     const authorization = await createAuthorization({ repName });
 
     expect(await searchIds(authorization, search)).toEqual([authorization.id]);
   });
 
-  it.each(['M.Okafor+Work@Cedar.example', '@cedar'])('finds an address by "%s"', async (search) => {
+  it('does not match a name in another script by its sound', async () => {
+    expect(await searchIds(await createAuthorization({ repName: 'Oliver Li' }), '李')).toEqual([]);
+  });
+
+  it.each(['meter reader', 'okafor meter'])('finds a role by "%s"', async (search) => {
+    const authorization = await createAuthorization({ role: 'Meter Reader' });
+
+    expect(await searchIds(authorization, search)).toEqual([authorization.id]);
+  });
+
+  it("does not match the email's domain for a plain word", async () => {
+    const authorization = await createAuthorization({ repEmail: 'maya@harrison-energy.example' });
+
+    expect(await searchIds(authorization, 'Harris')).toEqual([]);
+  });
+
+  it.each(["o'neil@cedar", 'o’neil@cedar', 'oneil'])(
+    'finds an address with an apostrophe by "%s"',
+    async (search) => {
+      const authorization = await createAuthorization({ repEmail: "o'neil@cedar.example" });
+
+      expect(await searchIds(authorization, search)).toEqual([authorization.id]);
+    },
+  );
+
+  it.each([
+    'M.Okafor+Work@Cedar.example',
+    '@cedar',
+    'cedar.example',
+    'work',
+    'mailto:m.okafor+work@cedar.example',
+    'Maya Okafor <m.okafor+work@cedar.example>',
+    '"Okafor, Mimi (Depot)" <M.Okafor+work@cedar.example>;',
+  ])('finds an address by "%s"', async (search) => {
     const authorization = await createAuthorization({ repEmail: 'm.okafor+work@cedar.example' });
 
     expect(await searchIds(authorization, search)).toEqual([authorization.id]);

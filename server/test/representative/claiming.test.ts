@@ -1,13 +1,20 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../src/database/client.ts';
+import { authorizations } from '../../src/database/schema/authorizations.ts';
 import {
+  context,
   createAuthorization,
+  createAuthorizations,
   createUser,
+  database,
   listEvents,
   PASSWORD,
   request,
   requestAs,
   requestSignUpCode,
   runConcurrently,
+  runQueuedJobs,
   signInWithPassword,
 } from '../support/index.ts';
 
@@ -57,6 +64,35 @@ describe('claiming', () => {
     await runConcurrently(10, () => requestAs(user).get('/authorizations').expect(200));
 
     expect(await listEvents(authorization)).toMatchObject([{ kind: 'claimed' }]);
+  });
+
+  it('claims one batch of a backlog at sign-in, and the rest in the background', async () => {
+    const user = await createUser({ password: PASSWORD });
+    await createAuthorizations(450, { status: 'revoked', repEmail: user.email });
+    const countClaimed = () =>
+      database.$count(authorizations, eq(authorizations.repUserId, user.id));
+
+    await signInWithPassword(user.email, PASSWORD).expect(200);
+    const countAtSignIn = await countClaimed();
+    await runQueuedJobs();
+
+    expect([countAtSignIn, await countClaimed()]).toEqual([200, 450]);
+  });
+
+  it('signs in without waiting for an authorization that is locked', async () => {
+    const user = await createUser({ password: PASSWORD });
+    const { id } = await createAuthorization({ repEmail: user.email });
+
+    const response = await runInTransaction(context.bulkDatabase, async (transaction) => {
+      await transaction
+        .select()
+        .from(authorizations)
+        .where(eq(authorizations.id, id))
+        .for('update');
+      return signInWithPassword(user.email, PASSWORD);
+    });
+
+    expect(response.status).toBe(200);
   });
 
   it('claims nothing that was issued to a similar address', async () => {

@@ -1,7 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import pg from 'pg';
+import { describe, expect, it, vi } from 'vitest';
 import {
   clock,
   createAuthorization,
+  createAuthorizations,
   createCompany,
   createUser,
   fetchStatus,
@@ -25,6 +27,33 @@ describe('GET /authorizations', () => {
     const items = await listOwnAuthorizations(representative);
 
     expect(items.map((item) => item.effective_status).toSorted()).toEqual(statuses.toSorted());
+  });
+
+  it('lists every open authorization, but only the newest 100 past ones', async () => {
+    const representative = await createUser();
+    const issuedAt = new Date('2029-01-01');
+    const oldActive = await createAuthorization({ status: 'active', representative, issuedAt });
+    await createAuthorization({ status: 'expired', representative, issuedAt });
+    const recent = await createAuthorizations(100, { status: 'rejected', representative });
+
+    const items = await listOwnAuthorizations(representative);
+
+    expect(new Set(items.map(({ id }) => id))).toEqual(
+      new Set([oldActive, ...recent].map(({ id }) => id)),
+    );
+  });
+
+  it('only reads when there is nothing to claim', async () => {
+    const representative = await createUser();
+    await createAuthorization({ status: 'active', representative });
+    const query = vi.spyOn(pg.Client.prototype, 'query');
+
+    await listOwnAuthorizations(representative);
+
+    expect(query.mock.calls.map(([statement]) => statement)).toMatchObject([
+      { name: 'find_caller' },
+      { name: 'list_own_authorizations' },
+    ]);
   });
 
   it('includes the company and its verified domain before the answer', async () => {

@@ -11,19 +11,21 @@ import values from './format-1/values.json' with { type: 'json' };
 
 const FIXTURE_URL = new URL('format-1/', import.meta.url);
 
-async function restoreDatabase() {
+async function restoreDatabase(setupSql) {
   const databaseUrl = getDatabaseUrl(`sentby_upgrade_${randomBytes(4).toString('hex')}`);
   await ensureDatabase(databaseUrl);
   onTestFinished(() => dropDatabase(databaseUrl));
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query(await readFile(new URL('database.sql', FIXTURE_URL), 'utf8'));
+  await client.query(`reset search_path; ${setupSql}`);
   await client.end();
   return databaseUrl;
 }
 
-export async function startUpgradedInstance() {
-  const databaseUrl = await restoreDatabase();
+/** `setupSql` changes the stored data before the migrations run. */
+export async function startUpgradedInstance(setupSql = '') {
+  const databaseUrl = await restoreDatabase(setupSql);
   await cp(new URL('media', FIXTURE_URL), environment.MEDIA_DIRECTORY, { recursive: true });
   await migrateDatabase(databaseUrl);
   return startInstance({ DATABASE_URL: databaseUrl, AUTH_SECRET: values.authSecret });

@@ -127,7 +127,7 @@ export function lockUnclaimedAuthorizations(
     .for('no key update', { skipLocked: true });
 }
 
-/** The job's priority puts it after all mail. */
+/** The job's priority puts it after codes and single mail. */
 export async function insertClaimJob(executor: Executor, userId: string): Promise<void> {
   await executor.execute(sql`
     select graphile_worker.add_job(

@@ -25,7 +25,7 @@ function matchesWord(word: string): SQL | undefined {
   const term = normalizeSearchText(word);
   if (!term) return containsText(authorizations.repName, word);
 
-  const address = emailField.safeParse(word).data ?? word.toLowerCase();
+  const address = emailField.safeParse(word).data ?? word.toLowerCase().replaceAll('’', "'");
   const matchesEmail = containsText(authorizations.repEmail, address);
   if (word.includes('@')) {
     // The local part lets the trigram index find the candidates.
