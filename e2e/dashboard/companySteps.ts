@@ -29,7 +29,7 @@ export async function openSuspendedProfile(page: Page): Promise<void> {
     route.fulfill({ json: { ...company, suspension: SUSPENSION } }),
   );
   await signInToDashboard(page, admin, '/company');
-  await page.getByLabel('Company name').waitFor();
+  await page.getByText('This profile is hidden').waitFor();
 }
 
 /** Saves `changes` through the API, as another window would. */

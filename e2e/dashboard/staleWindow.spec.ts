@@ -12,6 +12,7 @@ import {
   requireSuccess,
   signInToDashboard,
   test,
+  VIEWPORTS,
   type Company,
 } from '@/e2e/support';
 
@@ -81,6 +82,15 @@ test('"Remove company" does not erase a company that was joined since', async ({
 
   await expect(page.getByText('Nothing was removed')).toBeVisible();
   expect(await fetchCompany(joinedCompany)).toMatchObject({ id: joinedCompany.id });
+});
+
+test('a conflict scrolls into view in a short window', async ({ page }) => {
+  await updateCompany(await openProfile(page), { description: 'Broadband' });
+  await page.setViewportSize(VIEWPORTS.smallLaptop);
+
+  await page.getByLabel('Company name').press('Enter');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
 test('navigating refetches the company', async ({ page }) => {

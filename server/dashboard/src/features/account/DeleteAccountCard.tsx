@@ -2,14 +2,20 @@ import type { ReactNode } from 'react';
 import { IoTrashOutline } from 'react-icons/io5';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { SectionCard } from '../../components/SectionCard';
+import { useOptionalCompany } from '../../hooks/useCompany';
 import { showSuccessToast } from '../../lib/toasts';
 import { deleteAccount } from '../auth/authService';
 
 export function DeleteAccountCard(): ReactNode {
+  const company = useOptionalCompany();
   return (
     <SectionCard
       title="Delete account"
-      description="If you’re a company’s only admin, add another admin or remove the company first."
+      description={
+        company && !company.suspension
+          ? 'If you’re the company’s only admin, add another admin or remove the company first.'
+          : 'Erases your profile and photo.'
+      }
       aside={
         <ConfirmButton
           label="Delete account"

@@ -48,7 +48,8 @@ export function InviteForm(): ReactNode {
       <Dialog
         isOpen={isCodeDialogOpen}
         onClose={codeDialog.close}
-        title={`Invite ${form.values.email.trim()}?`}
+        title="Invite this admin?"
+        subtitle={form.values.email}
         icon={IoPersonAddOutline}
       >
         <ReauthenticationForm

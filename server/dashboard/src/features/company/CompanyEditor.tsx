@@ -26,7 +26,7 @@ export function CompanyEditor({ company, children }: CompanyEditorProps): ReactN
   return (
     <div className={classes.editor}>
       <SectionCard title="Details">
-        {company && !company.suspension && <LogoField company={company} />}
+        {company && <LogoField company={company} />}
         <CompanyForm state={state} company={company} />
       </SectionCard>
       <figure className={classes.preview}>

@@ -1,5 +1,5 @@
 import { Button, Group, Stack, TextInput } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { IoBusinessOutline, IoGlobeOutline } from 'react-icons/io5';
 import { getWebsiteDomain } from '../../../../shared/website';
 import { CountedTextarea } from '../../components/CountedTextarea';
@@ -7,6 +7,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import type { Company } from '../../api/types';
 import { MAX_DESCRIPTION_LENGTH } from '../../lib/fieldMessages';
+import classes from './CompanyForm.module.css';
 import { ConflictNotice } from './ConflictNotice';
 import type { CompanyFormState } from './useCompanyForm';
 
@@ -18,9 +19,15 @@ interface CompanyFormProps {
 export function CompanyForm({ state, company }: CompanyFormProps): ReactNode {
   const { form, submission, hasChanges, discardChanges, conflict } = state;
   const verifiedDomain = company?.verified_domain;
-  const isSuspended = Boolean(company?.suspension);
   // Creating a company leaves this page, so text typed meanwhile would be lost.
-  const inputState = { disabled: isSuspended, readOnly: !company && submission.isPending };
+  const isReadOnly = !company && submission.isPending;
+
+  // Enter in the first field submits too, and a failure appears above the buttons.
+  const actionsRef = useRef<HTMLDivElement>(null);
+  const failure = conflict ?? submission.error;
+  useEffect(() => {
+    if (failure) actionsRef.current?.scrollIntoView({ block: 'nearest' });
+  }, [failure]);
 
   return (
     <form onSubmit={submission.submit}>
@@ -29,7 +36,7 @@ export function CompanyForm({ state, company }: CompanyFormProps): ReactNode {
           label="Company name"
           autoComplete="organization"
           leftSection={<IoBusinessOutline />}
-          {...inputState}
+          readOnly={isReadOnly}
           {...form.getInputProps('name')}
         />
         <TextInput
@@ -40,7 +47,7 @@ export function CompanyForm({ state, company }: CompanyFormProps): ReactNode {
           autoCapitalize="none"
           spellCheck={false}
           leftSection={<IoGlobeOutline />}
-          {...inputState}
+          readOnly={isReadOnly}
           {...form.getInputProps('website')}
         />
         {verifiedDomain && verifiedDomain !== getWebsiteDomain(form.values.website) && (
@@ -53,18 +60,18 @@ export function CompanyForm({ state, company }: CompanyFormProps): ReactNode {
           label="Description (optional)"
           description="What you do, in a sentence or two."
           characterLimit={MAX_DESCRIPTION_LENGTH}
-          {...inputState}
+          readOnly={isReadOnly}
           {...form.getInputProps('description')}
         />
         {conflict && <ConflictNotice conflict={conflict} />}
         <ErrorNotice error={submission.error} />
-        <Group justify="flex-end" gap="xs">
+        <Group ref={actionsRef} justify="flex-end" gap="xs" className={classes.actions}>
           {company && hasChanges && (
             <Button variant="default" disabled={submission.isPending} onClick={discardChanges}>
               Discard
             </Button>
           )}
-          <Button type="submit" disabled={isSuspended} loading={submission.isPending}>
+          <Button type="submit" loading={submission.isPending}>
             {company ? 'Save changes' : 'Create company'}
           </Button>
         </Group>

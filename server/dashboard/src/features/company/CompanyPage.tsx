@@ -1,4 +1,7 @@
 import type { ReactNode } from 'react';
+import { IoEyeOffOutline } from 'react-icons/io5';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { useCompany } from '../../hooks/useCompany';
 import { CompanyEditor } from './CompanyEditor';
@@ -14,15 +17,21 @@ export function CompanyPage(): ReactNode {
       subtitle="Shown to everyone who checks one of your people"
       width="medium"
     >
-      <CompanyEditor company={company}>
-        {!company.suspension && (
-          <>
-            <DomainCard company={company} />
-            <CustomersCard company={company} />
-            <RemoveCompanyCard company={company} />
-          </>
-        )}
-      </CompanyEditor>
+      {company.suspension ? (
+        <Card>
+          <EmptyState
+            icon={IoEyeOffOutline}
+            title="This profile is hidden"
+            description="While the company is suspended, nobody sees its profile and you can’t change it."
+          />
+        </Card>
+      ) : (
+        <CompanyEditor company={company}>
+          <DomainCard company={company} />
+          <CustomersCard company={company} />
+          <RemoveCompanyCard company={company} />
+        </CompanyEditor>
+      )}
     </Page>
   );
 }

@@ -4,6 +4,7 @@
   --color-heading-ink: #151d4f;
   container-type: size;
   aspect-ratio: 148 / 210;
+  overflow: hidden;
   background: white;
   color: var(--color-ink);
 }
@@ -85,6 +86,7 @@
 
 .codeBox {
   display: grid;
+  flex: none;
   grid-template-columns: 11.75em 1fr;
   align-items: center;
   overflow: hidden;
