@@ -40,7 +40,8 @@ export async function captureScreen(
   const style = projectName === 'app' ? '.preview-control { display: none }' : undefined;
   await mkdir(outputDirectory, { recursive: true });
 
-  // The color scheme changes first: directly after a resize, the page can miss its change event.
+  // A page can miss a color scheme change during a render or directly after a resize.
+  await takeStableScreenshot(page, {});
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of [...extraViewports, ...viewports]) {

@@ -42,8 +42,9 @@ export function useCompanyForm(company: Company | null): CompanyFormState {
   function rebaseForm(nextCompany: Company | null, uneditedValues: CompanyValues): void {
     const values = form.getValues();
     const nextValues = toCompanyValues(nextCompany);
-    for (const field of findChangedFields(uneditedValues, values))
+    for (const field of findChangedFields(uneditedValues, values)) {
       nextValues[field] = values[field];
+    }
     form.setValues(nextValues);
     setBaseCompany(nextCompany);
   }
