@@ -23,7 +23,10 @@ import {
 const STAFF_LIST = Buffer.from('Name,Email,Role\nMaya Okafor,maya@example.test,Technician');
 
 function importStaffList(admin) {
-  return requestAs(admin).post('/company/imports').attach('file', STAFF_LIST, 'staff.csv');
+  return requestAs(admin)
+    .post('/company/imports')
+    .field({ dry_run: true, time_zone: 'UTC' })
+    .attach('file', STAFF_LIST, 'staff.csv');
 }
 
 function exportAuthorizations(admin) {
