@@ -5,13 +5,12 @@ import { migrateDatabase } from '../../src/database/migrate.ts';
 import {
   countStatuses,
   createAuthorization,
-  createAuthorizations,
   createCompany,
   defaultInstance,
   expectError,
   inbox,
+  issueAuthorization,
   request,
-  requestAs,
   revokeAuthorization,
   runConcurrently,
   startInstance,
@@ -42,11 +41,10 @@ describe('two instances', () => {
   });
 
   it('send each queued email once', async () => {
-    const instances = await runConcurrently(2, () => startInstanceWithWorker());
-    const company = await createCompany();
-    const ids = (await createAuthorizations(30, { company })).map(({ id }) => id);
+    const { admin } = await createCompany();
+    for (let index = 0; index < 30; index++) await issueAuthorization(admin);
 
-    await requestAs(company.admin).post('/company/bulk/revoke').send({ ids });
+    const instances = await runConcurrently(2, () => startInstanceWithWorker());
     await expect.poll(() => new Set(inbox.flatMap((mail) => mail.recipients)).size).toBe(30);
     await Promise.all(instances.map((instance) => instance.stop()));
 

@@ -147,12 +147,23 @@ describe('image work', () => {
     expect((await signInWithPassword(email, PASSWORD)).status).toBe(200);
   });
 
-  it('is refused above the pixel limit, which the error names', async () => {
-    const upload = await createImage(5001, 5000).png().toBuffer();
+  it.each([
+    ['a PNG', createImage(5001, 5000).png(), 25_000_000],
+    ['a JPEG', createImage(5001, 5000).jpeg(), 25_000_000],
+    ['an interlaced PNG', createImage(2001, 2000).png({ progressive: true }), 4_000_000],
+  ])(
+    'is refused for %s above the pixel limit, which the error names',
+    async (_name, image, limit) => {
+      const response = await uploadPhoto(await createUser(), await image.toBuffer());
 
-    const response = await uploadPhoto(await createUser(), upload);
+      expectError(response, 415, 'unsupported_image');
+      expect(response.body.details).toEqual({ limit });
+    },
+  );
 
-    expectError(response, 415, 'unsupported_image');
-    expect(response.body.details).toEqual({ limit: 25_000_000 });
+  it('is refused for a very wide PNG', async () => {
+    const upload = await createImage(10_001, 1).png().toBuffer();
+
+    expectError(await uploadPhoto(await createUser(), upload), 415, 'unsupported_image');
   });
 });

@@ -5,6 +5,9 @@ import { ApiError } from '../../lib/errors.ts';
 import { addBackgroundToWhiteLogo } from './logoBackground.ts';
 
 const MAX_PIXEL_COUNT = 25_000_000;
+// Decoding holds an interlaced PNG whole, and a fixed number of rows of any other.
+const MAX_INTERLACED_PNG_PIXEL_COUNT = 4_000_000;
+const MAX_PNG_WIDTH = 10_000;
 const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/apng'];
 
 // Each upload is encoded once, so the operation cache would only hold memory.
@@ -31,13 +34,19 @@ export const LOGO: ImageKind = {
   encode: (image) => image.png().toBuffer().then(addBackgroundToWhiteLogo),
 };
 
-/** Reads only the header. */
-async function assertWithinPixelLimit(upload: Buffer): Promise<void> {
-  const { width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
-  if (width * height > MAX_PIXEL_COUNT) {
-    throw new ApiError('unsupported_image', `file has more than ${MAX_PIXEL_COUNT} pixels`, {
-      details: { limit: MAX_PIXEL_COUNT },
-    });
+/** Reads only the header. The limits bound the memory that decoding needs. */
+async function assertWithinPixelLimits(upload: Buffer): Promise<void> {
+  const image = sharp(upload, { limitInputPixels: false });
+  const { format, isProgressive, width, height } = await image.metadata();
+  const isPng = format === 'png';
+
+  const limit = isPng && isProgressive ? MAX_INTERLACED_PNG_PIXEL_COUNT : MAX_PIXEL_COUNT;
+  if (width * height > limit) {
+    const message = `file has more than ${limit} pixels`;
+    throw new ApiError('unsupported_image', message, { details: { limit } });
+  }
+  if (isPng && width > MAX_PNG_WIDTH) {
+    throw new ApiError('unsupported_image', `file is a PNG wider than ${MAX_PNG_WIDTH} pixels`);
   }
 }
 
@@ -45,7 +54,7 @@ async function convertImage(kind: ImageKind, upload: Buffer): Promise<Buffer> {
   // Checked first, so that an upload never reaches the decoder of another format.
   const { mime = 'unknown' } = (await fileTypeFromBuffer(upload)) ?? {};
   if (!ACCEPTED_TYPES.includes(mime)) throw new Error(`Unsupported content type: ${mime}`);
-  await assertWithinPixelLimit(upload);
+  await assertWithinPixelLimits(upload);
 
   const image = sharp(upload, { autoOrient: true }).resize({
     width: kind.maxSidePixels,
