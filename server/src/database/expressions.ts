@@ -16,9 +16,13 @@ function isExpired(now: Instant): SQL {
   return sql`(${isPendingOrActive} and ${expiresAt} < ${now})`;
 }
 
+function isUnexpired(now: Instant): SQL {
+  return sql`(${expiresAt} is null or ${expiresAt} >= ${now})`;
+}
+
 /** True while an authorization can still change: pending or active, and not past its expiry. */
 export function isOpen(now: Instant): SQL {
-  return sql`(${isPendingOrActive} and (${expiresAt} is null or ${expiresAt} >= ${now}))`;
+  return sql`(${isPendingOrActive} and ${isUnexpired(now)})`;
 }
 
 export function getEffectiveStatus(now: Instant): SQL<EffectiveStatus> {
@@ -32,7 +36,7 @@ export function hasEffectiveStatus(expectedStatus: EffectiveStatus, now: Instant
       return isExpired(now);
     case 'pending':
     case 'active':
-      return sql`(${status} = ${expectedStatus} and ${isOpen(now)})`;
+      return sql`(${status} = ${expectedStatus} and ${isUnexpired(now)})`;
     default:
       return sql`${status} = ${expectedStatus}`;
   }
@@ -45,7 +49,7 @@ export function hasEffectiveStatus(expectedStatus: EffectiveStatus, now: Instant
 export function isActiveCardPhoto(now: Instant): SQL {
   return sql`${cardPhotos.companyId} = ${authorizations.companyId}
     and ${cardPhotos.userId} = ${authorizations.repUserId}
-    and ${status} = 'active' and ${isOpen(now)}`;
+    and ${status} = 'active' and ${isUnexpired(now)}`;
 }
 
 /** Joins an authorization to its company, and so hides it while the company is suspended. */

@@ -84,6 +84,8 @@ export const authorizations = pgTable(
         id,
         ...filterColumns,
       ),
+      // Without the text columns, for the counts that every open dashboard polls.
+      index('authorizations_counts').on(companyId, status, expiresAt, emailStatus, id, repUserId),
       index('authorizations_company_role').on(companyId, table.role),
       index('authorizations_search').using('gin', companyId, table.searchText.op('gin_trgm_ops')),
       index('authorizations_email').on(repEmail, repUserId),

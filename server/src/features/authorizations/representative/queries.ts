@@ -1,20 +1,9 @@
-import {
-  and,
-  desc,
-  eq,
-  inArray,
-  isNotNull,
-  isNull,
-  not,
-  or,
-  sql,
-  type Placeholder,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
 import {
   COMMON_AUTHORIZATION_COLUMNS,
   getEffectiveStatus,
+  hasEffectiveStatus,
   isActiveCardPhoto,
   isOpen,
   isUnsuspendedIssuer,
@@ -28,6 +17,9 @@ import { memoizeByReference } from '../../../lib/memoize.ts';
 import type { RepresentativeAuthorization } from './schemas.ts';
 
 const MAX_PAST_COUNT = 100;
+// Only a backlog from before the limit on issuing can reach it, and would make the list too large.
+const MAX_PENDING_COUNT_PER_COMPANY = 1000;
+const NEWEST_FIRST = sql`${authorizations.issuedAt} desc, ${authorizations.id} desc`;
 
 export interface OwnRow extends Omit<
   RepresentativeAuthorization,
@@ -51,11 +43,24 @@ export function isIssuedTo(email: string | Placeholder): SQL | undefined {
   );
 }
 
+function isListed(email: Placeholder, now: Placeholder): SQL {
+  const isOwned = isIssuedTo(email);
+  const pendingIds = sql`
+    select id from (
+      select id, row_number() over (partition by company_id order by ${NEWEST_FIRST})
+      from ${authorizations} where ${isOwned} and ${hasEffectiveStatus('pending', now)}
+    ) as pending where row_number <= ${MAX_PENDING_COUNT_PER_COMPANY}`;
+  const pastIds = sql`
+    select id from ${authorizations} where ${isOwned} and not ${isOpen(now)}
+    order by ${NEWEST_FIRST} limit ${MAX_PAST_COUNT}`;
+  return sql`(${hasEffectiveStatus('active', now)}
+    or ${authorizations.id} in (${pendingIds})
+    or ${authorizations.id} in (${pastIds}))`;
+}
+
 const getStatements = memoizeByReference((database: Executor) => {
-  const now = sql.placeholder('now');
-  const isOwned = isIssuedTo(sql.placeholder('email'));
-  const newestFirst = [desc(authorizations.issuedAt), desc(authorizations.id)];
-  const prepareSelect = (name: string, condition: SQL | undefined): OwnStatement =>
+  const [email, now] = [sql.placeholder('email'), sql.placeholder('now')];
+  const prepareSelect = (name: string, condition: SQL): OwnStatement =>
     database
       .select({
         ...COMMON_AUTHORIZATION_COLUMNS,
@@ -75,26 +80,17 @@ const getStatements = memoizeByReference((database: Executor) => {
       .from(authorizations)
       .innerJoin(companies, eq(companies.id, authorizations.companyId))
       .leftJoin(cardPhotos, isActiveCardPhoto(now))
-      .where(and(isOwned, condition))
-      .orderBy(...newestFirst)
+      .where(and(isIssuedTo(email), condition))
+      .orderBy(NEWEST_FIRST)
       .prepare(name);
 
-  const recentPastIds = database
-    .select({ id: authorizations.id })
-    .from(authorizations)
-    .where(and(isOwned, not(isOpen(now))))
-    .orderBy(...newestFirst)
-    .limit(MAX_PAST_COUNT);
   return {
-    list: prepareSelect(
-      'list_own_authorizations',
-      or(isOpen(now), inArray(authorizations.id, recentPastIds)),
-    ),
+    list: prepareSelect('list_own_authorizations', isListed(email, now)),
     find: prepareSelect('find_own_authorization', eq(authorizations.id, sql.placeholder('id'))),
   };
 });
 
-/** Returns every pending and active authorization and the newest past ones, newest first. */
+/** Returns the pending and active authorizations and the newest past ones, newest first. */
 export function findOwnAuthorizations(
   database: Executor,
   email: string,

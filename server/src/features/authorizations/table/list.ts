@@ -12,8 +12,7 @@ import {
   type StatusCounts,
 } from '../schemas.ts';
 import {
-  countByFilter,
-  countByStatus,
+  countAuthorizations,
   findAuthorization,
   findAuthorizations,
   findMostUsedRoles,
@@ -62,8 +61,12 @@ export async function getStatusCounts(
   query: CountQuery,
 ): Promise<StatusCounts> {
   const now = clock.now();
-  const counts = await countByStatus(database, companyId, query, now);
-  return { ...counts, filters: await countByFilter(database, companyId, query.search, now) };
+  const counts = await countAuthorizations(database, companyId, { search: query.search }, now);
+  if (!query.filter) return counts;
+  return {
+    ...(await countAuthorizations(database, companyId, query, now)),
+    filters: counts.filters,
+  };
 }
 
 /** Returns the matches that a bulk action can change. */

@@ -89,12 +89,12 @@ function countWhere(condition: SQL | undefined): SQL<number> {
   return sql`count(*) filter (where ${condition})`.mapWith(Number);
 }
 
-export async function countByStatus(
+export async function countAuthorizations(
   executor: Executor,
   companyId: string,
   query: CountQuery,
   now: Date,
-): Promise<Omit<StatusCounts, 'filters'>> {
+): Promise<StatusCounts> {
   const rows = await executor
     .select({
       total: count(),
@@ -103,28 +103,16 @@ export async function countByStatus(
       expired: countWhere(hasEffectiveStatus('expired', now)),
       revoked: countWhere(hasEffectiveStatus('revoked', now)),
       rejected: countWhere(hasEffectiveStatus('rejected', now)),
+      filters: {
+        reported: countWhere(needsAttention(companyId, 'reported', now)),
+        photo_pending_review: countWhere(needsAttention(companyId, 'photo_pending_review', now)),
+        expiring_soon: countWhere(needsAttention(companyId, 'expiring_soon', now)),
+        email_failed: countWhere(needsAttention(companyId, 'email_failed', now)),
+        no_photo: countWhere(needsAttention(companyId, 'no_photo', now)),
+      },
     })
     .from(authorizations)
     .where(matchesFilter(companyId, query, now));
-  return getOnlyRow(rows);
-}
-
-export async function countByFilter(
-  executor: Executor,
-  companyId: string,
-  search: string | null,
-  now: Date,
-): Promise<StatusCounts['filters']> {
-  const rows = await executor
-    .select({
-      reported: countWhere(needsAttention(companyId, 'reported', now)),
-      photo_pending_review: countWhere(needsAttention(companyId, 'photo_pending_review', now)),
-      expiring_soon: countWhere(needsAttention(companyId, 'expiring_soon', now)),
-      email_failed: countWhere(needsAttention(companyId, 'email_failed', now)),
-      no_photo: countWhere(needsAttention(companyId, 'no_photo', now)),
-    })
-    .from(authorizations)
-    .where(matchesFilter(companyId, { search }, now));
   return getOnlyRow(rows);
 }
 

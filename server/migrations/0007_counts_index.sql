@@ -1,0 +1,1 @@
+CREATE INDEX "authorizations_counts" ON "authorizations" USING btree ("company_id","status","expires_at","email_status","id","rep_user_id");
