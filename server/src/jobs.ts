@@ -9,6 +9,7 @@ import { photoDeclinedMail } from './features/authorizations/photos/mail.ts';
 import { claimBacklog } from './features/authorizations/representative/claiming.ts';
 import { recheckDomains } from './features/companies/domain/confirmation.ts';
 import { invitationMail } from './features/companies/invitations/mail.ts';
+import { queueDailySummaries } from './features/companies/summary/summary.ts';
 import { noticeMail } from './features/mail/notice.ts';
 import { deliverMail } from './features/mail/queue.ts';
 import { sweepImages } from './features/media/deletion.ts';
@@ -33,6 +34,7 @@ export const CRONTAB = `
 */10 * * * * prune_expired_rows
 */10 * * * * delete_expired_card_photos
 17 3 * * * recheck_domains ?fill=1d
+47 6 * * * queue_daily_summaries ?fill=1d
 `;
 
 export function createTaskList(context: Context): TaskList {
@@ -48,5 +50,6 @@ export function createTaskList(context: Context): TaskList {
     delete_expired_card_photos: () => deleteExpiredCardPhotos(context),
     claim_backlog: (payload) => claimBacklog(context, payload),
     recheck_domains: () => recheckDomains(context),
+    queue_daily_summaries: () => queueDailySummaries(context),
   };
 }

@@ -24,10 +24,17 @@ const COMPANY_ROUTES = [
   'POST /authorizations/:id/revoke',
 ];
 
+const BODIES = {
+  'PATCH /company/authorizations/:id': { expires_at: TOMORROW },
+  'POST /company/authorizations/:id/photo-review': {
+    photo_url: 'http://sentby.test/media/photos/1.jpg',
+    decision: 'decline',
+  },
+};
+
 function callRoute(agent, routeName, id = randomUUID()) {
   const [method, path] = routeName.split(' ');
-  const body = method === 'PATCH' ? { expires_at: TOMORROW } : undefined;
-  return agent[method.toLowerCase()](path.replace(/:\w+/, id)).send(body);
+  return agent[method.toLowerCase()](path.replace(/:\w+/, id)).send(BODIES[routeName]);
 }
 
 /** Creates a company with one resource of each kind, and returns their IDs by path segment. */
@@ -54,6 +61,7 @@ describe('a signed-out client', () => {
 
     expect(publicRoutes.toSorted()).toEqual([
       'GET /health',
+      'GET /health/mail',
       'GET /verify/:publicId',
       'GET /verify/:publicId/company',
       'POST /auth/confirm-email',

@@ -9,6 +9,7 @@ import {
   requestAs,
   runQueuedJobs,
   signIn,
+  smtpRefusalCodes,
 } from '../support/index.ts';
 
 function inviteAdmin(company, email) {
@@ -33,6 +34,16 @@ describe('inviting an admin', () => {
     await runQueuedJobs();
 
     expect(listMail(invitee.email)[0].text).toContain('http://sentby.test/dashboard/');
+  });
+
+  it('says so when the email failed', async () => {
+    const { company, invitee } = await createInvitation();
+    smtpRefusalCodes.set(invitee.email, 550);
+
+    await runQueuedJobs();
+
+    const { body } = await requestAs(company.admin).get('/company/admins');
+    expect(body.invitations).toMatchObject([{ email_status: 'failed' }]);
   });
 
   it('lists the invitation for the company', async () => {

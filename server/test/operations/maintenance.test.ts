@@ -37,7 +37,12 @@ describe('the worker', () => {
     await expect
       .poll(async () => (await database.execute(query)).rows.map(({ identifier }) => identifier))
       .toEqual(
-        expect.arrayContaining(['prune_expired_rows', 'recheck_domains', 'unlock_abandoned_jobs']),
+        expect.arrayContaining([
+          'prune_expired_rows',
+          'queue_daily_summaries',
+          'recheck_domains',
+          'unlock_abandoned_jobs',
+        ]),
       );
   });
 });

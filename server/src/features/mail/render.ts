@@ -2,6 +2,15 @@ import { Eta } from 'eta';
 import type { MailMessage } from '../../adapters/mailTransport.ts';
 import { resolveServerPath } from '../../paths.ts';
 
+interface MailLink {
+  label: string;
+  url: string;
+}
+
+export interface MailSection extends MailLink {
+  items: MailLink[];
+}
+
 /** Plain text throughout. The HTML template escapes every value. */
 export interface MailContent {
   subject: string;
@@ -10,7 +19,8 @@ export interface MailContent {
   code?: string;
   details?: { label: string; value: string }[];
   steps?: string[];
-  links?: { label: string; url: string }[];
+  sections?: MailSection[];
+  links?: MailLink[];
   footnote: string;
 }
 
@@ -22,6 +32,10 @@ export function describeWebsite(verifiedDomain: string | null): string {
   return verifiedDomain ? `${verifiedDomain} · confirmed` : 'Not confirmed';
 }
 
+function renderLinks(links: MailLink[] = []): string {
+  return links.map(({ label, url }) => `${label}: ${url}`).join('\n');
+}
+
 function renderText(content: MailContent): string {
   const blocks = [
     content.heading,
@@ -29,7 +43,8 @@ function renderText(content: MailContent): string {
     content.code,
     content.details?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
     content.steps?.map((step, index) => `${index + 1}. ${step}`).join('\n'),
-    content.links?.map(({ label, url }) => `${label}: ${url}`).join('\n'),
+    ...(content.sections ?? []).map((section) => renderLinks([section, ...section.items])),
+    renderLinks(content.links),
     content.footnote,
   ];
   return blocks.filter(Boolean).join('\n\n');

@@ -24,7 +24,7 @@ export async function verifyAuthorization(
 ): Promise<Verification> {
   const publicId = parsePublicId(typedId);
   const now = context.clock.now();
-  const row = publicId && (await recordVerification(context.database, publicId, now));
+  const row = publicId && (await recordVerification(context.verificationDatabase, publicId, now));
   if (!row) throw createUnknownIdError();
   return {
     rep_photo_url: getMediaUrl(context, row.photoKey),
@@ -39,7 +39,7 @@ export async function getCompanyConfirmation(
   typedId: string,
 ): Promise<CompanyConfirmation> {
   const publicId = parsePublicId(typedId);
-  const confirmation = publicId && (await findCompanyConfirmation(context.database, publicId));
+  const confirmation = publicId && (await findCompanyConfirmation(context.verificationDatabase, publicId));
   if (!confirmation) throw createUnknownIdError();
   return confirmation;
 }

@@ -1,4 +1,5 @@
 import { defineRoute } from '../../../http/route.ts';
+import { IMAGE_UPLOAD_LIMITS } from '../../../http/userLimits.ts';
 import { uploadSchema } from '../../../lib/fields.ts';
 import { MAX_IMAGE_BYTES } from '../../media/storage.ts';
 import { setLogo } from './logo.ts';
@@ -40,7 +41,7 @@ export const companyRoutes = [
     access: 'admin',
     query: removalQuerySchema,
     status: 204,
-    errors: ['version_conflict', 'reauthentication_required', 'media_unavailable'],
+    errors: ['version_conflict', 'reauthentication_required'],
     handle: ({ context, caller, query }) => removeCompany(context, caller, query.expected_version),
   }),
   defineRoute({
@@ -49,6 +50,7 @@ export const companyRoutes = [
     method: 'put',
     path: '/company/logo',
     access: 'admin',
+    userLimits: IMAGE_UPLOAD_LIMITS,
     body: uploadSchema,
     maxFileBytes: MAX_IMAGE_BYTES,
     response: companySchema,
@@ -62,7 +64,6 @@ export const companyRoutes = [
     path: '/company/logo',
     access: 'admin',
     response: companySchema,
-    errors: ['media_unavailable'],
     handle: ({ context, caller }) => setLogo(context, caller.company, null),
   }),
 ];

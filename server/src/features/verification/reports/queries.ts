@@ -1,7 +1,8 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { ReportReason } from '../../../../shared/reportReasons.ts';
 import type { Executor } from '../../../database/client.ts';
 import { isUnsuspendedIssuer } from '../../../database/expressions.ts';
+import { acquireAdvisoryLock } from '../../../database/rows.ts';
 import { authorizations } from '../../../database/schema/authorizations.ts';
 import { companies, type CompanyRow } from '../../../database/schema/companies.ts';
 import { reports } from '../../../database/schema/reports.ts';
@@ -19,7 +20,7 @@ export async function lockReportedAuthorization(
   transaction: Executor,
   publicId: string,
 ): Promise<ReportedAuthorization | undefined> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${publicId}))`);
+  await acquireAdvisoryLock(transaction, `reports ${publicId}`);
   const { id, repName, role } = authorizations;
   const [row] = await transaction
     .select({ id, publicId: authorizations.publicId, repName, role, company: companies })
