@@ -86,6 +86,10 @@ export function getValidValues(operation, authorization) {
     role: 'Surveyor',
     expires_at: TOMORROW.toISOString(),
     time_zone: 'Europe/Berlin',
+    reason: 'impersonation',
+    photo_url: 'http://sentby.test/media/photos/1.jpg',
+    decision: 'decline',
+    is_enabled: false,
     dry_run: 'true',
     file: isImport ? 'name,email,role,expiry\nMaya,maya@example.test,QA,2031-01-31' : JPEG_IMAGE,
   };
