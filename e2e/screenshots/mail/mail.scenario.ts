@@ -1,29 +1,14 @@
-import type { Page } from '@playwright/test';
-
 import {
   createAccount,
   createApiClient,
   createAuthorization,
   createCompany,
   generateEmail,
-  getUrl,
-  readNextMail,
   test,
 } from '@/e2e/support';
 import { EXTREME_CASES } from '@/e2e/support/extremeValues';
 
-import { captureScreen } from '../captureScreen';
-
-async function captureNextMail(page: Page, email: string, name: string, subject?: RegExp) {
-  const mail = await readNextMail(email, subject);
-  const url = getUrl('inbox', `/api/email/${mail.id}/html`);
-  // The inbox serves the HTML without its charset.
-  await page.route(url, async (route) =>
-    route.fulfill({ response: await route.fetch(), contentType: 'text/html; charset=utf-8' }),
-  );
-  await page.goto(url);
-  await captureScreen(page, name, { fullPage: true });
-}
+import { captureNextMail } from './captureMail';
 
 test('confirmation code', async ({ page }) => {
   const email = generateEmail();
