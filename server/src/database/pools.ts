@@ -62,6 +62,10 @@ function buildSessionSettings(timeouts: Timeouts): string {
     set standard_conforming_strings = on;
     set default_transaction_isolation = 'read committed';
 
+    -- Both cost these short queries more than they save, and take cores from verification.
+    set jit = off;
+    set max_parallel_workers_per_gather = 0;
+
     set lock_timeout = ${timeouts.lockMs};
     set statement_timeout = ${timeouts.statementMs};
     set idle_in_transaction_session_timeout = ${timeouts.idleInTransactionMs};
