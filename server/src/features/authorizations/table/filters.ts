@@ -13,7 +13,7 @@ export const EXPIRY_WARNING_PERIOD = { days: 14 };
 const REPORT_PERIOD_DAYS = 30;
 
 /** A report to the company, or a check after the end. */
-export function isRecentAlert(companyId: string, now: Date): SQL | undefined {
+function isRecentAlert(companyId: string, now: Date): SQL | undefined {
   return and(
     eq(events.companyId, companyId),
     gte(events.at, addDuration(now, { days: -REPORT_PERIOD_DAYS })),

@@ -8,6 +8,7 @@ import { parsePublicId } from '../../../lib/publicId.ts';
 const INDEXED_PREFIX_LENGTH = 12;
 // Leaves out the punctuation of `Smith, John` and `"John Smith" <address>;`.
 const WORD_PATTERN = /[^\s,;<>"“”]+/g;
+const BRACKETED_ADDRESS_PATTERN = /(?<=<)[^<>\s]+@[^<>\s]+(?=>)/;
 
 function containsText(column: Column, text: string): SQL {
   return like(column, `%${text.replace(/[\\%_]/g, '\\$&')}%`);
@@ -23,6 +24,7 @@ function containsTerm(term: string): SQL | undefined {
 
 function matchesWord(word: string): SQL | undefined {
   const term = normalizeSearchText(word);
+  // The search text holds no apostrophes.
   if (!term) return containsText(authorizations.repName, word);
 
   const address = emailField.safeParse(word).data ?? word.toLowerCase().replaceAll('’', "'");
@@ -40,8 +42,7 @@ function matchesWord(word: string): SQL | undefined {
  * name before it is the mail client's. A whole ID also matches however it was typed.
  */
 export function matchesSearch(search: string): SQL | undefined {
-  const words = search.match(/(?<=<)[^<>\s]+@[^<>\s]+(?=>)/) ??
-    search.match(WORD_PATTERN) ?? [search];
+  const words = search.match(BRACKETED_ADDRESS_PATTERN) ?? search.match(WORD_PATTERN) ?? [search];
   const publicId = parsePublicId(search);
   return or(and(...words.map(matchesWord)), publicId ? containsTerm(publicId) : undefined);
 }
