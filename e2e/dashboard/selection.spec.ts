@@ -12,6 +12,7 @@ import {
   clickButton,
   clickDialogButton,
   createPendingAuthorizations,
+  getDateInDays,
   getRow,
   getRowNames,
 } from './helpers';

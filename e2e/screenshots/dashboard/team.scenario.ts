@@ -38,6 +38,9 @@ test('filters and selection', async ({ page }) => {
   await captureAtEachWidth(page, 'team-filters');
 
   await page.getByLabel('Select this page').check();
+  await page.mouse.wheel(0, 400);
+  await captureAtEachWidth(page, 'team-selection-bar');
+
   await page.getByRole('button', { name: 'Expiring soon' }).click();
   await captureAtEachWidth(page, 'team-expiring-soon');
 

@@ -75,7 +75,7 @@ export function BulkExpiryDialog({ targets, ...props }: BulkActionProps): ReactN
       title={`Change the expiry of ${formatCount(targets.length, 'authorization')}`}
       icon={IoCalendarOutline}
       describeResult={(count) => `Changed the expiry of ${formatCount(count, 'authorization')}`}
-      skipReason="already valid until then, or whose status changed after you selected them"
+      skipReason="with nothing to extend, or whose status changed after you selected them"
       renderForm={(reportOutcome) => <BulkExpiryForm targets={targets} onOutcome={reportOutcome} />}
     />
   );

@@ -10,6 +10,7 @@ import { formatDate, formatDateTime } from '../../../lib/dates';
 import { formatExpiry } from '../expiry/expiry';
 import { ExpiryBadge } from '../expiry/ExpiryBadge';
 import { ReviewPhotosButton } from '../photos/ReviewPhotosButton';
+import { isOpenAuthorization } from '../statuses';
 import { StatusPill } from '../StatusPill';
 import { CorrectionActions } from './CorrectionActions';
 import { PendingNotice } from './PendingNotice';
@@ -53,7 +54,8 @@ export function DetailSummary({ authorization }: { authorization: Authorization 
       {status === 'pending' && <PendingNotice authorization={authorization} />}
       {authorization.is_reported && (
         <Notice tone="danger" icon={IoFlagOutline}>
-          Reported, or checked after it ended, in the last 30 days. See the history below.
+          {isOpenAuthorization(authorization) ? 'Reported' : 'Reported, or checked after it ended,'}{' '}
+          in the last 30 days. See the history below.
         </Notice>
       )}
       {authorization.pending_photo_url && (

@@ -1,4 +1,4 @@
-import { Text } from '@mantine/core';
+import { Box, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import type { Authorization } from '../../../api/types';
@@ -6,7 +6,6 @@ import { DialogForm } from '../../../components/DialogForm';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { showSuccessToast } from '../../../lib/toasts';
 import { PhotoFigure } from './PhotoFigure';
-import classes from './Photos.module.css';
 import { reviewPhoto } from './photoService';
 
 interface DeclinePhotoFormProps {
@@ -25,17 +24,17 @@ export function DeclinePhotoForm({ authorization, onClose }: DeclinePhotoFormPro
 
   return (
     <DialogForm submission={submission} submitLabel="Decline photo" tone="danger">
-      <div className={classes.comparison}>
+      <Box w={180} mx="auto" ta="center">
         <PhotoFigure
           name={authorization.rep_name}
           photoUrl={form.values.photoUrl}
           caption="People see now"
         />
-        <Text c="dimmed">
-          People who check will see initials until you approve another photo. This covers all their
-          authorizations, which stay active. We’ll email them.
-        </Text>
-      </div>
+      </Box>
+      <Text c="dimmed">
+        People who check will see initials until you approve another photo. This covers all their
+        authorizations, which stay active. We’ll email them.
+      </Text>
     </DialogForm>
   );
 }

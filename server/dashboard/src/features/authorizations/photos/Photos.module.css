@@ -22,6 +22,7 @@
   border-radius: var(--mantine-radius-lg);
   background: var(--color-primary-tint);
   color: var(--color-primary);
-  object-fit: cover;
+  /* Uncropped, so that the admin approves nothing unseen. */
+  object-fit: contain;
   text-align: center;
 }

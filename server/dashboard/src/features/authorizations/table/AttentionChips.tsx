@@ -32,7 +32,7 @@ export function AttentionChips({ counts }: { counts?: StatusCounts['filters'] })
 
   return (
     <>
-      <Group role="group" aria-label="Needs attention" gap="xs">
+      <div role="group" aria-label="Needs attention" className={classes.chips}>
         {options.map(({ value, label, icon: Icon }) => (
           <Button
             key={value}
@@ -45,7 +45,7 @@ export function AttentionChips({ counts }: { counts?: StatusCounts['filters'] })
             {label} {counts && <b>{formatNumber(counts[value])}</b>}
           </Button>
         ))}
-      </Group>
+      </div>
       {selectedOption && (
         <Group gap="xs" justify="space-between">
           <Text size="xs" c="dimmed">

@@ -1,4 +1,19 @@
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.5rem;
+
+  @container page (width < 35rem) {
+    flex-wrap: nowrap;
+    margin: -0.25rem -1rem;
+    padding: 0.25rem 1rem;
+    overflow-x: auto;
+    scrollbar-width: thin;
+  }
+}
+
 .chip {
+  flex: none;
   height: calc(var(--control-height) - 0.5rem);
   padding-inline: 0.75rem;
   font-weight: 500;

@@ -1,4 +1,4 @@
-import { useLocation, useNavigate, useSearchParams } from 'react-router';
+import { useSearchParams } from 'react-router';
 import type { EffectiveStatus } from '../../../api/types';
 import { STATUSES } from '../statuses';
 import { ATTENTION_FILTERS, type AttentionFilter } from './attentionFilters';
@@ -48,18 +48,16 @@ type ChangeView = (changes: Partial<TableView>, options?: { replace: boolean }) 
 
 /** The table's filters, sorting and page, kept in the URL. */
 export function useTableView(): [TableView, ChangeView] {
-  const [parameters] = useSearchParams();
-  const { pathname } = useLocation();
-  const navigate = useNavigate();
+  const [parameters, setParameters] = useSearchParams();
   const view = parseView(parameters);
 
   function changeView(changes: Partial<TableView>, options?: { replace: boolean }): void {
-    const query = new URLSearchParams(serializeView({ ...view, pageNumber: 1, ...changes }));
-    // Without flushSync, a click right after typing would still see the previous search.
-    void navigate(
-      { pathname, search: query.toString() },
-      { ...options, preventScrollReset: true, flushSync: true },
-    );
+    setParameters(serializeView({ ...view, pageNumber: 1, ...changes }), {
+      ...options,
+      preventScrollReset: true,
+      // In a transition, a click right after typing would still see the previous search.
+      flushSync: true,
+    });
   }
 
   return [view, changeView];
