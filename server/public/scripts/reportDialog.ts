@@ -29,6 +29,8 @@ async function handleSubmit(form: HTMLFormElement, event: Event): Promise<void> 
   if (outcome === 'sent') {
     form.remove();
     getElement('#report .sent h2').focus();
+  } else {
+    form.scrollIntoView({ block: 'end' });
   }
 }
 

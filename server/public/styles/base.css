@@ -188,6 +188,7 @@ label {
   background: #00000042;
   font-size: 0.875rem;
   font-weight: 600;
+  text-align: start;
   overflow-wrap: anywhere;
 }
 .pill .icon {

@@ -39,12 +39,9 @@
   font-size: 1.5rem;
 }
 #report footer {
-  position: sticky;
-  bottom: 0;
   display: grid;
   gap: 8px;
   padding: 16px 0;
-  background: var(--surface);
 }
 #report .sent {
   display: grid;

@@ -69,4 +69,7 @@
   .viewfinder {
     padding-bottom: 88px;
   }
+  .viewfinder video {
+    object-fit: contain;
+  }
 }

@@ -45,6 +45,12 @@ it.each([
   expect(response.status).toBe(200);
 });
 
+it("redirects a longer path to the company's page", async () => {
+  const response = await request().get('/check/northgate.example/about');
+
+  expect(response.headers.location).toBe('/check/northgate.example');
+});
+
 it('accepts a non-ASCII domain as people write it', async () => {
   await createConfirmedCompany({ domain: 'xn--bcher-kva.example' });
 

@@ -39,6 +39,7 @@
   font-size: 0.875rem;
   font-weight: 600;
   line-height: 1.25rem;
+  text-align: start;
   overflow-wrap: anywhere;
 }
 

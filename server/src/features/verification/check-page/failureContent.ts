@@ -36,8 +36,8 @@ const UNEXPECTED: Failure = {
 
 export const DOMAIN_NOT_CONFIRMED: Explanation = {
   icon: 'globe-outline',
-  title: 'No confirmed company at this address',
-  message: `This person hasn't been checked. Compare the address with your bill or letter. If it's right, ${CALL_THE_COMPANY}.`,
+  title: 'No confirmed company at this web address',
+  message: `This person hasn't been checked. Compare the web address with your bill or letter. If it's right, ${CALL_THE_COMPANY}.`,
 };
 
 export const OUT_OF_DATE: Failure = {

@@ -100,6 +100,10 @@ export function createCheckPageRouter(context: Context): Router {
   router.get('/check{/:domain}/reports/sent', (_request, response) => {
     sendPage(response, 'report', { outcome: REPORT_SENT });
   });
+  // A company's link with a stray suffix must not reach the general form below.
+  router.get('/check/:domain/*suffix', (_request, response) => {
+    response.redirect(response.locals.pagePath);
+  });
   router.use('/check', createErrorHandler(logger, sendFailurePage));
 
   // People copy this page's address from a card by hand, so a mistyped path also shows the form.
