@@ -2,6 +2,7 @@ import type { ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 
 import { radii } from '@/constants/spacing';
+import { useImageLoad } from '@/hooks/common/useImageLoad';
 
 import { InitialsImage } from './InitialsImage';
 
@@ -21,10 +22,13 @@ export function Avatar({
   cachePolicy = 'none',
   ...imageProps
 }: AvatarProps): ReactElement {
+  const load = useImageLoad(photoUrl);
+
   return (
     <InitialsImage
       name={name}
       url={photoUrl}
+      load={load}
       label={`Photo of ${name}`}
       borderRadius={shape === 'circle' ? radii.pill : radii.card}
       contentFit="cover"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { radii } from '@/constants/spacing';
+import { useImageLoad } from '@/hooks/common/useImageLoad';
 import { useTheme } from '@/hooks/common/useTheme';
 
 import { InitialsImage } from './InitialsImage';
@@ -9,11 +10,13 @@ type CompanyLogoProps = { name: string; logoUrl: string | null; size?: number };
 
 export function CompanyLogo({ name, logoUrl, size = 44 }: CompanyLogoProps): ReactElement {
   const { colors } = useTheme();
+  const load = useImageLoad(logoUrl);
 
   return (
     <InitialsImage
       name={name}
       url={logoUrl}
+      load={load}
       label={`${name} logo`}
       size={size}
       borderRadius={radii.tile}

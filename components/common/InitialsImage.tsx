@@ -2,7 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useImageLoad } from '@/hooks/common/useImageLoad';
+import type { ImageLoad } from '@/hooks/common/useImageLoad';
 import { useTheme } from '@/hooks/common/useTheme';
 import { getInitials } from '@/lib/common/getInitials';
 
@@ -11,6 +11,7 @@ import { AppText } from './AppText';
 type InitialsImageProps = Pick<ImageProps, 'contentFit' | 'cachePolicy'> & {
   name: string;
   url: string | null;
+  load: ImageLoad;
   label: string;
   size: number;
   borderRadius: number;
@@ -22,6 +23,7 @@ type InitialsImageProps = Pick<ImageProps, 'contentFit' | 'cachePolicy'> & {
 export function InitialsImage({
   name,
   url,
+  load,
   label,
   size,
   borderRadius,
@@ -29,41 +31,49 @@ export function InitialsImage({
   ...imageProps
 }: InitialsImageProps): ReactElement {
   const { colors } = useTheme();
-  const { status, onError } = useImageLoad(url);
-  const hasImage = url !== null && status !== 'failed';
+  const hasImage = load.status === 'loading' || load.status === 'loaded';
+  const backgroundColor = colors.primaryTint;
 
   return (
     <View
       style={[
         styles.frame,
-        { width: size, height: size, borderRadius, backgroundColor: colors.primaryTint },
+        { width: size, height: size, borderRadius, backgroundColor },
         hasImage && imageFrameStyle,
       ]}
     >
-      {hasImage ? (
-        <Image
-          accessible
-          accessibilityLabel={label}
-          source={{ uri: url }}
-          style={styles.image}
-          onError={onError}
-          {...imageProps}
-        />
-      ) : (
-        <AppText
-          weight="semiBold"
-          color="primary"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.35, lineHeight: size * 0.6 }}
-        >
-          {getInitials(name)}
-        </AppText>
+      {url !== null && (
+        <View aria-hidden={!hasImage} style={styles.fill}>
+          <Image
+            key={load.requestKey}
+            accessible
+            accessibilityLabel={label}
+            source={{ uri: url }}
+            style={styles.fill}
+            onLoad={load.onLoad}
+            onError={load.onError}
+            {...imageProps}
+          />
+        </View>
+      )}
+      {!hasImage && (
+        <View style={[StyleSheet.absoluteFill, styles.initials, { backgroundColor }]}>
+          <AppText
+            weight="semiBold"
+            color="primary"
+            allowFontScaling={false}
+            style={{ fontSize: size * 0.35, lineHeight: size * 0.6 }}
+          >
+            {getInitials(name)}
+          </AppText>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  image: { width: '100%', height: '100%' },
+  frame: { overflow: 'hidden' },
+  fill: { flex: 1 },
+  initials: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -9,7 +9,6 @@ import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useImageLoad } from '@/hooks/common/useImageLoad';
 import { useTheme } from '@/hooks/common/useTheme';
-import { REQUEST_TIMEOUT_MS } from '@/lib/api/client';
 
 type EnlargedPhotoProps = { name: string; photoUrl: string };
 type PhotoViewerProps = EnlargedPhotoProps & { isVisible: boolean; onClose: () => void };
@@ -17,7 +16,7 @@ type PhotoViewerProps = EnlargedPhotoProps & { isVisible: boolean; onClose: () =
 /** Requests `photoUrl` a second time, because another person's photo is never cached. */
 function EnlargedPhoto({ name, photoUrl }: EnlargedPhotoProps): ReactElement {
   const { colors } = useTheme();
-  const { status, requestKey, onLoad, onError, retry } = useImageLoad(photoUrl, REQUEST_TIMEOUT_MS);
+  const { status, requestKey, onLoad, onError, retry } = useImageLoad(photoUrl);
 
   return (
     <>

@@ -55,7 +55,7 @@ export function ReportSheet({ result, domainStatus, onClose }: ReportSheetProps)
     <BottomSheet
       isVisible
       title="Report this visit"
-      message="The visitor won’t see your report, and it says nothing about you."
+      message="The visitor won’t see your report, and it doesn’t say who you are."
       onClose={closeUnlessSending}
     >
       {Object.entries(recipientNames).map(([recipient, name]) => (

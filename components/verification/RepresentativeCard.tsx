@@ -7,7 +7,6 @@ import { PublicIdText } from '@/components/common/PublicIdText';
 import { spacing } from '@/constants/spacing';
 import { useImageLoad } from '@/hooks/common/useImageLoad';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
-import { REQUEST_TIMEOUT_MS } from '@/lib/api/client';
 import type { VerifyResult } from '@/lib/api/types';
 
 import { AdviceNotice } from './AdviceNotice';
@@ -26,7 +25,7 @@ export function RepresentativeCard({
 }: RepresentativeCardProps): ReactElement {
   const isSmallScreen = useIsSmallScreen();
   const { fontScale } = useWindowDimensions();
-  const photoLoad = useImageLoad(result.rep_photo_url, REQUEST_TIMEOUT_MS);
+  const photoLoad = useImageLoad(result.rep_photo_url);
   const status = result.effective_status;
 
   const isNameLong = result.rep_name.length > LONG_TEXT_LENGTH;

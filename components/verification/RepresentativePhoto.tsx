@@ -1,10 +1,9 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { Avatar } from '@/components/common/Avatar';
 import { Icon } from '@/components/common/Icon';
+import { InitialsImage } from '@/components/common/InitialsImage';
 import { radii, spacing } from '@/constants/spacing';
 import type { ImageLoad } from '@/hooks/common/useImageLoad';
 import { useIsSmallScreen } from '@/hooks/common/useIsSmallScreen';
@@ -26,24 +25,19 @@ export function RepresentativePhoto({
   const { colors } = useTheme();
   const size = useResultPhotoSize();
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const { status, requestKey, onLoad, onError } = photoLoad;
-  const initials = <Avatar name={name} photoUrl={null} size={size} />;
+  const { status } = photoLoad;
 
-  if (!photoUrl) return initials;
   return (
-    <View style={[styles.frame, { backgroundColor: colors.primaryTint }]}>
-      <View aria-hidden={status === 'failed'}>
-        <Image
-          key={requestKey}
-          accessible
-          accessibilityLabel={`Photo of ${name}`}
-          source={{ uri: photoUrl }}
-          cachePolicy="none"
-          onLoad={onLoad}
-          onError={onError}
-          style={{ width: size, height: size }}
-        />
-      </View>
+    <View>
+      <InitialsImage
+        name={name}
+        url={photoUrl}
+        load={photoLoad}
+        label={`Photo of ${name}`}
+        size={size}
+        borderRadius={radii.card}
+        cachePolicy="none"
+      />
       {status === 'loading' && (
         <ActivityIndicator
           accessible
@@ -52,7 +46,6 @@ export function RepresentativePhoto({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {status === 'failed' && <View style={StyleSheet.absoluteFill}>{initials}</View>}
       {status === 'loaded' && (
         <AppPressable
           aria-label={`Enlarge photo of ${name}`}
@@ -64,18 +57,19 @@ export function RepresentativePhoto({
           </View>
         </AppPressable>
       )}
-      <PhotoViewer
-        name={name}
-        photoUrl={photoUrl}
-        isVisible={isEnlarged}
-        onClose={() => setIsEnlarged(false)}
-      />
+      {photoUrl !== null && (
+        <PhotoViewer
+          name={name}
+          photoUrl={photoUrl}
+          isVisible={isEnlarged}
+          onClose={() => setIsEnlarged(false)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', borderRadius: radii.card },
   enlargeIcon: {
     position: 'absolute',
     right: spacing.xs,

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/client';
 import { subscribeToConnection } from '@/lib/api/connection';
 
 export type ImageStatus = 'missing' | 'loading' | 'loaded' | 'failed';
@@ -15,9 +16,9 @@ export type ImageLoad = {
 
 /**
  * Tracks the request for the image at `url`, and retries a failed one when the connection returns.
- * After `timeoutMs` the status is `failed`, but an image that stays mounted can still load.
+ * A timeout sets the status to `failed` without cancelling, so a slow image can still load.
  */
-export function useImageLoad(url: string | null, timeoutMs?: number): ImageLoad {
+export function useImageLoad(url: string | null): ImageLoad {
   const [retryCount, setRetryCount] = useState(0);
   const [outcome, setOutcome] = useState<{ requestKey: string; status: ImageStatus }>();
   const requestKey = `${retryCount}:${url}`;
@@ -30,10 +31,13 @@ export function useImageLoad(url: string | null, timeoutMs?: number): ImageLoad 
   }, [status, retry]);
 
   useEffect(() => {
-    if (status !== 'loading' || !timeoutMs) return;
-    const timer = setTimeout(() => setOutcome({ requestKey, status: 'failed' }), timeoutMs);
+    if (status !== 'loading') return;
+    const timer = setTimeout(
+      () => setOutcome({ requestKey, status: 'failed' }),
+      REQUEST_TIMEOUT_MS,
+    );
     return () => clearTimeout(timer);
-  }, [status, requestKey, timeoutMs]);
+  }, [status, requestKey]);
 
   return {
     status,
