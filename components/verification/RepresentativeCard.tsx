@@ -31,9 +31,10 @@ export function RepresentativeCard({
   const isNameLong = result.rep_name.length > LONG_TEXT_LENGTH;
   const shortNameSize = isSmallScreen ? 'subtitle' : 'title';
   const isRoleSmall = isSmallScreen || result.role.length > LONG_TEXT_LENGTH;
-  // Beside the photo, such a name would break inside a word.
+  // Beside the photo, large text and long names would break inside a word.
+  const isTextUnderPhoto = fontScale > LARGE_FONT_SCALE;
   const isNameAbovePhoto =
-    isNameLong || LONG_WORD_PATTERN.test(result.rep_name) || fontScale > LARGE_FONT_SCALE;
+    !isTextUnderPhoto && (isNameLong || LONG_WORD_PATTERN.test(result.rep_name));
   const name = (
     <AppText size={isNameLong ? 'body' : shortNameSize} weight="semiBold">
       {result.rep_name}
@@ -43,13 +44,13 @@ export function RepresentativeCard({
   return (
     <Card style={styles.card}>
       {isNameAbovePhoto && name}
-      <View style={styles.row}>
+      <View testID="representative-identity" style={isTextUnderPhoto ? styles.column : styles.row}>
         <RepresentativePhoto
           name={result.rep_name}
           photoUrl={result.rep_photo_url}
           photoLoad={photoLoad}
         />
-        <View style={styles.identity}>
+        <View style={isTextUnderPhoto ? styles.columnText : styles.rowText}>
           {!isNameAbovePhoto && name}
           <AppText size={isRoleSmall ? 'small' : 'body'}>{result.role}</AppText>
           <PublicIdText
@@ -72,6 +73,8 @@ export function RepresentativeCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  identity: { flex: 1 },
+  rowText: { flex: 1 },
+  column: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.sm },
+  columnText: { alignSelf: 'stretch' },
   publicId: { marginTop: spacing.xs },
 });

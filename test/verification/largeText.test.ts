@@ -15,15 +15,16 @@ async function showResult(fontScale: number) {
 }
 
 it.each([
-  [1, ['MO', 'Maya Okafor']],
-  [2, ['Maya Okafor', 'MO']],
-])('orders the photo and the name at font scale %i as %j', async (fontScale, expectedOrder) => {
-  await showResult(fontScale);
+  [1, 'row'],
+  [2, 'column'],
+] as const)(
+  'at font scale %i, lays out the photo and the text as a %s',
+  async (fontScale, flexDirection) => {
+    await showResult(fontScale);
 
-  const texts = screen.getAllByText(/^(MO|Maya Okafor)$/).map(({ props }) => props.children);
-
-  expect(texts).toEqual(expectedOrder);
-});
+    expect(screen.getByTestId('representative-identity')).toHaveStyle({ flexDirection });
+  },
+);
 
 describe('at a font scale of 200%', () => {
   it.each([
