@@ -104,7 +104,7 @@ async function removeOtherAdmin(
     subject: `An admin was removed from ${company.name}`,
     heading: 'An admin was removed',
     paragraphs: [
-      `This account can no longer manage ${company.name}. The authorizations it issued stay as they are.`,
+      `The admin below can no longer manage ${company.name}. The authorizations they issued stay as they are.`,
     ],
     details: [
       { label: 'Removed admin', value: removedAdmin.email },

@@ -8,8 +8,8 @@ import { getCompanyNameKey } from '../../../lib/companyName.ts';
 import { ApiError } from '../../../lib/errors.ts';
 import { getMediaUrl } from '../../media/storage.ts';
 import { addAdmin } from '../admins/admins.ts';
-import { notifyAdmins } from '../admins/notices.ts';
 import { assertNameAvailable, reportMatchingNames } from './names.ts';
+import { notifyOfIdentityChange } from './notice.ts';
 import { findCompanyForUpdate, insertCompany, updateCompany } from './queries.ts';
 import type { Company, CompanyInput } from './schemas.ts';
 
@@ -64,27 +64,7 @@ async function editProfile(
   });
   if (changedFields.includes('name')) await reportMatchingNames(context, transaction, savedCompany);
 
-  const identityFields = changedFields.filter((field) => field !== 'description');
-  if (identityFields.length === 0) return savedCompany;
-
-  const fieldNames = identityFields.join(' and ');
-  const paragraphs = [
-    `${actorEmail} changed the ${fieldNames} that people see when they check your representatives.`,
-  ];
-  if (company.verifiedDomain && !savedCompany.verifiedDomain) {
-    paragraphs.push(
-      'Your company is no longer confirmed. Results say “Company not confirmed” until you confirm a website in Company profile.',
-    );
-  }
-  await notifyAdmins(context, transaction, company.id, {
-    subject: `The ${fieldNames} of ${company.name} changed`,
-    heading: `Your company’s ${fieldNames} changed`,
-    paragraphs,
-    details: identityFields.flatMap((field) => [
-      { label: `Previous ${field}`, value: company[field] ?? 'None' },
-      { label: `New ${field}`, value: profile[field] ?? 'None' },
-    ]),
-  });
+  await notifyOfIdentityChange(context, transaction, { company, savedCompany, actorEmail });
   return savedCompany;
 }
 
