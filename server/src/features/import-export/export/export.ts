@@ -1,26 +1,31 @@
-import { DateTime } from 'luxon';
+import pLimit from 'p-limit';
 import Papa from 'papaparse';
 import type { Context } from '../../../context.ts';
-import { pageQuerySchema, type CompanyAuthorization } from '../../authorizations/schemas.ts';
-import { listAuthorizations } from '../../authorizations/table/list.ts';
 import { FORMULA_PATTERN } from '../formulas.ts';
+import { findExportPage, type ExportRow } from './queries.ts';
 import type { ExportQuery } from './schemas.ts';
+import { createTimeFormatter, type TimeFormatter } from './timeFormatter.ts';
 
-const PAGE_SIZE = 500;
 // Excel reads a file without a byte order mark in the system's legacy encoding.
-const HEADER_LINE = `${Papa.BYTE_ORDER_MARK}Name,Email,Role,Status,ID,Issued,Expires\r\n`;
+const HEADER_LINE = `${Papa.BYTE_ORDER_MARK}Name,Email,Role,Status,ID,Issued,Expires,Accepted,Revoked,Revoke reason\r\n`;
 
-function formatCells(authorization: CompanyAuthorization, zone: string): (string | null)[] {
-  const { rep_name, rep_email, role, effective_status, public_id } = authorization;
-  const times = [authorization.issued_at, authorization.expires_at].map(
-    (time) => time && DateTime.fromJSDate(time, { zone }).toISO(),
-  );
-  return [rep_name, rep_email, role, effective_status, public_id, ...times];
-}
+// Concurrent exports take turns, so that another request waits for at most one page at a time.
+const limitConcurrency = pLimit(1);
 
-function formatLines(authorizations: CompanyAuthorization[], zone: string): string {
-  const rows = authorizations.map((authorization) => formatCells(authorization, zone));
-  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+function formatLines(rows: ExportRow[], formatTime: TimeFormatter): string {
+  const cells = rows.map((row) => [
+    row.repName,
+    row.repEmail,
+    row.role,
+    row.status,
+    row.publicId,
+    formatTime(row.issuedAt),
+    formatTime(row.expiresAt),
+    formatTime(row.status === 'rejected' ? null : row.respondedAt),
+    formatTime(row.revokedAt),
+    row.revokeReason,
+  ]);
+  return `${Papa.unparse(cells, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
 /**
@@ -28,20 +33,21 @@ function formatLines(authorizations: CompanyAuthorization[], zone: string): stri
  * page is read at once, so that its failure can still become an error response.
  */
 export async function exportAuthorizations(
-  context: Context,
+  { bulkDatabase, clock }: Context,
   companyId: string,
   { time_zone, ...filter }: ExportQuery,
 ): Promise<AsyncIterable<string>> {
-  const query = { ...filter, sort: 'issued_at', offset: 0, limit: PAGE_SIZE } as const;
-  let page = await listAuthorizations(context, companyId, query);
+  const now = clock.now();
+  const formatTime = createTimeFormatter(time_zone);
+  const readPage = (previousRow?: ExportRow): Promise<ExportRow[]> =>
+    limitConcurrency(() => findExportPage(bulkDatabase, companyId, filter, now, previousRow));
+  let rows = await readPage();
 
   async function* generateChunks(): AsyncIterable<string> {
     yield HEADER_LINE;
-    while (true) {
-      if (page.items.length > 0) yield formatLines(page.items, time_zone);
-      if (!page.next_cursor) return;
-      const cursor = pageQuerySchema.shape.cursor.parse(page.next_cursor);
-      page = await listAuthorizations(context, companyId, { ...query, cursor });
+    while (rows.length > 0) {
+      yield formatLines(rows, formatTime);
+      rows = await readPage(rows.at(-1));
     }
   }
   return generateChunks();

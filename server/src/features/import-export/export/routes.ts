@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { defineRoute } from '../../../http/route.ts';
+import { EXPORT_LIMITS } from '../../../http/userLimits.ts';
 import { getErrorCode } from '../../../lib/errorDetails.ts';
 import { exportAuthorizations } from './export.ts';
 import { exportQuerySchema } from './schemas.ts';
@@ -15,6 +16,7 @@ export const exportRoutes = [
     method: 'get',
     path: '/company/export',
     access: 'admin',
+    userLimits: EXPORT_LIMITS,
     query: exportQuerySchema,
     streamedContentType: 'text/csv',
     async handle({ context, caller, query, response }) {
