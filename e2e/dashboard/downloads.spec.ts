@@ -69,8 +69,8 @@ test('downloads the skipped rows with their reasons', async ({ page }) => {
 
   expect(name).toBe('staff-skipped.csv');
   expect(text.split('\r\n')).toEqual([
-    '\uFEFFName,Email,Role,Expires,Original row,Reason',
-    'Ben,ben@depot.example,,25 Mar 2045,3,The role is missing.',
+    '\uFEFFName,Email,Role,Expires,Original row,Reason,Status,Leaving date',
+    'Ben,ben@depot.example,,25 Mar 2045,3,The role is missing.,,',
   ]);
 });
 

@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import {
+  createAccount,
   createAuthorization,
   createCompany,
   expect,
@@ -19,6 +20,10 @@ import {
 
 const ANN = 'Ann Lee,ann@depot.example,Installer';
 const WITHOUT_ROLE = 'Ben Ode,ben@depot.example,';
+
+function getReviewedRows(page: Page): Locator {
+  return page.getByRole('table', { name: 'Rows' }).getByRole('row', { name: '@' });
+}
 
 test('issues only the valid rows', async ({ page }) => {
   await openImportPage(page);
@@ -49,7 +54,7 @@ test('shows each row with its spreadsheet number, status and reason', async ({ p
 
   await chooseStaffList(page, createStaffList(`${ANN},2045-03-25`, '', ANN, WITHOUT_ROLE));
 
-  await expect(page.getByRole('row', { name: '@depot.example' })).toHaveText([
+  await expect(getReviewedRows(page)).toHaveText([
     /^2Ann Lee.*Mar 25, 2045Valid$/,
     /^4Ann Lee.*DuplicateSame email and role as row 2\.$/,
     /^5Ben Ode.*InvalidThe role is missing\.$/,
@@ -62,29 +67,7 @@ test('filters the rows by status', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Invalid 1' }).click();
 
-  await expect(page.getByRole('row', { name: '@depot.example' })).toHaveText([/Ben Ode/]);
-});
-
-test('reads ambiguous dates in the chosen order', async ({ page }) => {
-  await openImportPage(page);
-  await chooseStaffList(page, createStaffList(`${ANN},03/04/2045`));
-
-  await page.getByRole('button', { name: 'April 3 Day first' }).click();
-
-  await expect(page.getByRole('row', { name: 'Ann Lee' })).toContainText('Apr 3, 2045');
-});
-
-test('issues with the date order that was chosen last', async ({ page }) => {
-  await openImportPage(page);
-  await chooseStaffList(page, createStaffList(`${ANN},03/04/2045`));
-  await page.getByRole('button', { name: 'April 3 Day first' }).click();
-
-  await page.getByRole('button', { name: 'Change the order' }).click();
-  await page.getByRole('button', { name: 'March 4 Month first' }).click();
-  await page.getByRole('button', { name: 'Issue 1 authorization' }).click();
-  await page.getByRole('link', { name: 'View authorizations' }).click();
-
-  await expect(page.getByRole('row', { name: 'Ann Lee' })).toContainText('Mar 4, 2045');
+  await expect(getReviewedRows(page)).toHaveText([/Ben Ode/]);
 });
 
 test('issues to a previously revoked person only once they are included', async ({ page }) => {
@@ -100,6 +83,42 @@ test('issues to a previously revoked person only once they are included', async 
   await expect(page.getByText('1 authorization issued')).toBeVisible();
 });
 
+test('does not issue a row that became valid after the review', async ({ page }) => {
+  const company = await createCompany();
+  const representative = await createAccount();
+  const { id, role } = await createAuthorization({ company, representative, status: 'pending' });
+  const issueButton = page.getByRole('button', { name: 'Issue 1 authorization' });
+  await openImportPage(page, company);
+  await chooseStaffList(page, createStaffList(ANN, `Maya Okafor,${representative.email},${role}`));
+  await issueButton.waitFor();
+  await representative.client.POST('/authorizations/{id}/reject', { params: { path: { id } } });
+
+  await issueButton.click();
+
+  await page.getByRole('link', { name: 'View authorizations' }).click();
+  await expect(page.getByRole('row', { name: 'Maya Okafor' })).toHaveText([/Rejected/]);
+});
+
+test('reviews a file over the daily limit and offers the rows within it', async ({ page }) => {
+  await openImportPage(page);
+
+  await chooseStaffList(page, generateStaffList(600));
+
+  await expect(page.getByText('You can send 500 emails a day')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Issue 500 authorizations' })).toBeEnabled();
+});
+
+test('asks before leaving a review', async ({ page }) => {
+  await openImportPage(page);
+  await chooseStaffList(page, createStaffList(ANN));
+  await page.getByText('1 ready').waitFor();
+
+  await page.getByRole('link', { name: 'Admins' }).click();
+  await page.getByRole('button', { name: 'Keep reviewing' }).click();
+
+  await expect(page.getByText('1 ready')).toBeVisible();
+});
+
 test('renders 10,000 rows one page at a time', async ({ page }) => {
   await openImportPage(page, await createCompany({ isDomainVerified: true }));
   await chooseStaffList(page, generateStaffList(10_000));
@@ -107,7 +126,7 @@ test('renders 10,000 rows one page at a time', async ({ page }) => {
   await page.getByRole('button', { name: 'Next page' }).click();
 
   await expect(page.getByText('51–100 of 10,000')).toBeVisible();
-  await expect(page.getByRole('row', { name: 'Person' })).toHaveCount(50);
+  await expect(getReviewedRows(page)).toHaveCount(50);
 });
 
 test('replaces the Issue button with progress while issuing', async ({ page }) => {
@@ -143,17 +162,18 @@ const IMPORT_STEPS: Record<string, (page: Page) => Promise<void>> = {
     await chooseStaffList(page, createStaffList());
     await page.getByText('has nobody in it').waitFor();
   },
-  'date order question': async (page) => {
+  'review with questions': async (page) => {
     await openImportPage(page);
-    await chooseStaffList(page, createStaffList(`${ANN},03/04/2045`));
+    await chooseStaffList(page, `Name,Email,Role,Expires,Status\n${ANN},03/04/2045,Active`);
     await page.getByText('Which date is').waitFor();
   },
   review: async (page) => {
     const company = await createCompany();
     const { rep_email } = await createAuthorization({ company, status: 'revoked' });
+    await createAuthorization({ company, status: 'pending', email: 'ann@depot.example' });
     await openImportPage(page, company);
     await chooseStaffList(page, createStaffList(ANN, ANN, WITHOUT_ROLE, `Cy,${rep_email},Fitter`));
-    await page.getByText('1 ready, 3 skipped').waitFor();
+    await page.getByText('None ready, 4 skipped').waitFor();
   },
   summary: async (page) => {
     await openImportPage(page);

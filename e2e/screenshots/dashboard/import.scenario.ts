@@ -1,10 +1,13 @@
 import { createAuthorization, createCompany, expect, test } from '@/e2e/support';
 import {
+  chooseGermanColumns,
   chooseStaffList,
+  chooseWorkbook,
   createStaffList,
   generateStaffList,
   IMPORTS_URL,
   openImportPage,
+  WINDOWS_1250_LIST,
   WORKBOOK_BYTES,
 } from '@/e2e/support/staffLists';
 import { EXTREME_CASES, LONGEST } from '@/e2e/support/extremeValues';
@@ -21,19 +24,30 @@ const STAFF_LIST = `Employee No,First name,Last name,Work email,Job title,Depot,
 107,Yusuf,Demir,yusuf@depot.example,,Harbor,31/01/2020
 108,Zoë,O’Neil,zoe@depot.example,Surveyor,North,31/12/2045`;
 
+const AUTHORIZED_PEOPLE = [
+  { name: 'Anke Köhler', email: 'anke@werk.example', role: 'Ableserin' },
+  { name: 'Uwe Brandt', email: 'uwe@werk.example', role: 'Monteur' },
+  { name: 'Derya Yılmaz', email: 'derya@werk.example', role: 'Technikerin' },
+  { name: 'Petra Lang', email: 'petra@werk.example', role: 'Buchhalterin' },
+];
+
 const REFUSED_FILES = [
-  { label: 'missing-column', name: 'staff.csv', content: 'Name,Phone\nAnn Lee,555 0100' },
+  { label: 'damaged', name: 'staff.xlsx', content: WORKBOOK_BYTES },
   { label: 'workbook', name: 'staff.xls', content: WORKBOOK_BYTES },
   { label: 'empty', name: 'staff.csv', content: createStaffList() },
   { label: 'malformed', name: 'staff.csv', content: createStaffList('"Ann Lee,ann@depot.example') },
   { label: 'too-many-rows', name: 'staff.csv', content: generateStaffList(10_001) },
   { label: 'too-large', name: 'staff.csv', content: Buffer.alloc(6_000_000) },
-  { label: 'daily-limit', name: 'staff.csv', content: generateStaffList(501) },
 ];
 
 test('import flow', async ({ page }) => {
   const company = await createCompany();
-  await createAuthorization({ company, status: 'pending', email: 'owen@depot.example' });
+  await createAuthorization({
+    company,
+    status: 'pending',
+    name: 'Owen Price',
+    email: 'owen@depot.example',
+  });
   await createAuthorization({ company, status: 'revoked', email: 'carla@depot.example' });
   await openImportPage(page, company);
   await expect(page.getByText('Drop your staff list here')).toBeVisible();
@@ -41,7 +55,7 @@ test('import flow', async ({ page }) => {
 
   await chooseStaffList(page, STAFF_LIST, 'Field staff.csv');
   await expect(page.getByRole('table', { name: 'Rows' })).toBeVisible();
-  await captureScreen(page, 'import-review');
+  await captureScreen(page, 'import-review', { fullPage: true });
 
   await page.getByRole('button', { name: 'Issue 4 authorizations' }).click();
   await expect(page.getByText('4 authorizations issued')).toBeVisible();
@@ -53,19 +67,56 @@ test('import flow', async ({ page }) => {
   await captureScreen(page, 'import-nothing-to-issue');
 
   await page.getByRole('link', { name: 'Authorizations' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'import-leaving');
+
+  await page.getByRole('button', { name: 'Leave' }).click();
   await expect(page.getByRole('table', { name: 'Authorizations' })).toBeVisible();
   await captureScreen(page, 'import-issued-rows');
 });
 
 test('import date order', async ({ page }) => {
   await openImportPage(page);
-  await chooseStaffList(page, createStaffList('Ann Lee,ann@depot.example,Installer,03/04/2045'));
+  await chooseStaffList(
+    page,
+    createStaffList(
+      'Ann Lee,ann@depot.example,Installer,01/12/2045',
+      'Ben Ode,ben@depot.example,Surveyor,01/13/2046',
+    ),
+  );
   await expect(page.getByText('Which date is')).toBeVisible();
-  await captureScreen(page, 'import-date-order');
+  await captureScreen(page, 'import-date-order', { fullPage: true });
+});
 
-  await page.getByRole('button', { name: 'Day first' }).click();
-  await expect(page.getByText('Dates are read day first')).toBeVisible();
-  await captureScreen(page, 'import-date-order-answered');
+test('import spelling', async ({ page }) => {
+  await openImportPage(page);
+  await chooseStaffList(page, WINDOWS_1250_LIST);
+  await page.getByRole('radio', { name: 'Łucja Wąsik' }).check();
+  await expect(page.getByText('1 ready')).toBeVisible();
+  await captureScreen(page, 'import-spelling', { fullPage: true });
+});
+
+test('import next month', async ({ page }) => {
+  const company = await createCompany();
+  for (const person of AUTHORIZED_PEOPLE) {
+    await createAuthorization({ ...person, company, status: 'pending' });
+  }
+  await openImportPage(page, company);
+  await chooseWorkbook(page, 'personal-april.xlsx');
+  await expect(page.getByText('Choose the name column')).toBeVisible();
+  await captureScreen(page, 'import-unknown-headings', { fullPage: true });
+
+  await chooseGermanColumns(page);
+  await page.getByRole('radiogroup', { name: 'Ausgeschieden' }).getByLabel('Has left').check();
+  await page.getByRole('checkbox', { name: 'Anke Köhler Ableserin' }).check();
+  await captureScreen(page, 'import-comparison', { fullPage: true });
+});
+
+test('import over the daily limit', async ({ page }) => {
+  await openImportPage(page);
+  await chooseStaffList(page, generateStaffList(600));
+  await expect(page.getByText('You can send 500 emails')).toBeVisible();
+  await captureScreen(page, 'import-daily-limit');
 });
 
 test('import checking', async ({ page }) => {

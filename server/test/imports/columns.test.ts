@@ -1,5 +1,5 @@
-import { expect, it } from 'vitest';
-import { ANN, previewFile } from './importRequests.ts';
+import { describe, expect, it } from 'vitest';
+import { ANN, BEN, listRowValues, previewFile } from './importRequests.ts';
 
 it.each([
   [' FULL NAME ,E-Mail Address*,job_title', ANN],
@@ -12,6 +12,18 @@ it.each([
   ['Title,Name,Email,Job title', `Ms,${ANN}`],
   ['Email,Name,Work email,Role', `home@example.test,${ANN}`],
   ['Manager name,Manager email,Name,Email,Role', `Bo Ng,bo@example.test,${ANN}`],
+  ['Vorname,Name,Dienstliche Adresse,Position', 'Ann,Lee,ann@example.test,Installer'],
+  ['Name,First name,Email,Role', 'Ann Lee,Ann,ann@example.test,Installer'],
+  ['Name,Surname,Email,Role', 'Ann Lee,LEE,ann@example.test,Installer'],
+  [
+    'Name (First),Name (Last),Email (Home),Email (Work),Job',
+    'Ann,Lee,a@home.test,ann@example.test,Installer',
+  ],
+  ['Employee name,Forename,Surname,Email,Role', '"Lee, Ann",Ann,Lee,ann@example.test,Installer'],
+  ['Name,Contact name,Email,Role', `E10023,${ANN}`],
+  ['Position,Name,Email,Title', `P-0042,${ANN}`],
+  ['Role,Name,Email,Title', `Billing admin,${ANN}`],
+  ['Work email,Job title,Full name,Name,Email,Role', `,,,${ANN}`],
 ])('finds the columns in the header %j', async (header, line) => {
   const response = await previewFile(`${header}\n${line}`);
 
@@ -27,13 +39,89 @@ it('reports an unknown expiry heading as an ignored column', async () => {
 });
 
 it.each([
-  ['name;role', ['email']],
-  ['Staff list\nname,phone', ['email', 'role']],
-  ['first name,email,role', ['name']],
-  [ANN, ['name', 'email', 'role']],
+  ['name;role\nAnn Lee;Installer', ['email']],
+  ['Staff list\nname,phone\nAnn Lee,555 0100', ['email', 'role']],
+  [`first name,email,role\n${ANN}`, ['name']],
+  ['name,email,title\nAnn Lee,ann@example.test,Ms', ['role']],
+  ['employee,email,role\n10023,ann@example.test,Installer', ['name']],
+  [`name,manager email,role\n${ANN}`, ['email']],
+  [ANN, ['name', 'role']],
 ])('names the columns that %j lacks', async (content, columns) => {
   const response = await previewFile(content);
 
   expect(response.status).toBe(400);
   expect(response.body).toMatchObject({ code: 'missing_columns', details: { columns } });
+});
+
+describe('an empty cell', () => {
+  it('falls back to the next column, which the result names', async () => {
+    const response = await previewFile(`Job title,Name,Email,Position\nFitter,${ANN}\n,${BEN}`);
+
+    expect(response.body.fields.role).toEqual({
+      columns: [0],
+      fallback_columns: [3],
+      first_values: ['Fitter', 'Surveyor'],
+    });
+  });
+
+  it.each([
+    ['an access role', 'Role', 'Ben Ode,ben@example.test,,Member', { role: 'required' }],
+    ['a home email', 'Email (home)', 'Ben Ode,,Surveyor,ben@home.test', { rep_email: 'required' }],
+  ])('does not fall back to %s', async (_description, heading, line, expected) => {
+    const response = await previewFile(`Name,Email,Job title,${heading}\n${ANN}\n${line}`);
+
+    expect(response.body.rows[1].field_errors).toEqual(expected);
+  });
+});
+
+describe('unknown headings', () => {
+  const POLISH_FILE = `Lista pracowników, marzec
+Nazwisko;Imię;Adres służbowy;Stanowisko
+Lee;Ann;ann@example.test;Monter`;
+
+  it('give the columns to choose from with allow_incomplete', async () => {
+    const response = await previewFile(POLISH_FILE, { allow_incomplete: true });
+
+    expect(response.body).toMatchObject({
+      missing_fields: ['name', 'role'],
+      columns: ['Nazwisko', 'Imię', 'Adres służbowy', 'Stanowisko'].map((heading, index) => ({
+        index,
+        heading,
+      })),
+    });
+  });
+
+  it('are read by column_mapping', async () => {
+    const response = await previewFile(POLISH_FILE, {
+      column_mapping: '{"name":[1,0],"role":[3]}',
+    });
+
+    expect(response.body.rows).toMatchObject([
+      { row_number: 3, rep_name: 'Ann Lee', role: 'Monter', row_status: 'valid' },
+    ]);
+  });
+});
+
+it('keeps the first row of a file without headings', async () => {
+  const response = await previewFile(`${ANN}\n${BEN}`, {
+    column_mapping: '{"name":[0],"role":[2]}',
+  });
+
+  expect(listRowValues(response, 'rep_name')).toEqual(['Ann Lee', 'Ben Ode']);
+});
+
+it('ignores a guessed column that column_mapping clears', async () => {
+  const response = await previewFile(`name,email,role,end\n${ANN},North`, {
+    column_mapping: '{"expiry":[]}',
+  });
+
+  expect(response.body.rows).toMatchObject([{ expires_at: null, row_status: 'valid' }]);
+});
+
+it('gives everyone default_role when there is no role column', async () => {
+  const response = await previewFile('name,email\nAnn Lee,ann@example.test', {
+    default_role: 'Canvasser',
+  });
+
+  expect(response.body.rows).toMatchObject([{ role: 'Canvasser', row_status: 'valid' }]);
 });

@@ -69,6 +69,49 @@ describe('a staff list', () => {
   );
 });
 
+it('keeps the quotes inside an unquoted value', async () => {
+  const response = await previewFile(createCsv('Ann "Annie" Lee,ann@example.test,Installer'));
+
+  expect(listRowValues(response, 'rep_name')).toEqual(['Ann "Annie" Lee']);
+});
+
+describe('spellings', () => {
+  it.each([
+    ['clean.csv', 'utf-8'],
+    ['title-row-split-names.csv', 'utf-8'],
+    ['exports/honorific-title.csv', 'utf-8'],
+    ['tab-utf-16.txt', 'utf-16le'],
+  ])('are not offered for %s, which is %s', async (fileName, encoding) => {
+    const response = await previewFile(readFixture(fileName));
+
+    expect(response.body).toMatchObject({ encoding, spellings: [] });
+  });
+
+  it.each([
+    ['windows-1253', 'Ελένη Παππά'],
+    ['windows-1257', 'Jānis Bērziņš'],
+    ['euc-kr', '김민준'],
+    ['shift_jis', '佐藤 みあ'],
+  ])('include %s for %s', async (encoding, name) => {
+    const file = iconv.encode(createCsv(ANN, `${name},cy@example.test,Fitter`), encoding);
+
+    const response = await previewFile(file);
+
+    expect(response.body.spellings).toContainEqual({ encoding, text: name });
+  });
+
+  it('add a second name when the first is the same in two encodings', async () => {
+    const text = createCsv('Özge Kül,o@example.test,Fitter', 'Ayşe Doğan,a@example.test,Fitter');
+
+    const response = await previewFile(iconv.encode(text, 'windows-1254'));
+
+    expect(response.body.spellings).toContainEqual({
+      encoding: 'windows-1254',
+      text: 'Özge Kül, Ayşe Doğan',
+    });
+  });
+});
+
 describe('row_number', () => {
   it.each([
     ['counts title rows and empty rows', readFixture('title-row-split-names.csv'), [4, 6, 7]],

@@ -2,6 +2,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { generatePublicId } from '../../src/lib/publicId.ts';
 import {
   context,
+  createAuthorization,
   createCompany,
   createUser,
   inbox,
@@ -50,6 +51,27 @@ it('stores only the valid rows, as pending authorizations', async () => {
       expires_at: '2035-03-25T14:59:59.999Z',
     },
   ]);
+});
+
+it.each([
+  ['3', ['valid', 'issued']],
+  ['[2, 3]', ['issued', 'issued']],
+  ['', ['valid', 'valid']],
+])('issues only the rows in row_numbers=%j', async (row_numbers, expected) => {
+  const response = await importFile(createCsv(ANN, BEN), { row_numbers });
+
+  expect(listRowValues(response, 'row_status')).toEqual(expected);
+});
+
+it('skips a row in row_numbers whose person was revoked after the review', async () => {
+  const { company } = await createAuthorization({
+    repEmail: 'ann@example.test',
+    status: 'revoked',
+  });
+
+  const response = await importFile(createCsv(ANN, BEN), { company, row_numbers: '2,3' });
+
+  expect(listRowValues(response, 'row_status')).toEqual(['previously_revoked', 'issued']);
 });
 
 it('emails a person who is listed twice once', async () => {
@@ -109,8 +131,9 @@ it('sends a sign-in code ahead of the mail of an earlier import', async () => {
 
 it('issues 10,000 rows, not counting empty ones', { timeout: 120_000 }, async () => {
   const company = await createCompany({ domain: 'cedar.example', domainVerifiedAt: NOW });
+  const row_numbers = Array.from({ length: 10_000 }, (_, index) => 2 * index + 3).join();
 
-  await importFile(generateCsv(10_000).replaceAll('\n', '\n,,,\n'), { company });
+  await importFile(generateCsv(10_000).replaceAll('\n', '\n,,,\n'), { company, row_numbers });
 
   expect(await countAuthorizations(company)).toBe(10_000);
 });

@@ -34,6 +34,9 @@ describe('a row', () => {
     ['Ann Lee', { rep_email: 'required', role: 'required' }],
     [`A,ann@example.test,${'x'.repeat(61)}`, { rep_name: 'too_short', role: 'too_long' }],
     [`\u202E${ANN}`, { rep_name: 'forbidden_characters' }],
+    ['Ann #NV,ann@example.test,#¡REF!', { rep_name: 'invalid', role: 'invalid' }],
+    ['NULL,ann@example.test,--', { rep_name: 'invalid', role: 'invalid' }],
+    [`${ANN},#VALUE!`, { expires_at: 'invalid' }],
     [`${ANN},soon`, { expires_at: 'invalid' }],
     [`${ANN},,Senior`, { row: 'too_long' }],
   ])('is invalid as %j', async (line, expected) => {
@@ -41,6 +44,31 @@ describe('a row', () => {
 
     expect(listRowValues(response, 'row_status')).toEqual(['invalid']);
     expect(listRowValues(response, 'field_errors')).toEqual([expected]);
+  });
+
+  it('is invalid with a number as its name and an honorific as its role', async () => {
+    const response = await previewFile(createCsv(ANN, '10023,ben@example.test,Mr'));
+
+    expect(response.body.rows[1].field_errors).toEqual({ rep_name: 'invalid', role: 'invalid' });
+  });
+
+  it.each(['Ann Null,ann@example.test,C# Developer', 'Dr Lee,ann@example.test,Crew #2'])(
+    'is valid as %j',
+    async (line) => {
+      expect(listRowValues(await previewFile(createCsv(line)), 'row_status')).toEqual(['valid']);
+    },
+  );
+
+  it('is skipped once its address has 20 pending or active authorizations', async () => {
+    const { company } = await createAnnAuthorization();
+    const lines = Array.from({ length: 20 }, (_, index) => `${ANN} ${index}`);
+
+    const response = await importFile(createCsv(...lines), { company });
+
+    expect(listRowValues(response, 'row_status').slice(-2)).toEqual([
+      'issued',
+      'authorization_limit',
+    ]);
   });
 
   it('is not a duplicate of an invalid row', async () => {
@@ -87,6 +115,12 @@ describe('a revocation', () => {
     const { company } = await createAnnAuthorization({ status: 'revoked' });
 
     expect(await importAnn({ company, include_revoked })).toBe(expected);
+  });
+
+  it('is ignored for a row in included_row_numbers', async () => {
+    const { company } = await createAnnAuthorization({ status: 'revoked' });
+
+    expect(await importAnn({ company, included_row_numbers: '2' })).toBe('issued');
   });
 
   it('has no effect after a later authorization in the same role', async () => {

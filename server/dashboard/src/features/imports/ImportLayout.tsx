@@ -5,7 +5,7 @@ import { Page } from '../../components/Page';
 import classes from './ImportLayout.module.css';
 
 const STEP_LABELS = ['Upload', 'Review', 'Done'];
-const STEP_INDEXES = { upload: 0, checking: 1, dateOrder: 1, review: 1, summary: 2 };
+const STEP_INDEXES = { upload: 0, checking: 1, review: 1, summary: 2 };
 
 interface ImportLayoutProps {
   stage: keyof typeof STEP_INDEXES;

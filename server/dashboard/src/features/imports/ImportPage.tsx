@@ -1,103 +1,73 @@
-import { Anchor } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { hasErrorCode } from '../../api/apiError';
 import { Card } from '../../components/Card';
 import { ListSkeleton } from '../../components/ListSkeleton';
+import { hasDifferences } from './comparison/differences';
 import { FileErrorNotice } from './FileErrorNotice';
 import { ImportLayout } from './ImportLayout';
-import { issueImport, previewImport } from './importService';
+import { issueRows } from './importService';
 import { ImportSummary } from './ImportSummary';
-import { DateOrderQuestion } from './review/DateOrderQuestion';
-import { FileCard } from './review/FileCard';
 import { ImportReview } from './review/ImportReview';
+import { FileCard } from './upload/FileCard';
 import { FileDropzone } from './upload/FileDropzone';
 import { FileGuide } from './upload/FileGuide';
+import { useReview } from './useReview';
 
 export function ImportPage(): ReactNode {
-  const preview = useMutation({ mutationFn: previewImport });
-  const issue = useMutation({ mutationFn: issueImport });
+  const { opening, state, openFile, closeFile } = useReview();
+  const issue = useMutation({
+    mutationFn: issueRows,
+    // The summary still offers the changes and leavers, compared with what has just been issued.
+    onSuccess() {
+      if (state && hasDifferences(state.review)) state.updateReview();
+    },
+  });
 
   function restartImport(): void {
-    preview.reset();
+    closeFile();
     issue.reset();
   }
 
-  function checkFile(file: File): void {
-    issue.reset();
-    preview.mutate({ file });
-  }
-
-  if (issue.isSuccess) {
+  if (state && issue.isSuccess) {
     return (
       <ImportLayout stage="summary">
-        <ImportSummary
-          fileName={issue.variables.file.name}
-          rows={issue.data.rows}
-          onRestart={restartImport}
-        />
+        <ImportSummary state={state} rows={issue.data} onRestart={restartImport} />
       </ImportLayout>
     );
   }
-  if (preview.isSuccess) {
+  if (state) {
     return (
       <ImportLayout stage="review">
         <ImportReview
-          preview={preview.data}
+          state={state}
           isIssuing={issue.isPending}
           issueError={issue.error}
-          onIssue={(includesRevoked) => issue.mutate({ ...preview.data, includesRevoked })}
-          onChangeDateOrder={() => checkFile(preview.data.file)}
+          onIssue={(rows) => issue.mutate({ review: state.review, rows })}
           onRestart={restartImport}
         />
       </ImportLayout>
     );
   }
-  if (preview.isPending) {
+  if (opening.isPending) {
     return (
       <ImportLayout stage="checking">
-        <FileCard file={preview.variables.file} onRemove={restartImport}>
-          Checking each row…
-        </FileCard>
+        <FileCard fileName={opening.variables.name} onRemove={restartImport} />
         <Card>
           <ListSkeleton rowCount={6} />
         </Card>
       </ImportLayout>
     );
   }
-  if (preview.isError && hasErrorCode(preview.error, 'ambiguous_date_order')) {
-    const { file } = preview.variables;
-    return (
-      <ImportLayout stage="dateOrder">
-        <FileCard file={file} onRemove={restartImport}>
-          One question first
-        </FileCard>
-        <DateOrderQuestion
-          example={preview.error.details.value ?? ''}
-          onAnswer={(dateOrder) => preview.mutate({ file, dateOrder })}
-        />
-      </ImportLayout>
-    );
-  }
   return (
     <ImportLayout stage="upload">
-      {preview.isError && (
+      {opening.isError && (
         <FileErrorNotice
-          fileName={preview.variables.file.name}
-          error={preview.error}
-          retryHint={
-            <Anchor
-              component="button"
-              c="inherit"
-              underline="always"
-              onClick={() => preview.mutate(preview.variables)}
-            >
-              Send the same file
-            </Anchor>
-          }
+          fileName={opening.variables.name}
+          error={opening.error}
+          onRetry={() => openFile(opening.variables)}
         />
       )}
-      <FileDropzone onChoose={checkFile} />
+      <FileDropzone onChoose={openFile} />
       <FileGuide />
     </ImportLayout>
   );

@@ -2,21 +2,26 @@ import { Button, Group, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCopyOutline, IoPaperPlaneOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import type { ImportRow } from '../../api/types';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { formatCount } from '../../lib/counts';
+import { ComparisonCard } from './comparison/ComparisonCard';
+import { hasDifferences } from './comparison/differences';
+import { FileErrorNotice } from './FileErrorNotice';
+import type { ReviewRow } from './rows/reviewRows';
 import { RowTable } from './rows/RowTable';
 import { SkippedRowsButton } from './rows/SkippedRowsButton';
+import type { ReviewState } from './useReview';
 
 interface ImportSummaryProps {
-  fileName: string;
-  rows: ImportRow[];
+  state: ReviewState;
+  rows: ReviewRow[];
   onRestart: () => void;
 }
 
-export function ImportSummary({ fileName, rows, onRestart }: ImportSummaryProps): ReactNode {
-  const skippedRows = rows.filter((row) => row.row_status !== 'issued');
+export function ImportSummary({ state, rows, onRestart }: ImportSummaryProps): ReactNode {
+  const { fileName } = state.review;
+  const skippedRows = rows.filter((row) => row.status !== 'issued');
   const issuedCount = rows.length - skippedRows.length;
   return (
     <>
@@ -39,6 +44,8 @@ export function ImportSummary({ fileName, rows, onRestart }: ImportSummaryProps)
           </Button>
         </EmptyState>
       </Card>
+      <FileErrorNotice fileName={fileName} error={state.updateError} onRetry={state.retryUpdate} />
+      {hasDifferences(state.review) && <ComparisonCard {...state} />}
       {skippedRows.length > 0 && (
         <Card p={0}>
           <Group p="md" gap="sm" justify="space-between">

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import type { ImportRow } from '../../api/types';
 import { downloadFile } from '../../lib/downloads';
+import type { ReviewRow } from './rows/reviewRows';
 import { listReasons } from './rows/rowMessages';
 
 export const COLUMN_NAMES = ['Name', 'Email', 'Role', 'Expires'];
@@ -23,10 +23,18 @@ export function downloadExample(): void {
   downloadCsv('staff-list-example.csv', [COLUMN_NAMES, ...EXAMPLE_ROWS]);
 }
 
-/** The file can be corrected and imported again, since an import ignores its two extra columns. */
-export function downloadSkippedRows(sourceFileName: string, rows: ImportRow[]): void {
+function formatStatus({ row_status, status }: ReviewRow): string {
+  if (row_status !== 'inactive_employee') return '';
+  return status === 'unknown_status' ? 'Unknown' : 'Left';
+}
+
+/**
+ * The file can be corrected and imported again. Until a row is corrected it is skipped again, since
+ * it keeps its status, its leaving date, and any values after the last heading.
+ */
+export function downloadSkippedRows(sourceFileName: string, rows: ReviewRow[]): void {
   downloadCsv(`${sourceFileName.replace(/\.\w+$/, '')}-skipped.csv`, [
-    [...COLUMN_NAMES, 'Original row', 'Reason'],
+    [...COLUMN_NAMES, 'Original row', 'Reason', 'Status', 'Leaving date'],
     ...rows.map((row) => [
       row.rep_name,
       row.rep_email,
@@ -34,6 +42,9 @@ export function downloadSkippedRows(sourceFileName: string, rows: ImportRow[]): 
       row.expiry_text,
       String(row.row_number),
       listReasons(row).join(' '),
+      formatStatus(row),
+      row.leaving_date_text,
+      ...row.extra_cells,
     ]),
   ]);
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '../../api/apiError';
-import { formatCount, formatNumber } from '../../lib/counts';
+import { formatCount } from '../../lib/counts';
 import { MAX_FILE_MEGABYTES } from './importService';
+import { WorkbookError } from './upload/workbook';
 
 interface FileProblem {
   /** Follows the file name to form a sentence. */
@@ -8,34 +9,29 @@ interface FileProblem {
   advice: string;
 }
 
-const HEADING_EXAMPLES: Record<string, string> = {
-  name: '“Name” (or “First name” and “Last name”)',
-  email: '“Email”',
-  role: '“Role”',
+const WORKBOOK_PROBLEMS: Record<WorkbookError['problem'], FileProblem> = {
+  damaged: {
+    title: 'is damaged or protected by a password',
+    advice: 'Open it in your spreadsheet app, save a copy without a password, and choose the copy.',
+  },
+  oversized: {
+    title: 'holds too much to open here',
+    advice: 'Copy only the staff list into a new workbook, or save that sheet as CSV.',
+  },
 };
-
-function formatList(items: string[], type: Intl.ListFormatType): string {
-  return new Intl.ListFormat('en', { type }).format(items);
-}
 
 /** Returns null when the file is not the cause of `error`, so that sending it again may work. */
 export function describeFileProblem(error: unknown): FileProblem | null {
+  if (error instanceof WorkbookError) return WORKBOOK_PROBLEMS[error.problem];
   if (!(error instanceof ApiError)) return null;
-  const { columns = [], limit = 0, remaining = 0, row_number = 0 } = error.details;
+  const { limit = 0, row_number = 0 } = error.details;
 
   switch (error.code) {
-    case 'missing_columns': {
-      const headings = columns.map((column) => HEADING_EXAMPLES[column] ?? column);
-      return {
-        title: `has no ${formatList(columns, 'disjunction')} column`,
-        advice: `Put ${formatList(headings, 'conjunction')} in the row of headings above your list, save it as CSV and choose it again.`,
-      };
-    }
     case 'unsupported_spreadsheet':
       return {
-        title: 'needs to be saved as CSV',
+        title: 'needs to be saved as .xlsx or CSV',
         advice:
-          'In Excel, choose File › Save As › CSV UTF-8. In Google Sheets, File › Download › CSV. In Numbers, File › Export To › CSV.',
+          'In Excel or LibreOffice, choose File › Save As › .xlsx. In Numbers, File › Export To › Excel.',
       };
     case 'empty_file':
       return {
@@ -59,11 +55,6 @@ export function describeFileProblem(error: unknown): FileProblem | null {
         title: `is over ${MAX_FILE_MEGABYTES} MB`,
         advice:
           'Nothing was issued. Save it as CSV without the columns you don’t need, or split the list.',
-      };
-    case 'daily_email_limit':
-      return {
-        title: 'has more people than you can email today',
-        advice: `You can send ${formatCount(limit, 'email')} a day and have ${formatNumber(remaining)} left, so nothing was issued. Split the list over several days.`,
       };
     default:
       return null;

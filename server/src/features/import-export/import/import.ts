@@ -2,26 +2,65 @@ import type { Context } from '../../../context.ts';
 import { runInTransaction } from '../../../database/client.ts';
 import type { AdminCaller } from '../../../lib/caller.ts';
 import { getDuplicateKey, issueAuthorizations } from '../../authorizations/issue/issue.ts';
-import { checkDailyEmailLimit } from '../../mail/dailyLimit.ts';
+import { checkDailyEmailLimit, getDailyEmailAllowance } from '../../mail/dailyLimit.ts';
 import { mapInBatches } from './batches.ts';
-import { readExpiryColumn } from './expiryColumn.ts';
-import { listIgnoredColumns } from './header.ts';
-import { isValidRow, markDuplicates, markPreviouslyRevoked } from './rowStatuses.ts';
+import { compareWithToday } from './comparison.ts';
+import {
+  findLatestRevocations,
+  findListedAuthorizations,
+  findUnlistedAuthorizations,
+} from './queries.ts';
+import { readStaffList } from './reading/staffList.ts';
+import {
+  isValidRow,
+  markDuplicates,
+  markInactiveEmployees,
+  markPreviouslyRevoked,
+  markRowsOverLimit,
+} from './rowStatuses.ts';
 import type { ImportInput, ImportResult, ImportRow } from './schemas.ts';
-import { readStaffList } from './staffList.ts';
-import { validateRecord } from './validation.ts';
+import { validateMember } from './validation.ts';
 
-async function issueValidRows(
+async function reviewStaffList(
+  { bulkDatabase, clock }: Context,
+  companyId: string,
+  input: ImportInput,
+): Promise<Omit<ImportResult, 'daily_email_limit'>> {
+  const now = clock.now();
+  const { members, description } = await readStaffList(input, now);
+  let rows = await mapInBatches(members, (member) => validateMember(member, now));
+
+  // PostgreSQL refuses a NUL character, which the email of an invalid row can hold.
+  const emails = rows.map((row) => row.rep_email).filter((email) => !email.includes('\0'));
+  const listed = await findListedAuthorizations(bulkDatabase, companyId, emails, now);
+  const unlisted = await findUnlistedAuthorizations(bulkDatabase, companyId, emails, now);
+  const revocations = await findLatestRevocations(bulkDatabase, companyId, emails);
+
+  rows = markInactiveEmployees(rows, input);
+  rows = markDuplicates(rows, listed);
+  rows = markPreviouslyRevoked(rows, revocations, input);
+  rows = markRowsOverLimit(rows, listed);
+  const comparison = compareWithToday(rows, listed, unlisted, description.has_expiry_column);
+  return { ...description, rows, comparison };
+}
+
+async function issueRows(
   context: Context,
   admin: AdminCaller,
   rows: ImportRow[],
+  rowNumbers: Set<number> | undefined,
 ): Promise<ImportRow[]> {
+  const isSelected = (row: ImportRow): boolean =>
+    isValidRow(row) && (!rowNumbers || rowNumbers.has(row.row_number));
+  const selectedRows = rows.filter(isSelected);
+  await checkDailyEmailLimit(context, admin, selectedRows.length);
+
   const { issued } = await runInTransaction(context.bulkDatabase, (transaction) =>
-    issueAuthorizations(context, transaction, admin, rows.filter(isValidRow)),
+    issueAuthorizations(context, transaction, admin, selectedRows),
   );
   const issuedKeys = new Set(issued.map(getDuplicateKey));
   return rows.map((row) => {
-    if (!isValidRow(row)) return row;
+    if (!isSelected(row)) return row;
     // A concurrent request may have issued the same authorization since the rows were checked.
     return { ...row, row_status: issuedKeys.has(getDuplicateKey(row)) ? 'issued' : 'duplicate' };
   });
@@ -32,20 +71,10 @@ export async function importStaffList(
   admin: AdminCaller,
   input: ImportInput,
 ): Promise<ImportResult> {
-  const { header, records } = await readStaffList(input.file);
-  const expiryTexts = records.map((record) => record.expiry);
-  const expiries = await readExpiryColumn(expiryTexts, input.time_zone, input.date_order);
-
-  let rows = await mapInBatches(records, (record) =>
-    validateRecord(record, expiries.get(record.expiry) ?? null, context.clock.now()),
-  );
-  rows = await markDuplicates(context, admin.company.id, rows);
-  if (!input.include_revoked) rows = await markPreviouslyRevoked(context, admin.company.id, rows);
-  await checkDailyEmailLimit(context, admin, rows.filter(isValidRow).length);
-
+  const { rows, ...review } = await reviewStaffList(context, admin.company.id, input);
   return {
-    rows: input.dry_run ? rows : await issueValidRows(context, admin, rows),
-    has_expiry_column: header.columns.expiry.length > 0,
-    ignored_columns: listIgnoredColumns(header),
+    ...review,
+    rows: input.dry_run ? rows : await issueRows(context, admin, rows, input.row_numbers),
+    daily_email_limit: await getDailyEmailAllowance(context, admin),
   };
 }

@@ -1,4 +1,5 @@
 import { defineRoute } from '../../../http/route.ts';
+import { IMPORT_LIMITS } from '../../../http/userLimits.ts';
 import { importStaffList } from './import.ts';
 import { importResultSchema, importSchema, MAX_FILE_BYTES } from './schemas.ts';
 
@@ -9,11 +10,13 @@ export const importRoutes = [
     method: 'post',
     path: '/company/imports',
     access: 'admin',
+    userLimits: IMPORT_LIMITS,
     body: importSchema,
     maxFileBytes: MAX_FILE_BYTES,
     response: importResultSchema,
     errors: [
       'ambiguous_date_order',
+      'authorization_limit',
       'daily_email_limit',
       'empty_file',
       'malformed_csv',

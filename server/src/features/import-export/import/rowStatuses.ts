@@ -1,30 +1,23 @@
-import type { Context } from '../../../context.ts';
-import { getDuplicateKey } from '../../authorizations/issue/issue.ts';
-import { findOpenAuthorizations } from '../../authorizations/issue/queries.ts';
-import { findLatestRevocations } from './queries.ts';
-import type { ImportRow } from './schemas.ts';
+import { getDuplicateKey, MAX_OPEN_COUNT_PER_EMAIL } from '../../authorizations/issue/issue.ts';
+import type { Revocation } from './queries.ts';
+import type { ComparedAuthorization, ImportInput, ImportRow } from './schemas.ts';
 
 export function isValidRow(row: ImportRow): boolean {
   return row.row_status === 'valid';
 }
 
-function listValidEmails(rows: ImportRow[]): string[] {
-  return rows.filter(isValidRow).map((row) => row.rep_email);
+export function markInactiveEmployees(rows: ImportRow[], input: ImportInput): ImportRow[] {
+  return rows.map((row) => {
+    const isExcluded = row.exclusion_reason && !input.included_row_numbers?.has(row.row_number);
+    return isExcluded ? { ...row, row_status: 'inactive_employee' } : row;
+  });
 }
 
 /** Marks the valid rows that repeat an earlier row or a pending or active authorization. */
-export async function markDuplicates(
-  { bulkDatabase, clock }: Context,
-  companyId: string,
+export function markDuplicates(
   rows: ImportRow[],
-): Promise<ImportRow[]> {
-  const emails = listValidEmails(rows);
-  const openAuthorizations = await findOpenAuthorizations(
-    bulkDatabase,
-    companyId,
-    emails,
-    clock.now(),
-  );
+  openAuthorizations: ComparedAuthorization[],
+): ImportRow[] {
   const openKeys = new Set(openAuthorizations.map(getDuplicateKey));
   const firstRowNumbers = new Map<string, number>();
 
@@ -40,12 +33,11 @@ export async function markDuplicates(
 }
 
 /** Marks the valid rows of people whose latest authorization, overall or in that role, was revoked. */
-export async function markPreviouslyRevoked(
-  { bulkDatabase }: Context,
-  companyId: string,
+export function markPreviouslyRevoked(
   rows: ImportRow[],
-): Promise<ImportRow[]> {
-  const revocations = await findLatestRevocations(bulkDatabase, companyId, listValidEmails(rows));
+  revocations: Revocation[],
+  input: ImportInput,
+): ImportRow[] {
   const revokedKeys = new Set(revocations.map(getDuplicateKey));
   const revokedEmails = new Set(
     revocations
@@ -55,6 +47,32 @@ export async function markPreviouslyRevoked(
 
   return rows.map((row) => {
     const isRevoked = revokedEmails.has(row.rep_email) || revokedKeys.has(getDuplicateKey(row));
-    return isValidRow(row) && isRevoked ? { ...row, row_status: 'previously_revoked' } : row;
+    if (!isValidRow(row) || !isRevoked) return row;
+    const isIncluded = input.include_revoked || input.included_row_numbers?.has(row.row_number);
+    return {
+      ...row,
+      row_status: isIncluded ? 'valid' : 'previously_revoked',
+      exclusion_reason: row.exclusion_reason ?? 'revoked',
+    };
+  });
+}
+
+/** Marks the valid rows that would give one address too many pending or active authorizations. */
+export function markRowsOverLimit(
+  rows: ImportRow[],
+  openAuthorizations: ComparedAuthorization[],
+): ImportRow[] {
+  const countsByEmail = new Map<string, number>();
+
+  function increaseCount(email: string): number {
+    const count = (countsByEmail.get(email) ?? 0) + 1;
+    countsByEmail.set(email, count);
+    return count;
+  }
+
+  for (const { rep_email } of openAuthorizations) increaseCount(rep_email);
+  return rows.map((row) => {
+    const isOverLimit = isValidRow(row) && increaseCount(row.rep_email) > MAX_OPEN_COUNT_PER_EMAIL;
+    return isOverLimit ? { ...row, row_status: 'authorization_limit' } : row;
   });
 }

@@ -1,73 +1,81 @@
 import { Stack } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
-import { formatCount } from '../../../lib/counts';
-import { FileErrorNotice } from '../FileErrorNotice';
-import type { ImportPreview } from '../importService';
-import { isSkipped } from '../rows/rowStatuses';
-import { SkippedRowsButton } from '../rows/SkippedRowsButton';
-import { ExpiryNotice } from './ExpiryNotice';
-import { FileCard } from './FileCard';
+import { useSet } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { UnsavedChangesDialog } from '../../../components/UnsavedChangesDialog';
+import { ComparisonCard } from '../comparison/ComparisonCard';
+import { ColumnsCard } from '../reading/ColumnsCard';
+import { DateOrderQuestion } from '../reading/DateOrderQuestion';
+import { SpellingQuestion } from '../reading/SpellingQuestion';
+import { StatusQuestion } from '../reading/StatusQuestion';
+import { listReviewRows, type ReviewRow } from '../rows/reviewRows';
+import type { SettingsProps } from '../types';
+import type { ReviewState } from '../useReview';
+import { DailyLimitNotice } from './DailyLimitNotice';
+import classes from './ImportReview.module.css';
 import { IssueBar } from './IssueBar';
-import { RevokedNotice } from './RevokedNotice';
-import { RowTabs } from './RowTabs';
+import { ReviewedRows } from './ReviewedRows';
 
 interface ImportReviewProps {
-  preview: ImportPreview;
+  state: ReviewState;
   isIssuing: boolean;
   issueError: Error | null;
-  onIssue: (includesRevoked: boolean) => void;
-  onChangeDateOrder: () => void;
+  onIssue: (rows: ReviewRow[]) => void;
   onRestart: () => void;
 }
 
 export function ImportReview({
-  preview,
+  state,
   isIssuing,
   issueError,
   onIssue,
-  onChangeDateOrder,
   onRestart,
 }: ImportReviewProps): ReactNode {
-  const [includesRevoked, setIncludesRevoked] = useState(false);
-  const { file, rows, ignored_columns } = preview;
-  const revokedCount = rows.filter((row) => row.row_status === 'previously_revoked').length;
-  const skippedRows = rows.filter((row) => isSkipped(row, includesRevoked));
+  const keptIds = useSet<string>();
+  const { review, request, updateReview } = state;
+  const rows = listReviewRows(review, keptIds);
+  const excessCount = rows.filter((row) => row.status === 'over_daily_limit').length;
+  const settingsProps: SettingsProps = {
+    review,
+    settings: request.settings,
+    onChange: (changes) => updateReview({ settings: { ...request.settings, ...changes } }),
+  };
 
   return (
     <>
       <Stack inert={isIssuing} opacity={isIssuing ? 0.5 : 1}>
-        <FileCard file={file} onRemove={onRestart}>
-          {formatCount(rows.length, 'row')}
-          {ignored_columns.length > 0 && ` · Columns ignored: ${ignored_columns.join(', ')}`}
-        </FileCard>
-        <ExpiryNotice preview={preview} onChangeDateOrder={onChangeDateOrder} />
-        {revokedCount > 0 && (
-          <RevokedNotice
-            rowCount={revokedCount}
-            isIncluded={includesRevoked}
-            onChange={setIncludesRevoked}
-          />
+        {excessCount > 0 && (
+          <DailyLimitNotice {...review.daily_email_limit} excessCount={excessCount} />
         )}
-        <RowTabs rows={rows} includesRevoked={includesRevoked} />
+        <div className={classes.cards}>
+          <ColumnsCard
+            {...settingsProps}
+            sheet={request.sheet}
+            onChangeSheet={(sheet) => updateReview({ sheet, settings: {} })}
+            onRemove={onRestart}
+          />
+          <Stack className={classes.aside}>
+            <SpellingQuestion {...settingsProps} />
+            <DateOrderQuestion {...settingsProps} />
+            <StatusQuestion {...settingsProps} />
+            <ComparisonCard {...state} />
+          </Stack>
+        </div>
+        {review.missing_fields.length === 0 && (
+          <ReviewedRows {...settingsProps} rows={rows} keptIds={keptIds} />
+        )}
       </Stack>
       <IssueBar
-        issueCount={rows.length - skippedRows.length}
-        skippedCount={skippedRows.length}
+        state={state}
+        rows={rows}
         isIssuing={isIssuing}
-        errorNotice={
-          issueError && (
-            <FileErrorNotice
-              fileName={file.name}
-              error={issueError}
-              retryHint="Nobody will get the same authorization twice."
-            />
-          )
-        }
-        secondaryAction={
-          skippedRows.length > 0 && <SkippedRowsButton fileName={file.name} rows={skippedRows} />
-        }
-        onIssue={() => onIssue(includesRevoked)}
+        issueError={issueError}
+        onIssue={() => onIssue(rows)}
       />
+      <UnsavedChangesDialog hasChanges title="Leave this import?" stayLabel="Keep reviewing">
+        {isIssuing
+          ? 'The authorizations are being issued. If you leave, you won’t see the result.'
+          : 'Nothing has been issued from this file yet. If you leave, you’ll need to choose it again.'}
+      </UnsavedChangesDialog>
     </>
   );
 }

@@ -1,3 +1,8 @@
+/* Keeps a focused control from scrolling in behind the bar. */
+html:has(.bar) {
+  scroll-padding-bottom: 10rem;
+}
+
 .bar {
   position: sticky;
   bottom: calc(var(--tab-bar-height) + 0.75rem);
@@ -45,13 +50,15 @@
 }
 
 @container page (width < 44rem) {
-  .summary {
-    display: none;
-  }
+  .actions[data-has-question='false'] {
+    .summary {
+      display: none;
+    }
 
-  .issueButton {
-    flex-grow: 1;
-    padding-inline: 0.5rem;
+    .issueButton {
+      flex-grow: 1;
+      padding-inline: 0.5rem;
+    }
   }
 }
 

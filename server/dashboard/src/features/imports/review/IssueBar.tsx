@@ -1,26 +1,42 @@
 import { Button, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Notice } from '../../../components/Notice';
 import { formatCount, formatNumber } from '../../../lib/counts';
+import { getErrorMessage } from '../../../lib/errorMessages';
+import { FileErrorNotice } from '../FileErrorNotice';
+import { getOpenQuestion } from '../reading/questions';
+import { isReady, type ReviewRow } from '../rows/reviewRows';
+import { SkippedRowsButton } from '../rows/SkippedRowsButton';
+import type { ReviewState } from '../useReview';
 import classes from './IssueBar.module.css';
 
 interface IssueBarProps {
-  issueCount: number;
-  skippedCount: number;
+  state: ReviewState;
+  rows: ReviewRow[];
   isIssuing: boolean;
-  errorNotice: ReactNode;
-  secondaryAction: ReactNode;
+  issueError: Error | null;
   onIssue: () => void;
 }
 
+function describeCounts(readyCount: number, skippedCount: number): [string, string] {
+  const skipped = skippedCount > 0 ? `, ${formatNumber(skippedCount)} skipped` : '';
+  if (readyCount === 0) return [`None ready${skipped}`, 'Each row shows why.'];
+  return [
+    `${formatNumber(readyCount)} ready${skipped}`,
+    'Each person gets an email with what to do next.',
+  ];
+}
+
 export function IssueBar({
-  issueCount,
-  skippedCount,
+  state: { review, isUpdating, updateError, retryUpdate },
+  rows,
   isIssuing,
-  errorNotice,
-  secondaryAction,
+  issueError,
   onIssue,
 }: IssueBarProps): ReactNode {
-  const authorizations = formatCount(issueCount, 'authorization');
+  const skippedRows = rows.filter((row) => !isReady(row));
+  const readyCount = rows.length - skippedRows.length;
+  const authorizations = formatCount(readyCount, 'authorization');
 
   if (isIssuing) {
     return (
@@ -33,30 +49,39 @@ export function IssueBar({
       </div>
     );
   }
+
+  const openQuestion = getOpenQuestion(review);
+  const issueLabel = readyCount > 0 ? `Issue ${authorizations}` : 'Nothing to issue';
+  const [title, description] = openQuestion
+    ? ['Before you issue', openQuestion]
+    : describeCounts(readyCount, skippedRows.length);
   return (
     <div className={classes.bar}>
-      {errorNotice}
-      <div className={classes.actions}>
-        <div className={classes.summary}>
-          <Text fw={600}>
-            {issueCount > 0 ? `${formatNumber(issueCount)} ready` : 'None ready'}
-            {skippedCount > 0 && `, ${formatNumber(skippedCount)} skipped`}
-          </Text>
+      <FileErrorNotice fileName="That sheet" error={updateError} onRetry={retryUpdate} />
+      {issueError && (
+        <Notice tone="danger" role="alert">
+          {getErrorMessage(issueError)} Nobody will get the same authorization twice.
+        </Notice>
+      )}
+      <div className={classes.actions} data-has-question={Boolean(openQuestion)}>
+        <div role="status" className={classes.summary}>
+          <Text fw={600}>{title}</Text>
           <Text size="xs" c="dimmed">
-            {issueCount > 0
-              ? 'Each person gets an email with what to do next.'
-              : 'Each row shows why.'}
+            {description}
           </Text>
         </div>
-        {secondaryAction}
+        {!openQuestion && skippedRows.length > 0 && (
+          <SkippedRowsButton fileName={review.fileName} rows={skippedRows} />
+        )}
         {/* The progress bar replaced this button, so it takes the focus back after a failure. */}
         <Button
-          autoFocus={Boolean(errorNotice)}
+          autoFocus={Boolean(issueError)}
           className={classes.issueButton}
-          disabled={issueCount === 0}
+          disabled={Boolean(openQuestion) || readyCount === 0}
+          loading={isUpdating}
           onClick={onIssue}
         >
-          {issueCount > 0 ? `Issue ${authorizations}` : 'Nothing to issue'}
+          {openQuestion ? 'Issue' : issueLabel}
         </Button>
       </div>
     </div>

@@ -1,44 +1,42 @@
 import { useState, type ReactNode } from 'react';
-import type { ImportRow } from '../../../api/types';
 import { Card } from '../../../components/Card';
 import { CountTabs } from '../../../components/CountTabs';
-import { ROW_STATUS_STYLES, type RowStatus } from '../rows/rowStatuses';
+import type { ReviewRow } from '../rows/reviewRows';
+import { ROW_STATUS_STYLES } from '../rows/rowStatuses';
 import { RowTable } from '../rows/RowTable';
 
-type Tab = RowStatus | 'all';
-
-const TABS: Tab[] = ['all', 'valid', 'invalid', 'duplicate', 'previously_revoked'];
+const TABS = [
+  { value: 'all', label: 'All' },
+  ...Object.entries(ROW_STATUS_STYLES).map(([value, { label }]) => ({ value, label })),
+];
 
 interface RowTabsProps {
-  rows: ImportRow[];
-  includesRevoked: boolean;
+  rows: ReviewRow[];
+  renderAction: (row: ReviewRow) => ReactNode;
 }
 
-export function RowTabs({ rows, includesRevoked }: RowTabsProps): ReactNode {
-  const [selectedTab, setSelectedTab] = useState<Tab>('all');
+export function RowTabs({ rows, renderAction }: RowTabsProps): ReactNode {
+  const [chosenTab, setChosenTab] = useState('all');
 
-  function listRows(tab: Tab): ImportRow[] {
-    return tab === 'all' ? rows : rows.filter((row) => row.row_status === tab);
+  function listRows(tab: string): ReviewRow[] {
+    return tab === 'all' ? rows : rows.filter((row) => row.status === tab);
   }
 
-  const tabs = TABS.map((value) => ({
-    value,
-    label: value === 'all' ? 'All' : ROW_STATUS_STYLES[value].label,
-    count: listRows(value).length,
-  }));
+  const tabs = TABS.map((tab) => ({ ...tab, count: listRows(tab.value).length }));
+  const selectedTab = listRows(chosenTab).length > 0 ? chosenTab : 'all';
   return (
     <Card p={0}>
       <CountTabs
         label="Row status"
         tabs={tabs.filter((tab) => tab.count > 0)}
         value={selectedTab}
-        onChange={setSelectedTab}
+        onChange={setChosenTab}
       >
         <RowTable
           key={selectedTab}
           label="Rows"
           rows={listRows(selectedTab)}
-          includesRevoked={includesRevoked}
+          renderAction={renderAction}
         />
       </CountTabs>
     </Card>

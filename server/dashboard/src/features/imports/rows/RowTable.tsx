@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
-import type { ImportRow } from '../../../api/types';
+import { useRef, type ReactNode } from 'react';
 import { DataTable } from '../../../components/DataTable';
 import { Pager } from '../../../components/Pager';
+import { usePage } from '../usePage';
+import type { ReviewRow } from './reviewRows';
 import classes from './RowTable.module.css';
 import { StaffRow } from './StaffRow';
 
@@ -9,19 +10,15 @@ const PAGE_SIZE = 50;
 
 interface RowTableProps {
   label: string;
-  rows: ImportRow[];
-  includesRevoked?: boolean;
+  rows: ReviewRow[];
+  renderAction?: (row: ReviewRow) => ReactNode;
 }
 
-export function RowTable({ label, rows, includesRevoked = false }: RowTableProps): ReactNode {
-  const [offset, setOffset] = useState(0);
+export function RowTable({ label, rows, renderAction }: RowTableProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
-  const pageRows = rows.slice(offset, offset + PAGE_SIZE);
-
-  function showPage(pageOffset: number): void {
-    setOffset(pageOffset);
-    containerRef.current?.scrollIntoView();
-  }
+  const { pageItems, pagerProps } = usePage(rows, PAGE_SIZE, () =>
+    containerRef.current?.scrollIntoView(),
+  );
 
   return (
     <div ref={containerRef} className={classes.container}>
@@ -36,20 +33,12 @@ export function RowTable({ label, rows, includesRevoked = false }: RowTableProps
           </tr>
         </thead>
         <tbody>
-          {pageRows.map((row) => (
-            <StaffRow key={row.row_number} row={row} includesRevoked={includesRevoked} />
+          {pageItems.map((row) => (
+            <StaffRow key={row.row_number} row={row} action={renderAction?.(row)} />
           ))}
         </tbody>
       </DataTable>
-      {rows.length > PAGE_SIZE && (
-        <Pager
-          offset={offset}
-          rowCount={pageRows.length}
-          totalCount={rows.length}
-          onPrevious={offset > 0 ? () => showPage(offset - PAGE_SIZE) : undefined}
-          onNext={offset + PAGE_SIZE < rows.length ? () => showPage(offset + PAGE_SIZE) : undefined}
-        />
-      )}
+      {pagerProps && <Pager {...pagerProps} />}
     </div>
   );
 }

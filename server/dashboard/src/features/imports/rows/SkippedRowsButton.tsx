@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { ImportRow } from '../../../api/types';
 import { DownloadButton } from '../../../components/DownloadButton';
 import { downloadSkippedRows } from '../csvDownloads';
+import type { ReviewRow } from './reviewRows';
 
 interface SkippedRowsButtonProps {
   fileName: string;
-  rows: ImportRow[];
+  rows: ReviewRow[];
 }
 
 export function SkippedRowsButton({ fileName, rows }: SkippedRowsButtonProps): ReactNode {

@@ -1,27 +1,18 @@
 import { Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import type { ImportRow } from '../../../api/types';
 import { Pill } from '../../../components/Pill';
-import { formatDate, formatDateTime } from '../../../lib/dates';
-import { toExpiryValue } from '../../authorizations/expiry/expiry';
-import { listReasons } from './rowMessages';
+import type { ReviewRow } from './reviewRows';
+import { formatExpiry, listReasons } from './rowMessages';
 import { ROW_STATUS_STYLES } from './rowStatuses';
 import classes from './RowTable.module.css';
 
 interface StaffRowProps {
-  row: ImportRow;
-  includesRevoked: boolean;
+  row: ReviewRow;
+  action: ReactNode;
 }
 
-function formatExpiry({ expires_at, expiry_text, field_errors }: ImportRow): string {
-  if (!expires_at) return field_errors.expires_at ? expiry_text : 'No end date';
-  return toExpiryValue(expires_at).time ? formatDateTime(expires_at) : formatDate(expires_at);
-}
-
-export function StaffRow({ row, includesRevoked }: StaffRowProps): ReactNode {
-  const { label, tone, icon } = ROW_STATUS_STYLES[row.row_status];
-  const isIncluded = includesRevoked && row.row_status === 'previously_revoked';
-  const notes = isIncluded ? ['Included. They’ll get a new authorization.'] : listReasons(row);
+export function StaffRow({ row, action }: StaffRowProps): ReactNode {
+  const { label, tone, icon } = ROW_STATUS_STYLES[row.status];
 
   function getErrorColor(field: string): string | undefined {
     return row.field_errors[field] && 'danger';
@@ -45,7 +36,9 @@ export function StaffRow({ row, includesRevoked }: StaffRowProps): ReactNode {
       </td>
       <td className={classes.expiresColumn}>
         <Text lineClamp={3} c={getErrorColor('expires_at') ?? 'dimmed'}>
-          {formatExpiry(row)}
+          {row.field_errors.expires_at === 'invalid'
+            ? row.expiry_text
+            : formatExpiry(row.expires_at)}
         </Text>
       </td>
       <td className={classes.statusColumn}>
@@ -53,11 +46,12 @@ export function StaffRow({ row, includesRevoked }: StaffRowProps): ReactNode {
           <Pill tone={tone} icon={icon}>
             {label}
           </Pill>
-          {notes.map((note) => (
+          {listReasons(row).map((note) => (
             <Text key={note} size="xs" c="dimmed">
               {note}
             </Text>
           ))}
+          {action}
         </Stack>
       </td>
     </tr>

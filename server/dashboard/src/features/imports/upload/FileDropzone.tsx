@@ -7,7 +7,7 @@ import { formatCount } from '../../../lib/counts';
 import { showWarningToast } from '../../../lib/toasts';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../importService';
 
-/** Accepts any type, so that a workbook gets the server's advice on saving it as CSV. */
+/** Accepts any type, so that another kind of spreadsheet gets advice on how to save it. */
 export function FileDropzone({ onChoose }: { onChoose: (file: File) => void }): ReactNode {
   return (
     <Dropzone
@@ -23,7 +23,7 @@ export function FileDropzone({ onChoose }: { onChoose: (file: File) => void }): 
       <EmptyState
         icon={IoCloudUploadOutline}
         title="Drop your staff list here"
-        description={`A CSV file of up to ${formatCount(MAX_ROW_COUNT, 'row')} and ${MAX_FILE_MEGABYTES}\u00A0MB. You review each row before issuing.`}
+        description={`An Excel or CSV file of up to ${formatCount(MAX_ROW_COUNT, 'row')} and ${MAX_FILE_MEGABYTES}\u00A0MB. You review each row before issuing.`}
       >
         <Button>Choose a file</Button>
       </EmptyState>

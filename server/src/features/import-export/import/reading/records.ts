@@ -1,0 +1,119 @@
+import { createValidationError } from '../../../../lib/validation.ts';
+import { mapInBatches } from '../batches.ts';
+import type { FieldSummary, ImportInput, StaffField } from '../schemas.ts';
+import { guessSources, type Source } from './columns.ts';
+import type { CsvRow } from './csv.ts';
+import { readCell, type Table } from './table.ts';
+
+const FIRST_VALUE_COUNT = 2;
+
+/** One row's text, not yet validated. */
+export interface StaffRecord {
+  rowNumber: number;
+  name: string;
+  email: string;
+  role: string;
+  expiry: string;
+  leavingDate: string;
+  /** An unquoted delimiter inside a value cuts it short and shifts the cells after it. */
+  extraCells: string[];
+}
+
+interface FieldReader {
+  summary: FieldSummary;
+  readValue: (row: CsvRow) => string;
+}
+
+interface StaffRecords {
+  records: StaffRecord[];
+  fields: Record<StaffField, FieldSummary>;
+}
+
+function joinValues(values: string[]): string {
+  return values.join(' ');
+}
+
+/** A full name beside one of its own parts stays as it is. */
+function joinName(parts: string[]): string {
+  const [firstName, lastName] = parts;
+  if (!firstName || !lastName || parts.length > 2) return joinValues(parts);
+
+  const first = firstName.toLowerCase();
+  const last = lastName.toLowerCase();
+  if (first.endsWith(` ${last}`) || first.startsWith(`${last},`)) return firstName;
+  if (last.startsWith(`${first} `) || last.endsWith(`, ${first}`)) return lastName;
+  return joinValues(parts);
+}
+
+/** Prefers a source whose cells are all filled to one that is partly filled. */
+function selectSource(row: CsvRow, sources: Source[]): Source | undefined {
+  const isFilled = (index: number): boolean => Boolean(row.cells[index]?.trim());
+  return (
+    sources.find((source) => source.every(isFilled)) ??
+    sources.find((source) => source.some(isFilled))
+  );
+}
+
+function createFieldReader(field: StaffField, sources: Source[], rows: CsvRow[]): FieldReader {
+  function readValue(row: CsvRow): string {
+    const source = selectSource(row, sources) ?? [];
+    const parts = source.map((index) => readCell(row, index)).filter(Boolean);
+    return field === 'name' ? joinName(parts) : joinValues(parts);
+  }
+
+  const selectedSources = new Set(rows.map((row) => selectSource(row, sources)));
+  const [mainSource, ...fallbacks] = sources.filter((source) => selectedSources.has(source));
+  const columns = mainSource ?? sources[0] ?? [];
+  const firstValues = new Set<string>();
+  for (const row of rows) {
+    const value = readValue(row);
+    if (value) firstValues.add(value);
+    if (firstValues.size === FIRST_VALUE_COUNT) break;
+  }
+  const summary = {
+    columns,
+    fallback_columns: [...new Set(fallbacks.flat())].filter((index) => !columns.includes(index)),
+    first_values: [...firstValues],
+  };
+  return { summary, readValue };
+}
+
+export async function readRecords(
+  { columns, rows, headingCount }: Table,
+  { column_mapping = {}, default_role = '' }: ImportInput,
+): Promise<StaffRecords> {
+  const guessedSources = guessSources(columns);
+
+  function createReader(field: StaffField): FieldReader {
+    const indexes = column_mapping[field];
+    if (indexes?.some((index) => index >= headingCount)) {
+      throw createValidationError({ column_mapping: 'invalid' });
+    }
+    return createFieldReader(field, indexes ? [indexes] : guessedSources[field], rows);
+  }
+
+  const name = createReader('name');
+  const email = createReader('email');
+  const role = createReader('role');
+  const expiry = createReader('expiry');
+  const leavingDate = createReader('leaving_date');
+  return {
+    records: await mapInBatches(rows, (row) => ({
+      rowNumber: row.rowNumber,
+      name: name.readValue(row),
+      email: email.readValue(row),
+      role: role.readValue(row) || default_role,
+      expiry: expiry.readValue(row),
+      leavingDate: leavingDate.readValue(row),
+      extraCells: row.cells.slice(headingCount).filter((cell) => cell.trim()),
+    })),
+    fields: {
+      name: name.summary,
+      email: email.summary,
+      role: role.summary,
+      expiry: expiry.summary,
+      status: createReader('status').summary,
+      leaving_date: leavingDate.summary,
+    },
+  };
+}
