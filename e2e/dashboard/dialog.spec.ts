@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   createAuthorization,
   createCompany,
@@ -5,14 +7,21 @@ import {
   generateEmail,
   signInToDashboard,
   test,
+  VIEWPORTS,
 } from '@/e2e/support';
 
 import { clickButton, clickDialogButton, fillIssueForm, holdRequests } from './helpers';
 
+async function expectErrorAboveButtons(page: Page) {
+  const error = await page.getByRole('dialog').getByRole('alert').boundingBox();
+  const button = await page.getByRole('button', { name: 'Cancel' }).boundingBox();
+  expect(error!.y + error!.height).toBeLessThan(button!.y);
+}
+
 test.describe('with typed text', () => {
   test.beforeEach(async ({ page }) => {
     await signInToDashboard(page, (await createCompany()).admin);
-    await page.setViewportSize({ width: 1366, height: 625 });
+    await page.setViewportSize(VIEWPORTS.smallLaptop);
     await fillIssueForm(page, { email: generateEmail() });
   });
 
@@ -46,14 +55,20 @@ test.describe('with typed text', () => {
     await expect(page.getByRole('dialog')).toContainText('Issued to Maya Okafor');
   });
 
+  test("a field's error is scrolled above the buttons in a short window", async ({ page }) => {
+    await page.getByLabel('Expiry date').fill('2020-01-01');
+
+    await page.getByLabel('Full name').press('Enter');
+
+    await expectErrorAboveButtons(page);
+  });
+
   test('an error appears above the buttons in a short window', async ({ page, context }) => {
     await context.setOffline(true);
 
     await clickButton(page, 'Issue and email');
 
-    const error = await page.getByRole('dialog').getByRole('alert').boundingBox();
-    const button = await page.getByRole('button', { name: 'Cancel' }).boundingBox();
-    expect(error!.y + error!.height).toBeLessThan(button!.y);
+    await expectErrorAboveButtons(page);
   });
 });
 

@@ -66,6 +66,23 @@ export const SCREENS: Record<string, (page: Page) => Promise<void>> = {
     await signInToDashboard(page, SAMPLE_ADMIN);
     await page.getByLabel('Select this page').check();
   },
+  'selection-list': async (page) => {
+    await signInToDashboard(page, SAMPLE_ADMIN);
+    await page.getByLabel('Select this page').check();
+    await page.getByRole('button', { name: 'selected' }).click();
+    await page.getByLabel('Find in the selection').waitFor();
+  },
+  'bulk-renew': async (page) => {
+    await signInToDashboard(page, SAMPLE_ADMIN);
+    await page.getByLabel('Select this page').check();
+    await clickButton(page, 'Change expiry');
+    await clickButton(page, 'In 1 year');
+  },
+  'photo-review': async (page) => {
+    await signInToDashboard(page, SAMPLE_ADMIN, '/authorizations?filter=photo_pending_review');
+    await clickButton(page, 'Review photos');
+    await page.getByRole('button', { name: 'Approve', disabled: false }).waitFor();
+  },
   detail: openSampleDetail,
   issue: async (page) => {
     await signInToDashboard(page, SAMPLE_ADMIN);

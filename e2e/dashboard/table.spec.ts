@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   createAccount,
   createAuthorization,
@@ -19,6 +21,12 @@ import {
 } from './helpers';
 
 const POLL_INTERVAL_MS = 10_000;
+
+async function pollRows(page: Page) {
+  const response = page.waitForResponse('/company/authorizations?*');
+  await page.clock.fastForward(POLL_INTERVAL_MS);
+  await (await response).finished();
+}
 
 test('the Expired tab counts and lists only expired authorizations', async ({ page }) => {
   const company = await createCompany();
@@ -154,6 +162,19 @@ test('rows are marked as not current while offline', async ({ page, context }) =
   await page.clock.fastForward(POLL_INTERVAL_MS);
 
   await expect(page.getByText('We can’t refresh this right now')).toBeVisible();
+});
+
+test('the counts are not polled while the rows stay the same', async ({ page }) => {
+  await page.clock.install();
+  await signInToDashboard(page, SAMPLE_ADMIN);
+  await page.getByText(/^1–25 of/).waitFor();
+  await pollRows(page);
+  const requestedUrls: string[] = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await pollRows(page);
+
+  expect(requestedUrls).not.toContainEqual(expect.stringContaining('status-counts'));
 });
 
 test('a failed search keeps its error while it is retried', async ({ page }) => {

@@ -76,7 +76,7 @@ describe('describeExpiry', () => {
     vi.stubEnv('TZ', 'America/New_York');
 
     expect(describeExpiry({ date: '2099-03-04', time: '' })).toMatch(
-      /^Expires at the end of .+ \(America\/New York\)\.$/,
+      /^No time is set, so it expires at the end of .+ \(America\/New York\)\.$/,
     );
   });
 });

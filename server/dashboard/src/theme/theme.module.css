@@ -38,6 +38,11 @@
 
   &:is([type='date'], [type='time'])[value='']:valid:not(:focus-within) {
     color: var(--color-text-secondary);
+
+    /* WebKit draws today's date or 12:30 in an empty input, which looks like a value. */
+    &::-webkit-datetime-edit {
+      opacity: 0;
+    }
   }
 
   /* Safari on iOS zooms in on a field whose text is smaller than this. */

@@ -50,7 +50,7 @@ export function describeExpiry(value: ExpiryValue): string {
   if (new Date(timestamp) < new Date()) return `That has already passed in ${timeZone}.`;
   return value.time
     ? `Expires on ${formatDateTime(timestamp)} in ${timeZone}.`
-    : `Expires at the end of ${formatDate(timestamp)} in ${timeZone}.`;
+    : `No time is set, so it expires at the end of ${formatDate(timestamp)} in ${timeZone}.`;
 }
 
 export function formatTimeLeft(timestamp: string): string {

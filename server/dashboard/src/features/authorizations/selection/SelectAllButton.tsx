@@ -52,7 +52,7 @@ export function SelectAllButton({
 
   if (knownMatches.filter(selection.isSelected).length >= openCount) return null;
   return (
-    <Button variant="subtle" px="sm" loading={isPending} onClick={() => mutate()}>
+    <Button variant="subtle" loading={isPending} onClick={() => mutate()}>
       Select all {formatNumber(openCount)}
     </Button>
   );

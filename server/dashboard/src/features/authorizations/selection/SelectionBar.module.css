@@ -21,6 +21,15 @@
     scroll-margin-bottom: 0;
   }
 
+  :global(.mantine-Button-root) {
+    padding-inline: 0.875rem;
+
+    @container page (width < 27rem) {
+      padding-inline: 0.5rem;
+      font-size: var(--mantine-font-size-xs);
+    }
+  }
+
   @container page (width < 48rem) {
     [data-position='left'] {
       display: none;
@@ -41,10 +50,6 @@
 .actions,
 .actions > button {
   flex-grow: 1;
-}
-
-.actions > button {
-  padding-inline: 0.875rem;
 }
 
 @keyframes slide-up {

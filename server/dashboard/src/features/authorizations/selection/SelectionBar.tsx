@@ -34,7 +34,6 @@ export function SelectionBar({ selection, children }: SelectionBarProps): ReactN
             </ActionIcon>
             <Button
               variant="light"
-              px="sm"
               aria-haspopup="dialog"
               rightSection={<IoChevronUp size={16} />}
               onClick={dialog.open}
@@ -43,7 +42,7 @@ export function SelectionBar({ selection, children }: SelectionBarProps): ReactN
             </Button>
             {children}
           </Group>
-          <Group gap="xs" className={classes.actions}>
+          <Group gap={6} className={classes.actions}>
             <BulkActions selection={selection} />
           </Group>
         </section>
