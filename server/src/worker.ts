@@ -83,7 +83,7 @@ export function startWorker(context: Context): Worker {
     await Promise.race([runner.promise, mustStop.then(() => runner.stop())]);
   }
 
-  // The queue fails to start while PostgreSQL is unreachable.
+  // Starts the queue again, on new connections, whenever it fails to start or stops.
   async function runQueueUntilStopped(): Promise<void> {
     process.on('unhandledRejection', tolerateLostDatabase);
     while (!stopController.signal.aborted) {
