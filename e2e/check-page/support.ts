@@ -113,9 +113,9 @@ export async function failNextCheck(page: Page, publicId: string): Promise<void>
   const script = `
     import { loadPageAssets } from './assets.ts';
     import { getFailure } from './failureContent.ts';
-    import { renderPage } from './render.ts';
+    import { sendPage } from './render.ts';
     const locals = { assets: loadPageAssets(), pagePath: '/check', publicId: process.argv[1] };
-    console.log(renderPage('failure', { ...locals, failure: getFailure('database_unavailable') }));`;
+    sendPage({ locals, send: console.log }, 'failure', { failure: getFailure('internal_error') });`;
   const body = execFileSync(
     process.execPath,
     ['--import', 'tsx', '--input-type', 'module', '--eval', script, publicId],

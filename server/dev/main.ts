@@ -34,6 +34,7 @@ printOverview({
   'App preview': previewUrl,
   Dashboard: `${publicUrl}/dashboard/`,
   'Check page': `${publicUrl}/check`,
+  'Company page': `${publicUrl}/check/northgate.example`,
   API: publicUrl,
   'Phone bundler': `http://${hostName}:${METRO_PORT}`,
   'Mail inbox': server.inboxUrl,

@@ -23,10 +23,11 @@ function stopScan(state: StoppedState = 'idle'): void {
 }
 
 /** Resolves to undefined when the download fails or times out. */
-async function loadDecoder(video: HTMLVideoElement): Promise<FrameDecoder | undefined> {
-  const download = import('./qrDecoder.ts').catch(() => undefined);
-  const decoderModule = await Promise.race([download, sleep(REQUEST_TIMEOUT_MS)]);
-  return decoderModule?.createFrameDecoder(video);
+function loadDecoder(video: HTMLVideoElement): Promise<FrameDecoder | undefined> {
+  const decoder = import('./qrDecoder.ts')
+    .then(({ createFrameDecoder }) => createFrameDecoder(video))
+    .catch(() => undefined);
+  return Promise.race([decoder, sleep(REQUEST_TIMEOUT_MS)]);
 }
 
 /** Resolves to the ID of the first card in view, or to null when `signal` aborts. */

@@ -12,7 +12,7 @@ import { createConfirmedCompany } from './confirmedCompany.ts';
 
 const UNKNOWN_ID = 'AU-ZZZZ-ZZZZ';
 const ACTIVE_HEADING = '<h1>Active</h1>';
-const NOT_CONFIRMED_TITLE = 'No confirmed company at this address';
+const NOT_CONFIRMED_TITLE = 'No confirmed company at this web address';
 
 async function createActiveId(company) {
   return (await createAuthorization({ company, status: 'active' })).publicId;

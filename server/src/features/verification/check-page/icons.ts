@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-const ICON_DIRECTORY = path.join(createRequire(import.meta.url).resolve('ionicons'), '../svg');
+const require = createRequire(import.meta.url);
+
+const ICON_DIRECTORY = path.join(require.resolve('ionicons'), '../svg');
 
 const svgByName = new Map<string, string>();
 

@@ -61,10 +61,6 @@ const TEMPLATE_GLOBALS = {
   renderTime,
 };
 
-export function renderPage(template: string, values: object): string {
-  return eta.render(template, { ...TEMPLATE_GLOBALS, ...values });
-}
-
 export function sendPage(response: Response, template: string, values: object = {}): void {
-  response.send(renderPage(template, { ...response.locals, ...values }));
+  response.send(eta.render(template, { ...TEMPLATE_GLOBALS, ...response.locals, ...values }));
 }
