@@ -36,10 +36,7 @@ export function ProfileForm({ form, submitLabel }: ProfileFormProps): ReactEleme
       />
       {hasUnsavedPhoto && <PhotoChangeNotice />}
       {isOnlyPhotoSaved && (
-        <Notice
-          icon="checkmark-circle-outline"
-          message="Your new photo is saved. Your name isn’t yet."
-        />
+        <Notice icon="checkmark-circle-outline" message="Your new photo is saved." />
       )}
       <FormError control={control} />
       <Button

@@ -3,13 +3,13 @@ export const PHOTO_STATUS_CONTENTS = {
   pending_review: {
     icon: 'time-outline',
     tone: 'warning',
-    label: 'Still to approve your photo',
+    label: 'New photo awaiting approval',
     action: 'is still to approve your new photo',
   },
   declined: {
     icon: 'close-circle-outline',
     tone: 'danger',
-    label: 'Declined your photo',
+    label: 'Latest photo declined',
     action: 'declined your photo',
   },
 } as const;

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
 import { ScrollableEmptyState } from '@/components/common/ScrollableEmptyState';
 import {
   groupAuthorizations,
@@ -31,17 +33,26 @@ export function NoCards({
   isStale,
   onOpenAuthorizations,
 }: NoCardsProps): ReactElement {
-  const nextStep = describeNextStep(authorizations);
-  const message = isStale ? `${describeSavedCopy(savedAt)} ${nextStep}` : nextStep;
-
   return (
     <ScrollableEmptyState
       icon="qr-code-outline"
       title="No active authorization to show."
-      message={message}
+      message={describeNextStep(authorizations)}
       isOnGradient
     >
+      {isStale && (
+        <Notice
+          tone="onHeader"
+          icon="cloud-offline-outline"
+          message={describeSavedCopy(savedAt)}
+          style={styles.notice}
+        />
+      )}
       <Button label="View authorizations" variant="white" onPress={onOpenAuthorizations} />
     </ScrollableEmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { alignSelf: 'stretch' },
+});

@@ -26,6 +26,7 @@ export function QrCard({ card }: { card: RepresentativeAuthorization }): ReactEl
   const { apiUrl } = useDependencies();
   const isSmallScreen = useIsSmallScreen();
   const companySize = isSmallScreen ? 'small' : 'body';
+  const headerLineCount = isSmallScreen ? 2 : 4;
   const hintSize = isSmallScreen ? 'caption' : 'small';
 
   return (
@@ -41,7 +42,7 @@ export function QrCard({ card }: { card: RepresentativeAuthorization }): ReactEl
             <CardText
               size={card.company_name.length > LONG_TEXT_LENGTH ? 'caption' : companySize}
               weight="semiBold"
-              numberOfLines={isSmallScreen ? 2 : 4}
+              numberOfLines={hasUnapprovedPhoto(card) ? headerLineCount - 1 : headerLineCount}
             >
               {card.company_name}
             </CardText>

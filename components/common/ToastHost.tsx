@@ -7,6 +7,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { Tone } from '@/constants/colors';
 import { CONTROL_HEIGHT, spacing } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { ColorSchemeOverride, useTheme } from '@/hooks/common/useTheme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -39,18 +40,22 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Renders the `text1` of each `Toast.show` call. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement {
+  const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   // The library's own `avoidKeyboard` works only on iOS.
   const keyboardHeight = useKeyboardState((state) => state.height);
   const bottomOffset = Math.max(insets.bottom + BOTTOM_BAR_HEIGHT, keyboardHeight) + spacing.sm;
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={bottomOffset}
-      avoidKeyboard={false}
-    />
+    // The opposite colour scheme sets a toast apart from the cards that it covers.
+    <ColorSchemeOverride value={isDark ? 'light' : 'dark'}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+      />
+    </ColorSchemeOverride>
   );
 }
 

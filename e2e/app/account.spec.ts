@@ -15,6 +15,7 @@ import {
 
 import {
   choosePhoto,
+  confirmPasswordSheet,
   deleteAccount,
   fillCredentials,
   getField,
@@ -106,7 +107,7 @@ test('a new password signs out the other devices', async ({ page }) => {
   const account = await createAccount();
   await openAccount(page, account);
   await pressButton(page, 'Set a new password');
-  await pressButton(page, 'Email me a code');
+  await confirmPasswordSheet(page);
 
   await getField(page, '6-digit code').fill(await readNextCode(account.email));
   await getField(page, 'New password').fill('seven green doors');

@@ -43,3 +43,9 @@ export async function deleteAccount(page: Page): Promise<void> {
   await getField(page, 'Type DELETE to confirm').fill('DELETE');
   await pressButton(page.getByRole('dialog'), 'Delete account');
 }
+
+export async function confirmPasswordSheet(page: Page): Promise<void> {
+  await pressButton(page, 'Email me a code');
+  // The sheet holds the keyboard focus until it has faded out.
+  await page.getByText('We’ll email a code').waitFor({ state: 'detached' });
+}

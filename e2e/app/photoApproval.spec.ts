@@ -34,7 +34,7 @@ test('Account lists the company that declined, and not the one that approved', a
   await openAccount(page, representative);
 
   await expect(page.getByText(declining.name)).toBeVisible();
-  await expect(page.getByText('Declined your photo')).toBeVisible();
+  await expect(page.getByText('Latest photo declined')).toBeVisible();
   await expect(page.getByText(approving.name)).toBeHidden();
 });
 
@@ -42,15 +42,17 @@ test('an offline card shows the photo that its verifiers see', async ({ page, re
   const representative = await createChangedPhoto({ company: await createCompany() });
   const { items } = await requireSuccess(representative.client.GET('/authorizations'));
   const visiblePhoto = await (await request.get(items[0]!.rep_photo_url!)).body();
-  const photo = page.getByRole('img', { name: 'Photo of Maya Okafor' });
+  const savedPhoto = page
+    .getByRole('img', { name: 'Photo of Maya Okafor' })
+    .and(page.locator('[src^="data:"]'));
   await signInToTab(page, representative, 'My Card');
-  await expect(photo).toHaveAttribute('src', /^data:/);
+  await savedPhoto.waitFor();
   await page.route(getUrl('server', '/**'), (route) => route.abort());
 
   await page.reload();
   await openTab(page, 'My Card');
 
-  await expect(photo).toHaveAttribute(
+  await expect(savedPhoto).toHaveAttribute(
     'src',
     `data:image/jpeg;base64,${visiblePhoto.toString('base64')}`,
   );

@@ -17,8 +17,7 @@ export function useSignOut(): () => void {
   const { mutate } = useMutation({
     mutationFn: async () => {
       const { refreshToken } = session.store.getState();
-      await session.end();
-      if (refreshToken) await revokeSession(publicApi, refreshToken);
+      await Promise.all([session.end(), refreshToken && revokeSession(publicApi, refreshToken)]);
     },
   });
   return mutate;
@@ -57,9 +56,12 @@ export function useDeleteAccount(): AccountMutation {
     try {
       await deleteAccount(authenticatedApi);
     } catch (error) {
-      if (hasErrorCode(error, 'unknown_outcome'))
-        await session.refreshAccessToken().catch(() => {});
-      else session.setDeletionPending(false);
+      if (hasErrorCode(error, 'unknown_outcome')) {
+        // If the account is gone, this refresh fails, ends the session and reports the deletion.
+        await Promise.allSettled([session.refreshAccessToken()]);
+      } else {
+        session.setDeletionPending(false);
+      }
       throw error;
     }
     await session.end();

@@ -6,8 +6,7 @@ const FALLBACK_MESSAGE = 'Something went wrong. Try again in a moment.';
 const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   network_error: CONNECTION_MESSAGE,
   timeout: CONNECTION_MESSAGE,
-  unknown_outcome:
-    'Sentby didn’t answer, but this may have worked. Check your connection and try again.',
+  unknown_outcome: 'No answer, but this may have worked. Check your connection and try again.',
   invalid_credentials: 'Wrong email or password. Try again, or sign in with a code.',
   invalid_code: 'That code is wrong or has expired. Check the latest email, or send a new code.',
   used_code: 'That code is wrong, or your earlier try used it up. Check it, or send a new code.',

@@ -25,18 +25,18 @@ export function pickOneCardPerCompany<Card extends RepresentativeAuthorization>(
 }
 
 export function describeShownPhoto({ rep_photo_url }: RepresentativeAuthorization): string {
-  return `People who check this card see your ${rep_photo_url ? 'earlier photo' : 'initials'}.`;
+  return `Your card shows your ${rep_photo_url ? 'earlier photo' : 'initials'}.`;
 }
 
-/** Says what saving a new photo leads to. Null when no company has to approve it. */
-export function describePhotoChange(authorizations?: RepresentativeAuthorization[]): string | null {
-  const reviewedCards = authorizations?.filter(
-    (item) => item.effective_status === 'active' && item.requires_photo_review,
-  );
-  if (reviewedCards?.length === 0) return null;
+function describeApprovers(cards: RepresentativeAuthorization[] = []): string {
+  const names = pickOneCardPerCompany(cards).map((card) => card.company_name);
+  const canListNames = names.length > 0 && names.length <= MAX_NAMED_COUNT;
+  return canListNames ? names.join(' and ') : 'each of your companies';
+}
 
-  const names = pickOneCardPerCompany(reviewedCards ?? []).map((card) => card.company_name);
-  const approvers =
-    (names.length <= MAX_NAMED_COUNT && names.join(' and ')) || 'each of your companies';
-  return `Your new photo will need approval from ${approvers}. Until then, your card stays as it is.`;
+/** Null when a new photo shows at once. `authorizations` is undefined while no list has loaded. */
+export function describePhotoChange(authorizations?: RepresentativeAuthorization[]): string | null {
+  const cards = authorizations?.filter((authorization) => authorization.requires_photo_review);
+  if (cards?.length === 0) return null;
+  return `Your new photo will need approval from ${describeApprovers(cards)}. Until then, your card stays as it is.`;
 }

@@ -23,16 +23,17 @@ function getStorageKey(userId: string): string {
   return `sentby.authorizations.${userId}`;
 }
 
-function upgradeLegacyList(list: LegacyList, { photo_url: photoUrl }: User): SavedList {
-  return {
-    authorizations: list.map((authorization) => ({
+function upgradeLegacyList(list: LegacyList, user: User): SavedList {
+  const authorizations = list.map((authorization): RepresentativeAuthorization => {
+    const photoUrl = authorization.effective_status === 'active' ? user.photo_url : null;
+    return {
       ...authorization,
       photo_status: photoUrl ? 'visible' : 'none',
       rep_photo_url: photoUrl,
       requires_photo_review: photoUrl !== null,
-    })),
-    savedAt: null,
-  };
+    };
+  });
+  return { authorizations, savedAt: null };
 }
 
 export function saveAuthorizations(userId: string, list: SavedList): Promise<void> {

@@ -160,7 +160,7 @@ describe('saving a new photo and name', () => {
     });
 
     it('says which part was saved', () => {
-      expect(screen.getByText('Your new photo is saved. Your name isn’t yet.')).toBeOnTheScreen();
+      expect(screen.getByText('Your new photo is saved.')).toBeOnTheScreen();
     });
 
     it('says that discarding keeps the photo', async () => {

@@ -72,12 +72,12 @@ it('shows that a saved photo is waiting', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('Still to approve your photo')).toBeOnTheScreen();
+  expect(await screen.findByText('New photo awaiting approval')).toBeOnTheScreen();
 });
 
 describe.each([
-  ['pending_review', 'Still to approve your photo'],
-  ['declined', 'Declined your photo'],
+  ['pending_review', 'New photo awaiting approval'],
+  ['declined', 'Latest photo declined'],
 ])('the photo status %s', (photoStatus, label) => {
   it.each(['My Card', 'Authorizations', 'Account'])('shows on %s with its company', async (tab) => {
     server.addAuthorization({ company_name: 'Cedar', photo_status: photoStatus });

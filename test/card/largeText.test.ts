@@ -27,7 +27,7 @@ it.each([
 describe('at a font scale of 200%', () => {
   it.each([
     ['Northgate Energy', 16.8],
-    ['Still to approve your photo', 14.4],
+    ['New photo awaiting approval', 14.4],
     ['Maya Okafor', 21.6],
     ['Field Technician', 16.8],
     ['AU-7K4M-Q9TX', 28.8],

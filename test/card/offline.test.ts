@@ -170,7 +170,7 @@ describe('a saved card that was renewed after it was saved', () => {
   });
 
   it('says when the copy was saved, and that it may be out of date', async () => {
-    const message = new RegExp(`saved on ${formatDate(SAVED_AT)}.* may be out of date.*renewed`);
+    const message = new RegExp(`saved on ${formatDate(SAVED_AT)}.* may be out of date`);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { getPhotoPath } from '@/dev/images';
 import {
   choosePhoto,
+  confirmPasswordSheet,
   deleteAccount,
   getField,
   openAccount,
@@ -45,7 +46,7 @@ test('new password', async ({ page }) => {
   await pressButton(page, 'Set a new password');
   await captureScreen(page, 'account-password');
 
-  await pressButton(page, 'Email me a code');
+  await confirmPasswordSheet(page);
   await getField(page, '6-digit code').fill('482713');
   await captureScreen(page, 'account-password-code');
 });
