@@ -15,8 +15,7 @@ const FAILURE_ADVICE = "The photo didn't load. Try again, or ask for photo ID.";
 const server = setUpApiServer();
 
 async function showResultWithPhoto() {
-  server.addUser({ photo_url: `${server.url}/media/photo.jpg` });
-  const app = await scanAuthorization(server);
+  const app = await scanAuthorization(server, { rep_photo_url: `${server.url}/media/photo.jpg` });
   await findConfirmedSummary();
   return app;
 }

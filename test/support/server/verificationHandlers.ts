@@ -11,14 +11,13 @@ export function createVerificationHandlers(state: ServerState): Handlers {
   return {
     'GET /verify/{publicId}': ({ params }) => {
       const authorization = getAuthorization(params.publicId);
-      const photoUrl = state.findUser(authorization.rep_email)?.photo_url ?? null;
       authorization.last_checked_at = new Date().toISOString();
       return {
         public_id: authorization.public_id,
         effective_status: authorization.effective_status,
         rep_name: authorization.rep_name,
         role: authorization.role,
-        rep_photo_url: authorization.effective_status === 'active' ? photoUrl : null,
+        rep_photo_url: authorization.rep_photo_url,
         company_name: authorization.company_name,
         company_logo_url: authorization.company_logo_url,
         company_website: authorization.company_website,
