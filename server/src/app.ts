@@ -1,6 +1,7 @@
 import cookieParser from 'cookie-parser';
 import express, { type Express, type RequestHandler } from 'express';
 import type { Context } from './context.ts';
+import { createMediaRouter } from './features/media/routes.ts';
 import { createCheckPageRouter } from './features/verification/check-page/routes.ts';
 import { createDashboardRouter } from './http/dashboard.ts';
 import { createErrorHandler } from './http/errorHandler.ts';
@@ -30,7 +31,7 @@ export function createApp(
   app.use(createRequestLog(logger), setDefaultHeaders, ...middleware);
   app.use('/auth', cookieParser());
   for (const route of routes) mountRoute(app, context, route);
-  app.use('/media', express.static(config.mediaDirectory, { index: false, redirect: false }));
+  app.use('/media', createMediaRouter(context));
   app.use('/dashboard', dashboard);
   app.use(createCheckPageRouter(context));
   app.use(() => {

@@ -5,7 +5,7 @@ import {
   createAuthorization,
   createCompany,
   createUser,
-  downloadMedia,
+  hasMediaFile,
   dumpDatabase,
   expectError,
   fetchStatus,
@@ -93,7 +93,7 @@ describe('DELETE /account', () => {
 
     await deleteAccount(user);
 
-    expect((await downloadMedia(body.photo_url)).status).toBe(404);
+    expect(hasMediaFile(body.photo_url)).toBe(false);
   });
 
   it('leaves no session, code, claim or actor link with the user ID', async () => {

@@ -3,7 +3,7 @@ import {
   createAdmin,
   createAuthorization,
   createCompany,
-  downloadMedia,
+  hasMediaFile,
   expectError,
   fetchStatus,
   issueAuthorization,
@@ -35,7 +35,7 @@ describe('DELETE /company', () => {
 
     await removeCompany(company);
 
-    expect((await downloadMedia(body.logo_url)).status).toBe(404);
+    expect(hasMediaFile(body.logo_url)).toBe(false);
   });
 
   it('leaves its admins signed in, without a company', async () => {

@@ -7,6 +7,7 @@ import {
   createUser,
   database,
   downloadMedia,
+  hasMediaFile,
   requestAs,
   runScheduledTask,
   uploadLogo,
@@ -52,6 +53,15 @@ describe.each([
     expect((await downloadMedia(url)).status).toBe(200);
   });
 
+  it('stops serving a file that it cannot delete', async () => {
+    const { user, url } = await createImage();
+    vi.spyOn(context.mediaStorage, 'deleteObject').mockRejectedValue(new Error('EROFS'));
+
+    await requestAs(user).delete(path);
+
+    expect((await downloadMedia(url)).status).toBe(404);
+  });
+
   it('leaves a file that it cannot delete to the sweep, which retries', async () => {
     const { user, url } = await createImage();
     const deleteObject = vi.spyOn(context.mediaStorage, 'deleteObject');
@@ -62,7 +72,7 @@ describe.each([
 
     await runScheduledTask('sweep_images');
 
-    expect((await downloadMedia(url)).status).toBe(404);
+    expect(hasMediaFile(url)).toBe(false);
   });
 });
 
@@ -72,6 +82,7 @@ describe('the sweep', () => {
     ['companies', uploadLogo],
   ])('deletes the file of an upload whose commit to %s failed', async (table, uploadImage) => {
     const { admin } = await createCompany();
+    await runScheduledTask('sweep_images');
     const fileCount = await countMediaFiles();
     await failCommits(table);
     await uploadImage(admin).expect(503);

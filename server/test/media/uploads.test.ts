@@ -4,6 +4,7 @@ import {
   createCompany,
   createImage,
   downloadMedia,
+  hasMediaFile,
   expectError,
   expectFieldErrors,
   JPEG_IMAGE,
@@ -57,7 +58,7 @@ describe.each([
 
     await uploadImage(user);
 
-    expect((await downloadMedia(url)).status).toBe(404);
+    expect(hasMediaFile(url)).toBe(false);
     expect((await downloadMedia(await fetchImageUrl(user))).status).toBe(200);
   });
 
@@ -67,7 +68,7 @@ describe.each([
     await requestAs(user).delete(path).expect(200);
 
     expect(await fetchImageUrl(user)).toBeNull();
-    expect((await downloadMedia(url)).status).toBe(404);
+    expect(hasMediaFile(url)).toBe(false);
   });
 
   it('accepts a removal when there is no image', async () => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   clock,
-  downloadMedia,
+  hasMediaFile,
   requestAs,
   revokeAuthorization,
   runScheduledTask,
@@ -14,9 +14,8 @@ import {
   reviewPhoto,
 } from './photoRequests.ts';
 
-async function fetchFileStatuses({ firstUrl, pendingUrl }) {
-  const [first, pending] = await Promise.all([firstUrl, pendingUrl].map(downloadMedia));
-  return { first: first.status, pending: pending.status };
+function checkFilesExist({ firstUrl, pendingUrl }) {
+  return { first: hasMediaFile(firstUrl), pending: hasMediaFile(pendingUrl) };
 }
 
 describe('the files of a visible and a pending photo', () => {
@@ -25,7 +24,7 @@ describe('the files of a visible and a pending photo', () => {
 
     await requestAs(card.representative).delete(path);
 
-    expect(await fetchFileStatuses(card)).toEqual({ first: 404, pending: 404 });
+    expect(checkFilesExist(card)).toEqual({ first: false, pending: false });
   });
 
   it.each([
@@ -38,7 +37,7 @@ describe('the files of a visible and a pending photo', () => {
 
     await act(card);
 
-    expect(await fetchFileStatuses(card)).toEqual({ first: 404, pending: 200 });
+    expect(checkFilesExist(card)).toEqual({ first: false, pending: true });
   });
 
   it('lose the earlier one after the expiry', async () => {
@@ -50,7 +49,7 @@ describe('the files of a visible and a pending photo', () => {
 
     await runScheduledTask('delete_expired_card_photos');
 
-    expect(await fetchFileStatuses(card)).toEqual({ first: 404, pending: 200 });
+    expect(checkFilesExist(card)).toEqual({ first: false, pending: true });
   });
 
   it('lose the pending one when a newer one replaces it', async () => {
@@ -58,7 +57,7 @@ describe('the files of a visible and a pending photo', () => {
 
     await changePhoto(card);
 
-    expect(await fetchFileStatuses(card)).toEqual({ first: 200, pending: 404 });
+    expect(checkFilesExist(card)).toEqual({ first: true, pending: false });
   });
 
   it('both stay while another role is active', async () => {
@@ -67,7 +66,7 @@ describe('the files of a visible and a pending photo', () => {
 
     await revokeAuthorization(card);
 
-    expect(await fetchFileStatuses(card)).toEqual({ first: 200, pending: 200 });
+    expect(checkFilesExist(card)).toEqual({ first: true, pending: true });
   });
 
   it.each(['sweep_images', 'delete_expired_card_photos'])(
@@ -78,7 +77,7 @@ describe('the files of a visible and a pending photo', () => {
 
       await runScheduledTask(taskName);
 
-      expect(await fetchFileStatuses(card)).toEqual({ first: 200, pending: 200 });
+      expect(checkFilesExist(card)).toEqual({ first: true, pending: true });
     },
   );
 });

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
@@ -30,6 +31,10 @@ export function downloadMedia(url: string): Promise<Response> {
 
 export async function downloadImage(url: string): Promise<Sharp> {
   return sharp((await downloadMedia(url)).body);
+}
+
+export function hasMediaFile(url: string): boolean {
+  return existsSync(new URL(url).pathname.replace('/media', environment.MEDIA_DIRECTORY));
 }
 
 export async function countMediaFiles(): Promise<number> {
