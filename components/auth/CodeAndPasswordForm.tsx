@@ -30,6 +30,7 @@ export function CodeAndPasswordForm({
   const form = useForm({
     resolver: createResolver(codeAndPasswordSchema),
     defaultValues: { code: '', password: '' },
+    // By default, a second code would be called incomplete while it is being typed.
     reValidateMode: 'onSubmit',
   });
   const submission = useFormMutation(form, onSubmit);

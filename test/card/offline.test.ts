@@ -13,7 +13,7 @@ import {
   renderApp,
   restartApp,
 } from '@/test/support/renderApp';
-import { advanceTime, enableFakeTimers } from '@/test/support/timers';
+import { enableFakeTimers } from '@/test/support/timers';
 
 import { findQrCode, openMyCard } from './steps';
 
@@ -149,7 +149,7 @@ it('removes a saved card that expires while it is open', async () => {
   await restartOffline(await launchOnline());
   await findQrCode();
 
-  await advanceTime(TWO_MINUTES_MS);
+  jest.setSystemTime(Date.now() + TWO_MINUTES_MS);
 
   expect(await screen.findByText(/The saved end date has passed/)).toBeOnTheScreen();
   expect(screen.queryByText(publicId)).not.toBeOnTheScreen();

@@ -77,7 +77,7 @@ it('stops polling on leaving the tab', async () => {
   await openTab('Verify');
   const requestCount = server.getRequests('GET /authorizations').length;
 
-  await advanceTime(120_000);
+  await advanceTime(WITHIN_ONE_POLL.timeout);
 
   expect(server.getRequests('GET /authorizations')).toHaveLength(requestCount);
 });
