@@ -6,7 +6,7 @@ import { importResultSchema, importSchema, MAX_FILE_BYTES } from './schemas.ts';
 export const importRoutes = [
   defineRoute({
     operationId: 'importStaffList',
-    summary: 'Check each row of a CSV file and, unless dry_run is true, issue the valid ones',
+    summary: 'Review a CSV file and, unless dry_run is true, issue its valid rows',
     method: 'post',
     path: '/company/imports',
     access: 'admin',

@@ -45,7 +45,6 @@ export function Changes({
       isInitiallyOpen
     >
       <Button
-        fullWidth
         mb="md"
         variant="default"
         disabled={selectedChanges.length === 0 || isUpdating}

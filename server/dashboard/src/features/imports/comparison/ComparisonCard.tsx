@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { IoPersonAddOutline } from 'react-icons/io5';
+import { IoCheckmarkCircleOutline, IoPersonAddOutline } from 'react-icons/io5';
 import { SectionCard } from '../../../components/SectionCard';
 import { formatNumber } from '../../../lib/counts';
 import { getOpenQuestion } from '../reading/questions';
@@ -7,6 +7,7 @@ import type { ComparisonProps } from '../types';
 import type { ReviewState } from '../useReview';
 import { Changes } from './Changes';
 import classes from './ComparisonCard.module.css';
+import { hasDifferences } from './differences';
 import { Leavers } from './Leavers';
 
 const TITLE = 'Compared with today';
@@ -39,6 +40,12 @@ export function ComparisonCard({ review, isUpdating, updateReview }: ReviewState
           <IoPersonAddOutline size={20} />
           {describeNewPeople(comparison.new_count)}
         </div>
+        {!hasDifferences(review) && (
+          <div className={`${classes.group} ${classes.line}`}>
+            <IoCheckmarkCircleOutline size={20} />
+            No changes, and nobody to revoke
+          </div>
+        )}
         <Changes {...props} />
         <Leavers {...props} />
       </div>

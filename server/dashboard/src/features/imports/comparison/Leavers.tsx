@@ -44,7 +44,7 @@ export function Leavers({
       </ComparisonGroup>
       {(left.length > 0 || targets.length > 0) && (
         <Button
-          fullWidth
+          mb={4}
           variant="outline"
           color="danger"
           disabled={targets.length === 0 || isUpdating}

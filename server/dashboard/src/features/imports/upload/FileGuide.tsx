@@ -9,7 +9,7 @@ export function FileGuide(): ReactNode {
   return (
     <SectionCard
       title="Use the list you already have"
-      description="It needs each person’s name, email and role, in any order. An expiry date is optional, and other columns are ignored."
+      description="It needs each person’s name, email and role, in any order. An expiry date, a status and a leaving date are optional."
       aside={
         <Button variant="default" leftSection={<IoDownloadOutline />} onClick={downloadExample}>
           Download an example

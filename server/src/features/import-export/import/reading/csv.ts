@@ -12,8 +12,6 @@ import { MAX_ROW_COUNT } from '../schemas.ts';
 const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'ods', 'cfb', 'zip'];
 // Excel hides this line, so it has no row number.
 const SEPARATOR_LINE_PATTERN = /^"?sep=.*(\r\n?|\n)/i;
-// With `relax_quotes`, a value keeps an unmatched opening quote and takes in the rows after it.
-const UNMATCHED_QUOTE_PATTERN = /^"[^"]*[\r\n]/;
 const CHUNK_BYTES = 2048;
 // Empty rows do not count towards MAX_ROW_COUNT, but parsing them takes time.
 const MAX_ROW_NUMBER = 100_000;
@@ -49,6 +47,7 @@ export function getDefaultEncoding(file: Buffer): string {
   const byteEncoding = isUtf8(file) ? 'utf-8' : 'windows-1252';
   const { encoding } = chardet.detect(file, {
     includeEncodings: [byteEncoding, 'utf-16-le', 'utf-16-be'],
+    noMatchEncoding: byteEncoding,
     maxBytes: CHUNK_BYTES,
   });
   return encoding?.toLowerCase().replace('utf-16-', 'utf-16') ?? byteEncoding;
@@ -68,12 +67,6 @@ function createMalformedCsvError(rowNumber: number): ApiError {
   return new ApiError('malformed_csv', `Row ${rowNumber} has an unmatched quote or is too long`, {
     details: { row_number: rowNumber },
   });
-}
-
-export function assertMatchedQuotes({ rowNumber, cells }: CsvRow): void {
-  if (cells.some((cell) => UNMATCHED_QUOTE_PATTERN.test(cell))) {
-    throw createMalformedCsvError(rowNumber);
-  }
 }
 
 /** Lets the event loop serve other requests between chunks. */

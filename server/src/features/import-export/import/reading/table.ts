@@ -1,9 +1,9 @@
+import { setImmediate } from 'node:timers/promises';
 import { ApiError } from '../../../../lib/errors.ts';
 import { unescapeFormula } from '../../formulas.ts';
 import { mapInBatches } from '../batches.ts';
 import { MAX_ROW_COUNT } from '../schemas.ts';
 import {
-  assertMatchedQuotes,
   assertTextFile,
   createTooManyRowsError,
   decodeCsv,
@@ -56,14 +56,14 @@ function createColumn(index: number, heading: string, rows: CsvRow[]): Column {
 export async function readTable(file: Buffer, requestedEncoding?: string): Promise<Table> {
   await assertTextFile(file);
   const encoding = requestedEncoding ?? getDefaultEncoding(file);
+  // Detection and decoding each block the event loop for a while, so requests run between them.
+  await setImmediate();
   const text = decodeCsv(file, encoding);
   if (!text) throw new ApiError('empty_file', 'file is empty');
 
   const header = (await findHeader(text)) ?? { delimiter: ',', rowNumber: 0, cells: [] };
   const { delimiter, cells: headings } = header;
   const allRows = await parseCsv(text, { delimiter });
-  await mapInBatches(allRows, assertMatchedQuotes);
-
   const rows = allRows.filter((row) => row.rowNumber > header.rowNumber);
   if (rows.length > MAX_ROW_COUNT) throw createTooManyRowsError();
   if (rows.length === 0) throw new ApiError('empty_file', 'file has no rows below its header');
