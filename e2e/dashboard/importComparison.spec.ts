@@ -27,6 +27,7 @@ test("imports a German workbook, then the next month's leavers and promotion", a
   await comparison.getByLabel('Uwe Brandt').check();
   await clickButton(page, 'Revoke 2 authorizations');
   await page.getByRole('dialog').getByRole('button', { name: 'Revoke' }).click();
+  await comparison.getByText('No changes, and nobody to revoke').waitFor();
   await clickButton(page, 'Issue 1 authorization');
 
   await page.getByRole('link', { name: 'View authorizations' }).click();
