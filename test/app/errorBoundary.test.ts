@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { createFakeDevice } from '@/test/support/fakeDevice';
@@ -23,6 +24,12 @@ it('reports a render error as a crash', async () => {
   const device = await renderCrashingApp();
 
   expect(device.reportCrash).toHaveBeenCalledWith(RENDER_ERROR);
+});
+
+it('has a light status bar over its navy background', async () => {
+  await renderCrashingApp();
+
+  expect(screen.UNSAFE_getByType(ScreenStackItem).props.statusBarStyle).toBe('light');
 });
 
 it('returns to Verify after a render error', async () => {
