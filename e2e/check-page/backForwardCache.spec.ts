@@ -29,6 +29,17 @@ for (const javaScriptEnabled of [true, false]) {
       await expect(getMainHeading(page)).toHaveText('Revoked');
 
       await goBack(page);
+      await expect(getMainHeading(page)).toHaveText("Check who's there");
+      await goBack(page);
+
+      await expect(getMainHeading(page)).toHaveText('Revoked');
+    });
+
+    test('Back from the privacy page does not restore the result', async ({ page }) => {
+      await openResultThenRevoke(page);
+      await page.getByRole('link', { name: 'Privacy' }).click();
+      await expect(getMainHeading(page)).toHaveText('Privacy');
+
       await goBack(page);
 
       await expect(getMainHeading(page)).toHaveText('Revoked');

@@ -73,6 +73,7 @@ export function createCheckPageRouter(context: Context): Router {
       imgSrc: ["'self'", config.publicUrl],
       styleSrc: [assets.styleHashSource],
     }),
+    evictEarlierPages,
     (_request: Request, response: Response, next: NextFunction) => {
       Object.assign(response.locals, { assets, pagePath: '/check' });
       next();
@@ -86,7 +87,7 @@ export function createCheckPageRouter(context: Context): Router {
     sendPage(response, 'privacy', { supportEmail: config.supportEmail });
   });
 
-  router.use('/check', ...preparePage, preventIndexing, evictEarlierPages);
+  router.use('/check', ...preparePage, preventIndexing);
   router.param('domain', setPageDomain);
   router.get('/check{/:domain}', (request: Request, response: PageResponse) =>
     sendCheckPage(context, request, response),
