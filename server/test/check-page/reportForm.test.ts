@@ -47,6 +47,14 @@ it("offers only impersonation for another company's ID", async () => {
   expect(await listOfferedReasons(`/check/${domain}?id=${publicId}`)).toEqual(['impersonation']);
 });
 
+it('says that a report about an unconfirmed company goes to whoever registered it', async () => {
+  const { publicId } = await createAuthorization();
+
+  const response = await request().get(`/check?id=${publicId}`);
+
+  expect(response.text).toContain('Goes to whoever registered “');
+});
+
 it('stores the report and redirects to the confirmation', async () => {
   const authorization = await createAuthorization();
 

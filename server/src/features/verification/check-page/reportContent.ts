@@ -3,7 +3,7 @@ import {
   REPORT_RECIPIENTS,
   type ReportReason,
 } from '../../../../shared/reportReasons.ts';
-import type { VerifyResult } from '../schemas.ts';
+import type { Verification } from '../verify.ts';
 import type { Explanation } from './failureContent.ts';
 
 /** The reasons that go to one recipient. */
@@ -63,10 +63,12 @@ function groupByRecipient(reasons: ReportReason[], companyName: string): ChoiceG
     .filter((group) => group.reasons.length > 0);
 }
 
-export function getResultChoices({ effective_status, company_name }: VerifyResult): ChoiceGroup[] {
+export function getResultChoices(verification: Verification): ChoiceGroup[] {
+  const { effective_status, company_name, verified_domain } = verification;
   return groupByRecipient(
     effective_status === 'active' ? COMMON_REASONS : ['inactive_authorization', ...COMMON_REASONS],
-    company_name,
+    // The name of an unconfirmed company does not show who receives the report.
+    verified_domain ? company_name : `whoever registered “${company_name}”`,
   );
 }
 

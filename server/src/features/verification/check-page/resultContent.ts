@@ -27,7 +27,7 @@ export const STATUS_APPEARANCES: Record<Status, StatusAppearance> = {
 export const NOTICES: Record<keyof typeof RESULT_ADVICE, Notice> = {
   withPhoto: { tone: 'primary', icon: 'eye-outline', message: RESULT_ADVICE.withPhoto },
   withoutPhoto: { tone: 'primary', icon: 'id-card-outline', message: RESULT_ADVICE.withoutPhoto },
-  photoFailed: { tone: 'primary', icon: 'image-outline', message: RESULT_ADVICE.photoFailed },
+  photoFailed: { tone: 'warning', icon: 'image-outline', message: RESULT_ADVICE.photoFailed },
   companyNotConfirmed: {
     tone: 'warning',
     icon: 'alert-circle-outline',
