@@ -13,15 +13,17 @@ function formatPublicId(body: string): string {
   return `AU-${body.slice(0, 4)}-${body.slice(4)}`;
 }
 
+/** Skips a body that starts with AU. Typed alone, it would look like an ID that is too short. */
 export function generatePublicId(): string {
-  return formatPublicId(generateBody());
+  const body = generateBody();
+  return body.startsWith('AU') ? generatePublicId() : formatPublicId(body);
 }
 
 /** Returns `text` in upper case, without separators, the QR payload's prefix and the AU prefix. */
 export function extractIdBody(text: string): string {
   const dashedText = text.normalize('NFKC').toUpperCase().replace(SEPARATOR_PATTERN, '-');
   const characters = dashedText.replaceAll('-', '').replace(/^REPAUTH:V1:/, '');
-  // A body may itself start with AU, so at a body's length only a separator marks the prefix.
+  // A body from 1.0.0 may start with AU, so at a body's length only a separator marks the prefix.
   const isBodyOnly =
     characters.length === ID_BODY_LENGTH && !SEPARATED_PREFIX_PATTERN.test(dashedText);
   return isBodyOnly ? characters : characters.replace(/^AU/, '');

@@ -100,6 +100,12 @@ describe('generatePublicId', () => {
     expect(generatePublicId()).toMatch(PUBLIC_ID_PATTERN);
   });
 
+  it('returns no ID whose body starts with AU', () => {
+    const publicIds = Array.from({ length: 20_000 }, generatePublicId);
+
+    expect(publicIds.filter((publicId) => publicId.startsWith('AU-AU'))).toEqual([]);
+  });
+
   it('uses every character except 0, O, 1 and I', () => {
     const publicIds = Array.from({ length: 1000 }, generatePublicId);
 

@@ -38,6 +38,7 @@ export async function sendCheckPage(
 ): Promise<void> {
   const { locals } = response;
   const typedId = request.query.id?.toString();
+  locals.typedId = typedId?.slice(0, MAX_ECHOED_ID_LENGTH);
   locals.publicId = parsePublicId(typedId ?? '') ?? undefined;
 
   if (locals.domain !== undefined) {
@@ -54,10 +55,7 @@ export async function sendCheckPage(
     sendPage(response, 'home');
   } else if (!locals.publicId) {
     // A malformed ID is never looked up, so it does not count against the limit.
-    sendPage(response.status(400), 'home', {
-      typedId: typedId.slice(0, MAX_ECHOED_ID_LENGTH),
-      fieldError: describeInvalidId(typedId),
-    });
+    sendPage(response.status(400), 'home', { fieldError: describeInvalidId(typedId) });
   } else {
     await countVerification(context, request);
     await sendResultPage(context, response, locals.publicId);

@@ -19,6 +19,8 @@ interface PageLocals {
   /** Set on a company's own page. It is empty when the path holds no valid domain. */
   domain?: string;
   company?: { name: string; logoUrl: string | null };
+  /** Fills the ID field, so that a correction starts from the verifier's own text. */
+  typedId?: string;
   publicId?: string;
 }
 
