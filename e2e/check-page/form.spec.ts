@@ -5,10 +5,13 @@ import {
   failNextCheck,
   getMainHeading,
   openCheck,
+  refuseConnections,
   submitId,
   submitIdWithoutAnswer,
   UNKNOWN_ID,
 } from './support';
+
+const UNREACHABLE_MESSAGE = "Sentby can't be reached, so this person hasn't been checked.";
 
 test("the site's root leads to the ID field", async ({ page }) => {
   await page.goto('/');
@@ -48,6 +51,17 @@ test('offers an unknown ID for editing', async ({ page }) => {
 
   await expect(getMainHeading(page)).toHaveText('No authorization found with this ID');
   await expect(page.getByLabel('Edit ID')).toHaveValue(UNKNOWN_ID);
+});
+
+test('completes an unknown ID that lacked its last two characters', async ({ page }) => {
+  await openCheck(page, 'au7k4mq9');
+  const field = page.getByLabel('Edit ID');
+
+  await field.press('End');
+  await field.pressSequentially('tx');
+  await field.press('Enter');
+
+  await expect(getMainHeading(page)).toHaveText('Active');
 });
 
 test('says when there were too many checks', async ({ page }) => {
@@ -98,6 +112,36 @@ test('says that nobody was checked when the server hangs', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText(
     "No answer came in time, so this person hasn't been checked.",
   );
+});
+
+test('says that nobody was checked when the server refuses the connection', async ({ page }) => {
+  await page.goto('/check');
+  await refuseConnections(page);
+
+  await submitId(page, SAMPLE_IDS.active);
+
+  await expect(page.getByRole('alert')).toContainText(UNREACHABLE_MESSAGE);
+});
+
+test('says that nobody was checked when a proxy answers for a stopped server', async ({ page }) => {
+  await page.goto('/check');
+  await page.route('**', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
+
+  await submitId(page, SAMPLE_IDS.active);
+
+  await expect(page.getByRole('alert')).toContainText(UNREACHABLE_MESSAGE);
+});
+
+test('verifies the kept ID once the server is back', async ({ page }) => {
+  await page.goto('/check');
+  await refuseConnections(page);
+  await submitId(page, SAMPLE_IDS.active);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Verify' }).click();
+
+  await expect(getMainHeading(page)).toHaveText('Active');
 });
 
 test('Verify another opens an empty field', async ({ page }) => {

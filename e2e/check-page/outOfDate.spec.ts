@@ -1,6 +1,12 @@
 import { expect, SAMPLE_IDS, test } from '@/e2e/support';
 
-import { getMainHeading, openCheck, openResultThenRevoke, setPageHidden } from './support';
+import {
+  getMainHeading,
+  openCheck,
+  openResultThenRevoke,
+  refuseConnections,
+  setPageHidden,
+} from './support';
 
 const OUT_OF_DATE = 'This check is out of date';
 
@@ -70,4 +76,14 @@ test('is out of date on return from the background while offline', async ({ page
   await setPageHidden(page, false);
 
   await expect(getMainHeading(page)).toHaveText(OUT_OF_DATE);
+});
+
+test('says on return from the background that the server is unreachable', async ({ page }) => {
+  await openCheck(page, SAMPLE_IDS.active);
+  await setPageHidden(page, true);
+  await refuseConnections(page);
+
+  await setPageHidden(page, false);
+
+  await expect(page.getByRole('alert')).toContainText("Sentby can't be reached");
 });

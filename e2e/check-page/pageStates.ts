@@ -78,6 +78,7 @@ export const PAGE_STATES: Record<string, (page: Page) => Promise<unknown>> = {
     await page.goto('/check', { waitUntil: 'networkidle' });
     await page.context().setOffline(true);
     await submitId(page, SAMPLE_IDS.active);
+    await page.getByRole('alert').waitFor();
   },
   'rate-limited': async (page) => {
     await exhaustRateLimit(page);

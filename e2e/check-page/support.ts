@@ -50,10 +50,14 @@ export async function submitId(page: Page, typedId: string): Promise<void> {
   await page.getByRole('button', { name: 'Verify' }).click();
 }
 
-/** Submits `typedId` to a server that never answers. It returns at the page's own timeout. */
+/** Submits `typedId` to a server that never answers the check. */
 export async function submitIdWithoutAnswer(page: Page, typedId: string): Promise<void> {
   await page.route('**/check?id=*', () => {}, { times: 1 });
   await submitId(page, typedId);
+}
+
+export async function refuseConnections(page: Page): Promise<void> {
+  await page.route('**', (route) => route.abort('connectionrefused'));
 }
 
 export function getMainHeading(page: Page): Locator {

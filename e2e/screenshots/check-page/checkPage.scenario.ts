@@ -57,6 +57,7 @@ test('company-longest', async ({ page }) => {
   await page.goto(`/check/${company.verified_domain}`);
   await captureScreen(page, 'company-longest', { fullPage: true });
   await submitId(page, SAMPLE_IDS.active);
+  await page.getByText('Not from').waitFor();
   await captureScreen(page, 'other-company-longest', { fullPage: true });
   await openCheck(page, public_id);
   await captureScreen(page, 'active-confirmed-longest');

@@ -1,40 +1,57 @@
 import { REQUEST_TIMEOUT_MS, showState } from './page.ts';
 
-let timeoutId: number | undefined;
+type ConnectionFailure = 'offline' | 'unreachable' | 'timeout';
 
-function endCheck(state: 'idle' | 'offline' | 'timeout'): void {
-  clearTimeout(timeoutId);
-  document.querySelector('form.check[aria-busy]')?.removeAttribute('aria-busy');
-  showState('connection', state);
+/** Aborting it ends the progress and the timeout of the latest check. */
+let currentCheck: AbortController | undefined;
+
+/** A proxy answers 502 for a server that is down. */
+function isServerReachable(signal: AbortSignal): Promise<boolean> {
+  return fetch('/health', { method: 'HEAD', signal }).then(
+    (response) => response.status < 500,
+    () => false,
+  );
 }
 
-/** Shows progress in `form` during a navigation, and stops the navigation at the timeout. */
-export function beginCheck(form: HTMLElement): void {
-  endCheck('idle');
+function failCheck(form: HTMLElement, failure: ConnectionFailure): void {
+  currentCheck?.abort();
+  showState('connection', failure);
+  form.scrollIntoView({ block: 'nearest' });
+}
+
+/**
+ * Shows progress in `form`, and calls `navigate` once the server has answered a probe. A navigation
+ * that failed would replace this page with the browser's error page.
+ */
+export async function startCheck(form: HTMLElement, navigate: () => void): Promise<void> {
+  currentCheck?.abort();
+  currentCheck = new AbortController();
+  const { signal } = currentCheck;
+
+  showState('connection', 'idle');
   form.setAttribute('aria-busy', 'true');
-  timeoutId = setTimeout(() => {
+  const timeoutId = setTimeout(() => {
+    failCheck(form, 'timeout');
     window.stop();
-    endCheck('timeout');
-    form.scrollIntoView({ block: 'nearest' });
   }, REQUEST_TIMEOUT_MS);
-}
+  signal.addEventListener('abort', () => {
+    clearTimeout(timeoutId);
+    form.removeAttribute('aria-busy');
+  });
 
-function handleSubmit(form: HTMLElement, event: Event): void {
-  if (form.hasAttribute('aria-busy')) {
-    event.preventDefault();
-  } else if (navigator.onLine) {
-    beginCheck(form);
-  } else {
-    event.preventDefault();
-    endCheck('offline');
-    form.scrollIntoView({ block: 'nearest' });
-  }
+  const isReachable = await isServerReachable(signal);
+  if (signal.aborted) return;
+  if (isReachable) navigate();
+  else failCheck(form, navigator.onLine ? 'unreachable' : 'offline');
 }
 
 export function setUpCheckForms(): void {
-  for (const form of document.querySelectorAll<HTMLElement>('form.check')) {
-    form.addEventListener('submit', (event) => handleSubmit(form, event));
+  for (const form of document.querySelectorAll<HTMLFormElement>('form.check')) {
+    form.addEventListener('submit', (event) => {
+      event.preventDefault();
+      if (!form.hasAttribute('aria-busy')) void startCheck(form, () => form.submit());
+    });
   }
   window.addEventListener('online', () => showState('connection', 'idle'));
-  window.addEventListener('pagehide', () => endCheck('idle'));
+  window.addEventListener('pagehide', () => currentCheck?.abort());
 }

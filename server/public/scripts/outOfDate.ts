@@ -1,4 +1,4 @@
-import { beginCheck } from './checkForms.ts';
+import { startCheck } from './checkForms.ts';
 import { getElement } from './page.ts';
 
 // styles/result.css has the same lifetime, for browsers without JavaScript.
@@ -12,9 +12,8 @@ function showOutOfDate(): void {
 function handleVisibilityChange(): void {
   showOutOfDate();
   const isReporting = getElement<HTMLDialogElement>('#report').open;
-  if (document.hidden || !navigator.onLine || isReporting) return;
-  beginCheck(getElement('#out-of-date form'));
-  location.reload();
+  if (document.hidden || isReporting) return;
+  void startCheck(getElement('#out-of-date form'), () => location.reload());
 }
 
 export function setUpResultTimeout(): void {

@@ -54,6 +54,11 @@ export const CONNECTION_FAILURES: Record<string, Explanation> = {
     title: 'Verification needs a connection',
     message: `This person hasn't been checked. Connect to Wi-Fi or mobile data, or ${CALL_THE_COMPANY}.`,
   },
+  unreachable: {
+    icon: 'cloud-offline-outline',
+    title: 'Verification needs a connection',
+    message: `Sentby can't be reached, so this person hasn't been checked. Try again, or ${CALL_THE_COMPANY}.`,
+  },
   timeout: {
     icon: 'cloud-offline-outline',
     title: 'Verification needs a connection',
