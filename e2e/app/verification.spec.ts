@@ -64,6 +64,19 @@ test('status, face, name, role and company show without scrolling', async ({ pag
   }
 });
 
+test('the company shows without scrolling when its request and the photo fail', async ({
+  page,
+}) => {
+  await openApp(page);
+  await page.route(getUrl('server', '/verify/*/company'), (route) => route.abort());
+  await page.route(getUrl('server', '/media/**'), (route) => route.abort());
+
+  await scanQrCode(page, SAMPLE_IDS.active);
+
+  await expect(page.getByRole('button', { name: /^(Check|Try) again$/ })).toHaveCount(2);
+  await expect(page.getByText('Northgate Energy', { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
 test('the status needs one round trip after a scan', async ({ page }) => {
   await openApp(page);
   // Every other request stays unanswered, including a second one for the same ID.
