@@ -67,6 +67,7 @@ export const errorBodySchema = z
       .object({
         authorization_id: z.uuid(),
         limit: z.int(),
+        side_limit: z.int().meta({ description: "An image's maximum width and height in pixels." }),
         remaining: z.int(),
         columns: z.array(z.string()),
         value: z.string(),

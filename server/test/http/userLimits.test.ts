@@ -161,9 +161,15 @@ describe('image work', () => {
     },
   );
 
-  it('is refused for a very wide PNG', async () => {
-    const upload = await createImage(10_001, 1).png().toBuffer();
+  it.each([
+    [10_001, 1],
+    [1, 10_001],
+  ])('is refused for a PNG of %i×%i pixels, with the side limit', async (width, height) => {
+    const upload = await createImage(width, height).png().toBuffer();
 
-    expectError(await uploadPhoto(await createUser(), upload), 415, 'unsupported_image');
+    const response = await uploadPhoto(await createUser(), upload);
+
+    expectError(response, 415, 'unsupported_image');
+    expect(response.body.details).toEqual({ side_limit: 10_000 });
   });
 });

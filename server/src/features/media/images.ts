@@ -7,7 +7,8 @@ import { addBackgroundToWhiteLogo } from './logoBackground.ts';
 const MAX_PIXEL_COUNT = 25_000_000;
 // Decoding holds an interlaced PNG whole, and a fixed number of rows of any other.
 const MAX_INTERLACED_PNG_PIXEL_COUNT = 4_000_000;
-const MAX_PNG_WIDTH = 10_000;
+// A PNG's width sets the memory for those rows, and its height the time, however few pixels it has.
+const MAX_PNG_SIDE_PIXELS = 10_000;
 const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/apng'];
 
 // Each upload is encoded once, so the operation cache would only hold memory.
@@ -34,7 +35,7 @@ export const LOGO: ImageKind = {
   encode: (image) => image.png().toBuffer().then(addBackgroundToWhiteLogo),
 };
 
-/** Reads only the header. The limits bound the memory that decoding needs. */
+/** Reads only the header. The limits bound the memory and time that decoding needs. */
 async function assertWithinPixelLimits(upload: Buffer): Promise<void> {
   const image = sharp(upload, { limitInputPixels: false });
   const { format, isProgressive, width, height } = await image.metadata();
@@ -45,8 +46,10 @@ async function assertWithinPixelLimits(upload: Buffer): Promise<void> {
     const message = `file has more than ${limit} pixels`;
     throw new ApiError('unsupported_image', message, { details: { limit } });
   }
-  if (isPng && width > MAX_PNG_WIDTH) {
-    throw new ApiError('unsupported_image', `file is a PNG wider than ${MAX_PNG_WIDTH} pixels`);
+  if (isPng && Math.max(width, height) > MAX_PNG_SIDE_PIXELS) {
+    const message = `file is a PNG with a side of more than ${MAX_PNG_SIDE_PIXELS} pixels`;
+    const details = { side_limit: MAX_PNG_SIDE_PIXELS };
+    throw new ApiError('unsupported_image', message, { details });
   }
 }
 
