@@ -28,6 +28,9 @@ describe('getCompanyNameKey', () => {
     ['Greek look-alikes', '\u039Dorthgate Ser\u03BDices', 'Northgate Services'],
     ['a legal form', 'Northgate Energy, Ltd.', 'Northgate Energy Inc'],
     ['a dotted legal form', 'Northgate L.L.C.', 'Northgate'],
+    ['a legal form with a slash', 'Nordport A/S', 'Nordport'],
+    ['a legal form after a dot', 'Northgate Co.Ltd', 'Northgate'],
+    ['a legal form after a blank letter', 'Northgate\u3164Ltd', 'Northgate'],
     ['several legal forms', 'Nordtor GmbH & Co. KG', 'Nordtor'],
   ])('ignores %s', (_description, firstName, secondName) => {
     expect(getCompanyNameKey(firstName)).toBe(getCompanyNameKey(secondName));
@@ -66,6 +69,21 @@ describe("a confirmed company's name", () => {
     const { admin } = await createCompany();
 
     expectError(await saveCompany(admin, { name }), 409, 'duplicate_company_name');
+  });
+
+  it.each(['Ltd', ' L td'])('is refused with its legal form spaced as "%s"', async (ending) => {
+    const { admin, name, website } = await createVerifiedCompany();
+    await saveCompany(admin, { name: `${name} Ltd`, website }).expect(200);
+
+    const response = await saveCompany(await createUser(), { name: name + ending });
+
+    expectError(response, 409, 'duplicate_company_name');
+  });
+
+  it('may start a longer name', async () => {
+    const { name } = await createVerifiedCompany();
+
+    expect((await saveCompany(await createUser(), { name: `${name} Advice` })).status).toBe(200);
   });
 
   it('can be respelled by the company itself', async () => {

@@ -7,6 +7,7 @@ import {
   createUser,
   createVerifiedCompany,
   database,
+  expectError,
   NOW,
   requestAs,
   runScheduledTask,
@@ -101,6 +102,28 @@ describe('every admin', () => {
     await removeColleague(team);
 
     expect(await deliverMailTo(team.colleague.email)).toHaveLength(1);
+  });
+});
+
+describe('after 20 name changes in an hour', () => {
+  async function renameRepeatedly() {
+    const { admin, name, website } = await createVerifiedCompany();
+    for (let changeNumber = 1; changeNumber <= 20; changeNumber++) {
+      await saveCompany(admin, { name: `${name} ${changeNumber}`, website }).expect(200);
+    }
+    return { admin, profile: { name: `${name} 20`, website } };
+  }
+
+  it('another is refused, which bounds the notices', async () => {
+    const { admin, profile } = await renameRepeatedly();
+
+    expectError(await saveCompany(admin, { ...profile, name: 'Alder Gas' }), 429, 'rate_limited');
+  });
+
+  it('the description can still change', async () => {
+    const { admin, profile } = await renameRepeatedly();
+
+    expect((await saveCompany(admin, { ...profile, description: 'Gas' })).status).toBe(200);
   });
 });
 

@@ -2,20 +2,30 @@
 import type { Context } from '../../../context.ts';
 import type { Executor } from '../../../database/client.ts';
 import type { CompanyRow } from '../../../database/schema/companies.ts';
+import { getCompanyNameKey, getFullNameKey } from '../../../lib/companyName.ts';
 import { ApiError } from '../../../lib/errors.ts';
 import { createValidationError } from '../../../lib/validation.ts';
 import { notifyOperator } from '../../mail/notice.ts';
 import { describeWebsite } from '../../mail/render.ts';
-import { findCompaniesByNameKey } from './queries.ts';
+import { findCompaniesByKeyPrefix } from './queries.ts';
+
+/** Names match when they are equal without their legal forms, or with them. */
+async function findMatchingCompanies(executor: Executor, name: string): Promise<CompanyRow[]> {
+  const [key, fullKey] = [getCompanyNameKey(name), getFullNameKey(name)];
+  const candidates = await findCompaniesByKeyPrefix(executor, fullKey);
+  return candidates.filter(
+    (candidate) => candidate.nameKey === key || getFullNameKey(candidate.name) === fullKey,
+  );
+}
 
 export async function assertNameAvailable(
   { config }: Context,
   executor: Executor,
-  nameKey: string,
+  name: string,
   ownCompanyId: string | undefined,
 ): Promise<void> {
-  if (!nameKey) throw createValidationError({ name: 'invalid' });
-  const matches = await findCompaniesByNameKey(executor, nameKey);
+  if (!getCompanyNameKey(name)) throw createValidationError({ name: 'invalid' });
+  const matches = await findMatchingCompanies(executor, name);
   if (matches.some(({ id, verifiedDomain }) => verifiedDomain && id !== ownCompanyId)) {
     throw new ApiError('duplicate_company_name', "name matches a confirmed company's name", {
       details: { support_email: config.supportEmail },
@@ -30,7 +40,7 @@ export async function reportMatchingNames(
   company: CompanyRow,
 ): Promise<void> {
   if (!company.verifiedDomain || !company.nameKey) return;
-  const matches = await findCompaniesByNameKey(transaction, company.nameKey);
+  const matches = await findMatchingCompanies(transaction, company.name);
   if (matches.length < 2) return;
 
   await notifyOperator(context, transaction, {

@@ -6,6 +6,7 @@ import type { CompanyRow } from '../../../database/schema/companies.ts';
 import { assertNotSuspended, type Caller } from '../../../lib/caller.ts';
 import { getCompanyNameKey } from '../../../lib/companyName.ts';
 import { ApiError } from '../../../lib/errors.ts';
+import type { RateLimit } from '../../../lib/rateLimiter.ts';
 import { getMediaUrl } from '../../media/storage.ts';
 import { addAdmin } from '../admins/admins.ts';
 import { assertNameAvailable, reportMatchingNames } from './names.ts';
@@ -14,6 +15,12 @@ import { findCompanyForUpdate, insertCompany, updateCompany } from './queries.ts
 import type { Company, CompanyInput } from './schemas.ts';
 
 const PROFILE_FIELDS = ['name', 'website', 'description'] as const;
+// Per user. No limit holds back the notices that these changes cause, so the changes have one.
+const IDENTITY_CHANGE_LIMIT: RateLimit = {
+  name: 'identity_changes',
+  maxCount: 20,
+  windowSeconds: 3600,
+};
 
 type Profile = Pick<CompanyRow, (typeof PROFILE_FIELDS)[number] | 'nameKey' | 'domain'>;
 
@@ -75,6 +82,9 @@ export async function saveCompany(
   { expected_version: expectedVersion, ...input }: CompanyInput,
 ): Promise<Company> {
   assertNotSuspended(caller);
+  if (input.name !== caller.company?.name || input.website !== caller.company.website) {
+    await context.rateLimiter.consumePoint(IDENTITY_CHANGE_LIMIT, caller.user.id);
+  }
   const now = context.clock.now();
   const domain = getWebsiteDomain(input.website);
   const profile = { ...input, domain, nameKey: getCompanyNameKey(input.name) };
@@ -83,7 +93,7 @@ export async function saveCompany(
     const company = caller.company && (await lockCompany(transaction, caller.company.id));
     assertVersion(company, expectedVersion);
     if (profile.name !== company?.name) {
-      await assertNameAvailable(context, transaction, profile.nameKey, company?.id);
+      await assertNameAvailable(context, transaction, profile.name, company?.id);
     }
     if (company)
       return editProfile(context, transaction, { company, actorEmail: caller.user.email }, profile);

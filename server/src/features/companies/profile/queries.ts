@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
 import { getOnlyRow } from '../../../database/rows.ts';
 import { companies, type CompanyRow } from '../../../database/schema/companies.ts';
@@ -22,12 +22,12 @@ export async function findCompanyForUpdate(
   return company;
 }
 
-/** Omits suspended companies, whose names are free for others. */
-export function findCompaniesByNameKey(executor: Executor, nameKey: string): Promise<CompanyRow[]> {
+/** Returns the companies whose name key starts `text`. A suspended one's name is free for others. */
+export function findCompaniesByKeyPrefix(executor: Executor, text: string): Promise<CompanyRow[]> {
   return executor
     .select()
     .from(companies)
-    .where(and(eq(companies.nameKey, nameKey), isNull(companies.suspendedAt)))
+    .where(and(sql`starts_with(${text}, ${companies.nameKey})`, isNull(companies.suspendedAt)))
     .orderBy(companies.createdAt);
 }
 

@@ -30,6 +30,7 @@ export const companyRoutes = [
       'version_conflict',
       'duplicate_company_name',
       'company_suspended',
+      'rate_limited',
     ],
     handle: ({ context, caller, body }) => saveCompany(context, caller, body),
   }),
