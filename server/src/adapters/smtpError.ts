@@ -40,7 +40,7 @@ function isRecipientFault(failure: Failure): boolean {
 
 /** Keeps only the command and the codes of nodemailer's error, because a reply can quote addresses. */
 export class SmtpError extends Error {
-  /** True when the relay refused the recipient for good. Any other failure may pass. */
+  /** True for a 5xx refusal of the recipient. Any other failure is retried. */
   readonly isPermanent: boolean;
 
   constructor(nodemailerError: unknown) {

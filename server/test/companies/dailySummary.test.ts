@@ -11,6 +11,7 @@ import {
   createUser,
   fetchStatus,
   generateEmail,
+  inbox,
   issueAuthorization,
   NOW,
   requestAs,
@@ -125,6 +126,17 @@ describe('the daily summary', () => {
 
     expect(await receiveSummaries(company.admin)).toEqual([]);
     expect(await deliverMailTo(colleague.email)).toHaveLength(1);
+  });
+
+  it('does not delay single mail that is queued later', async () => {
+    const company = await createCompany();
+    await createCheckedEndedCard(company);
+    await queueDailySummaries(context);
+    const { body } = await issueAuthorization(company.admin).expect(201);
+
+    await runQueuedJobs();
+
+    expect(inbox.flatMap((mail) => mail.recipients)).toEqual([body.rep_email, company.admin.email]);
   });
 
   it('is sent once when two instances run it at the same time', async () => {

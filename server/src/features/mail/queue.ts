@@ -9,6 +9,8 @@ import { renderMail, type MailContent } from './render.ts';
 
 // With the queue's exponential backoff, the last attempt is about four days after the first.
 const MAX_ATTEMPT_COUNT = 25;
+// After small batches, but not after a large import.
+const LOW_PRIORITY_NUMBER = 100;
 
 const mailJobSchema = z.object({
   recipient: z.string(),
@@ -25,9 +27,9 @@ type MailJobInput = z.input<typeof mailJobSchema>;
 export interface MailKind {
   /** Queued jobs store it, so renaming it needs a migration. */
   taskName: `send_${string}_mail`;
-  /** `high` is for codes, for which someone is waiting. */
-  priority: 'high' | 'normal';
-  /** Runs before each delivery attempt. Returns null when the mail no longer applies. */
+  /** `high` is for codes, for which someone is waiting, and `low` for scheduled mail. */
+  priority: 'high' | 'normal' | 'low';
+  /** Runs before each delivery attempt. Null drops the mail, which then counts as failed. */
   composeMail(context: Context, job: MailJob): Promise<MailContent | null>;
   recordDelivery?(context: Context, job: MailJob, status: DeliveryStatus): Promise<void>;
 }
@@ -41,9 +43,9 @@ function getJobKey(kind: MailKind, job: MailJobInput): string {
   return `${getJobKeyPrefix(recipient)}${kind.taskName} ${resourceId}${status}`;
 }
 
-/** The queue runs lower numbers first: codes, single mail, then bulk mail by its batch's size. */
+/** The queue runs lower numbers first: codes, single mail, then scheduled and bulk mail. */
 function getPriorityNumber(kind: MailKind, batchSize: number): number {
-  return kind.priority === 'high' ? 0 : batchSize;
+  return { high: 0, normal: batchSize, low: LOW_PRIORITY_NUMBER }[kind.priority];
 }
 
 /** Pass the transaction of the change that causes the mail, so that both commit or neither. */
@@ -94,10 +96,8 @@ export async function deliverMail(
   if (job.status) return kind.recordDelivery?.(context, job, job.status);
 
   const content = await kind.composeMail(context, job);
-  if (!content) return;
-
-  const message = renderMail(job.recipient, content);
-  const status = await attemptDelivery(context, kind, message, attemptNumber);
+  const message = content && renderMail(job.recipient, content);
+  const status = message ? await attemptDelivery(context, kind, message, attemptNumber) : 'failed';
   try {
     await kind.recordDelivery?.(context, job, status);
   } catch {

@@ -2,7 +2,8 @@ import type { Context } from '../../../context.ts';
 import { runInTransaction } from '../../../database/client.ts';
 import type { CompanyRow } from '../../../database/schema/companies.ts';
 import { addDuration } from '../../../lib/time.ts';
-import { queueNotice } from '../../mail/notice.ts';
+import { noticeMail } from '../../mail/notice.ts';
+import { queueMail, type MailKind } from '../../mail/queue.ts';
 import type { MailSection } from '../../mail/render.ts';
 import {
   advanceSummarizedAt,
@@ -16,6 +17,9 @@ import {
 // A job that runs again on the same day skips the companies that it has finished.
 const MIN_INTERVAL_HOURS = 12;
 const MAX_NAME_COUNT = 12;
+
+// Every company's summary is queued at the same time, and must not delay single mail.
+const summaryMail: MailKind = { ...noticeMail, priority: 'low' };
 
 const SECTIONS: Record<Topic, { title: string; tableQuery: string }> = {
   checked_after_end: { title: 'Ended cards that were checked', tableQuery: 'filter=reported' },
@@ -59,13 +63,21 @@ async function queueSummary(context: Context, company: CompanyRow, now: Date): P
   await runInTransaction(context.bulkDatabase, async (transaction) => {
     const isFirstRun = await advanceSummarizedAt(transaction, company, now);
     if (!isFirstRun || sections.length === 0) return;
-    await queueNotice(transaction, await findSummaryRecipients(transaction, company.id), {
+
+    const content = {
       subject: `Daily summary for ${company.name}`,
       heading: 'Your daily summary',
       paragraphs: [`Here’s what’s new at ${company.name}.`],
       sections,
       footnote: `We send this only when something is new. You can turn it off in your account: ${context.config.publicUrl}/dashboard/account`,
-    });
+    };
+    const recipients = await findSummaryRecipients(transaction, company.id);
+    const jobs = recipients.map((recipient) => ({
+      recipient,
+      resourceId: now.toISOString(),
+      content,
+    }));
+    await queueMail(transaction, summaryMail, jobs);
   });
 }
 
