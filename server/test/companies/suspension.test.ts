@@ -7,12 +7,14 @@ import {
   createVerifiedCompany,
   environment,
   expectError,
+  fetchEmailStatus,
   fetchStatus,
   generateEmail,
   issueAuthorization,
   request,
   requestAs,
   revokeAuthorization,
+  runQueuedJobs,
   runScheduledTask,
   TOMORROW,
   uploadLogo,
@@ -68,6 +70,16 @@ describe('a suspended company', () => {
     expectError(await publishAndVerifyDomain(admin), 403, 'domain_suspended');
   });
 
+  it.each([
+    ['login.', 403],
+    ['other-', 200],
+  ])('answers the confirmation of its domain after "%s" with %i', async (prefix, status) => {
+    const { domain } = await createSuspendedCompany();
+    const { admin } = await createCompany({ domain: prefix + domain });
+
+    expect((await publishAndVerifyDomain(admin)).status).toBe(status);
+  });
+
   it('does not block a domain that it entered but never confirmed', async () => {
     const { domain } = await createSuspendedCompany({ domainVerifiedAt: null });
     const { admin } = await createCompany({ domain });
@@ -81,6 +93,25 @@ describe('a suspended company', () => {
     await runOperator('restore', id);
 
     expect(await fetchStatus(authorization)).toBe('active');
+  });
+
+  it('is reported to the operator at a restore when another company took its name', async () => {
+    const { id, name } = await createSuspendedCompany();
+    const otherCompany = await createCompany({ name });
+
+    await runOperator('restore', id);
+
+    expect((await deliverMailTo(environment.SUPPORT_EMAIL))[0].text).toContain(otherCompany.id);
+  });
+
+  it('shows its dropped issue mail as failed, so that it can be resent after a restore', async () => {
+    const { id, admin } = await createCompany();
+    const { body } = await issueAuthorization(admin).expect(201);
+
+    await runOperator('suspend', id, REASON);
+    await runQueuedJobs();
+
+    expect(await fetchEmailStatus(admin, body.id)).toBe('failed');
   });
 });
 

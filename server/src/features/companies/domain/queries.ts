@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
 import { companies, type CompanyRow } from '../../../database/schema/companies.ts';
 
@@ -26,6 +26,7 @@ export function findVerifiedCompanies(executor: Executor): Promise<CompanyRow[]>
 
 /** Only a confirmed domain counts, because a fake company can enter the genuine one's website. */
 export async function isDomainSuspended(executor: Executor, domain: string): Promise<boolean> {
-  const condition = and(eq(companies.verifiedDomain, domain), isNotNull(companies.suspendedAt));
+  const isDomainOrSubdomain = sql`${`.${domain}`} like '%.' || ${companies.verifiedDomain}`;
+  const condition = and(isDomainOrSubdomain, isNotNull(companies.suspendedAt));
   return (await executor.$count(companies, condition)) > 0;
 }

@@ -8,6 +8,7 @@ import { findUserByEmail } from '../../auth/userQueries.ts';
 import { joinCompany } from '../admins/admins.ts';
 import { notifyAdmins } from '../admins/notices.ts';
 import { findAdmins } from '../admins/queries.ts';
+import { reportMatchingNames } from '../profile/names.ts';
 import { lockCompany } from '../profile/profile.ts';
 import { updateCompany } from '../profile/queries.ts';
 import { findReports, searchCompanies } from './queries.ts';
@@ -48,7 +49,13 @@ function setSuspension(context: Context, companyId: string, reason: string | nul
     if (reason === suspensionReason) return;
 
     const suspendedAt = reason ? context.clock.now() : null;
-    await updateCompany(transaction, companyId, { suspendedAt, suspensionReason: reason });
+    const company = await updateCompany(transaction, companyId, {
+      suspendedAt,
+      suspensionReason: reason,
+    });
+    // Its name was free for others during the suspension.
+    if (!reason) await reportMatchingNames(context, transaction, company);
+
     const outcome = reason ? 'suspended' : 'restored';
     await notifyAdmins(context, transaction, companyId, {
       subject: `${name} was ${outcome} on Sentby`,
