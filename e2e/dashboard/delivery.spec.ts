@@ -12,7 +12,7 @@ import {
 import { getDetailPanel } from './helpers';
 import { SCREENS } from './screens';
 
-const MAX_SCRIPT_BYTES = 300_000;
+const MAX_SCRIPT_BYTES = 250_000;
 const MARKUP = '<img src=x onerror=alert(1)>';
 
 // Together these load every kind of resource: chunks, fonts, images, dialogs and dropdowns.
@@ -44,7 +44,7 @@ for (const [name, openScreen] of Object.entries(SCREENS).filter(([name]) =>
     expect([...origins]).toEqual([getUrl('server')]);
   });
 
-  test(`${name} loads at most 300 kB of gzipped JavaScript`, async ({ page }) => {
+  test(`${name} loads at most 250 kB of gzipped JavaScript`, async ({ page }) => {
     const scripts: Promise<Buffer>[] = [];
     page.on('response', (response) => {
       if (response.url().endsWith('.js')) scripts.push(response.body());

@@ -9,10 +9,16 @@ export default defineConfig({
   build: {
     // The Content-Security-Policy refuses fonts that are inlined as data: URLs.
     assetsInlineLimit: 0,
-    // React changes less often than the dashboard, so its chunk stays cached across releases.
     rolldownOptions: {
       output: {
-        codeSplitting: { groups: [{ name: 'react', test: /node_modules[\\/]react-dom/ }] },
+        codeSplitting: {
+          groups: [
+            // React changes less often than the dashboard, so its chunk stays cached across releases.
+            { name: 'react', test: /node_modules[\\/]react-dom/ },
+            // Every page loads these modules, and they compress better as one chunk.
+            { name: 'initial', tags: ['$initial'] },
+          ],
+        },
       },
     },
   },

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { differenceInCalendarDays } from 'date-fns';
 
 export function formatDate(timestamp: string): string {
   return new Date(timestamp).toLocaleDateString(undefined, { dateStyle: 'medium' });
@@ -14,8 +14,7 @@ export function formatDateTime(timestamp: string): string {
 
 /** Local calendar days from today to `timestamp`, negative in the past. */
 export function getDayOffset(timestamp: string): number {
-  const today = DateTime.now().startOf('day');
-  return Math.round(DateTime.fromISO(timestamp).startOf('day').diff(today, 'days').days);
+  return differenceInCalendarDays(timestamp, new Date());
 }
 
 export function formatDay(timestamp: string): string {

@@ -1,4 +1,13 @@
-import { DateTime } from 'luxon';
+import {
+  addDays,
+  addMonths,
+  addSeconds,
+  isSameDay,
+  isValid,
+  lightFormat,
+  startOfDay,
+  subMilliseconds,
+} from 'date-fns';
 import { formatDate, formatDateTime, getDayOffset, getTimeZone } from '../../../lib/dates';
 import { getFieldMessage } from '../../../lib/fieldMessages';
 
@@ -10,26 +19,35 @@ export interface ExpiryValue {
 
 export const EMPTY_EXPIRY: ExpiryValue = { date: '', time: '' };
 
+const INPUT_DATE_FORMAT = 'yyyy-MM-dd';
+
 const dayFormat = new Intl.RelativeTimeFormat('en', { numeric: 'auto' });
+
+/** `endOfDay` of date-fns is an hour early where a DST change repeats the day's last hour. */
+function getEndOfDay(day: Date): Date {
+  return subMilliseconds(startOfDay(addDays(day, 1)), 1);
+}
 
 /** Also returns null while the date is empty or invalid, as when its year is still being typed. */
 export function toTimestamp(value: ExpiryValue | null): string | null {
   if (!value) return null;
   const { date, time } = value;
-  const expiry = time ? DateTime.fromISO(`${date}T${time}`) : DateTime.fromISO(date).endOf('day');
-  return expiry.toUTC().toISO();
+  const expiry = time ? new Date(`${date}T${time}`) : getEndOfDay(new Date(`${date}T12:00`));
+  return isValid(expiry) ? expiry.toISOString() : null;
 }
 
 export function toExpiryValue(timestamp: string | null): ExpiryValue {
   if (!timestamp) return EMPTY_EXPIRY;
-  const expiry = DateTime.fromISO(timestamp);
-  const isEndOfDay = expiry.hasSame(expiry.endOf('day'), 'second');
-  return { date: expiry.toFormat('yyyy-MM-dd'), time: isEndOfDay ? '' : expiry.toFormat('HH:mm') };
+  const isEndOfDay = !isSameDay(timestamp, addSeconds(timestamp, 1));
+  return {
+    date: lightFormat(timestamp, INPUT_DATE_FORMAT),
+    time: isEndOfDay ? '' : lightFormat(timestamp, 'HH:mm'),
+  };
 }
 
 /** The same day `monthCount` months from today, or the last day of a shorter month. */
 export function getExpiryInMonths(monthCount: number): ExpiryValue {
-  return { date: DateTime.now().plus({ months: monthCount }).toISODate(), time: '' };
+  return { date: lightFormat(addMonths(new Date(), monthCount), INPUT_DATE_FORMAT), time: '' };
 }
 
 /** A Mantine form rule for ExpiryChoice, whose null means that "No end date" was chosen. */

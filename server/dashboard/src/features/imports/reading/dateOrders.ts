@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { intlFormat, parseISO } from 'date-fns';
 import type { DateOrder } from '../../../api/types';
 
 export const DATE_ORDERS: { value: DateOrder; label: string }[] = [
@@ -9,5 +9,5 @@ export const DATE_ORDERS: { value: DateOrder; label: string }[] = [
 
 /** `isoDate` is null when the file's text is no date in that order. */
 export function formatReading(isoDate: string | null): string {
-  return isoDate ? DateTime.fromISO(isoDate).toLocaleString(DateTime.DATE_FULL) : 'Not a date';
+  return isoDate ? intlFormat(parseISO(isoDate), { dateStyle: 'long' }) : 'Not a date';
 }

@@ -1,5 +1,5 @@
+import { isValid } from 'date-fns';
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
-import { DateTime } from 'luxon';
 import Papa from 'papaparse';
 import readXlsxFile, { type CellValue, type SheetData } from 'read-excel-file/universal';
 import { ApiError } from '../../../api/apiError';
@@ -60,9 +60,8 @@ function prepareWorkbook(bytes: Uint8Array): Uint8Array {
 function formatCell(value: CellValue | null): string {
   if (!(value instanceof Date)) return String(value ?? '');
   // A workbook's time has no zone, and is a fraction of a day that can be a millisecond short.
-  const seconds = Math.round(value.getTime() / 1000);
-  const time = DateTime.fromSeconds(seconds, { zone: 'utc' });
-  return time.toISO({ includeOffset: false })?.replace('T00:00:00.000', '') ?? String(value);
+  const time = new Date(Math.round(value.getTime() / 1000) * 1000);
+  return isValid(time) ? time.toISOString().replace(/(T00:00:00\.000)?Z$/, '') : String(value);
 }
 
 function formatCsv(rows: SheetData): string {
