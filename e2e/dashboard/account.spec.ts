@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   createAccount,
+  createApiClient,
   createCompany,
   expect,
   openDashboard,
@@ -74,13 +75,18 @@ test("a company's last admin is told to remove the company first", async ({ page
 test.describe('setting a new password', () => {
   const NEW_PASSWORD = 'lantern-orchard-57';
 
-  async function setNewPassword(page: Page) {
+  async function submitNewPassword(page: Page) {
     const account = await createAccount();
     await signInToDashboard(page, account, '/account');
     await clickButton(page, 'Set a new password');
     await page.getByLabel('Code').fill(await readNextCode(account.email));
     await page.getByLabel('New password', { exact: true }).fill(NEW_PASSWORD);
     await clickButton(page, 'Save password');
+    return account;
+  }
+
+  async function setNewPassword(page: Page) {
+    const account = await submitNewPassword(page);
     await page.getByText('Password saved').waitFor();
     return account;
   }
@@ -106,6 +112,21 @@ test.describe('setting a new password', () => {
     await page.reload();
 
     await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  });
+
+  test('says which password to use when a lost response ends the session', async ({ page }) => {
+    // `route.fetch` would store the response's session cookie in the browser.
+    await page.route('/auth/reset-password', async (route) => {
+      await createApiClient().POST('/auth/reset-password', {
+        body: route.request().postDataJSON(),
+      });
+      await route.abort();
+    });
+
+    await submitNewPassword(page);
+
+    await page.waitForURL('/dashboard/sign-in');
+    await expect(page.getByRole('alert')).toContainText('sign in with your new password');
   });
 });
 

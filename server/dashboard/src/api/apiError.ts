@@ -1,6 +1,7 @@
 import type { ErrorBody } from './types';
 
-export type ApiErrorCode = ErrorBody['code'] | 'network_error' | 'unexpected_response';
+export type ApiErrorCode =
+  ErrorBody['code'] | 'network_error' | 'unknown_outcome' | 'unexpected_response';
 
 type ApiErrorBody = Omit<ErrorBody, 'code'> & { code: ApiErrorCode };
 

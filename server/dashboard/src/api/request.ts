@@ -1,4 +1,4 @@
-import { ApiError } from './apiError';
+import { ApiError, hasErrorCode } from './apiError';
 import type { ErrorBody } from './types';
 
 const READ_TIMEOUT_MS = 15_000;
@@ -43,6 +43,17 @@ export async function getData<Data>(call: Promise<{ data?: Data }>): Promise<Dat
     throw new ApiError({ code: 'unexpected_response', message: 'Response has no body' });
   }
   return data;
+}
+
+/** Like getData. A change that was sent online and got no response may have been applied. */
+export async function getChangeResult<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
+  const wasOnline = navigator.onLine;
+  try {
+    return await getData(call);
+  } catch (error) {
+    if (!wasOnline || !hasErrorCode(error, 'network_error')) throw error;
+    throw new ApiError({ code: 'unknown_outcome', message: error.message });
+  }
 }
 
 type UploadOptions<Fields> = {

@@ -6,6 +6,7 @@ const FALLBACK_MESSAGE = 'Something went wrong on our side. Try again in a momen
 
 export const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   network_error: 'Can’t reach Sentby. Check your connection and try again.',
+  unknown_outcome: 'No answer, but this may have worked. Check your connection and try again.',
   validation_failed: 'Some of these details aren’t valid. Check them and try again.',
   invalid_credentials:
     'That email and password don’t match. Try again, or sign in with an emailed code.',

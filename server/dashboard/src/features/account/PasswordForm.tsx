@@ -1,12 +1,26 @@
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { hasErrorCode } from '../../api/apiError';
 import { CodeField } from '../../components/code/CodeField';
 import { ResendCodeButton } from '../../components/code/ResendCodeButton';
 import { CODE_LENGTH, useCodeForm } from '../../components/code/useCodeForm';
 import { DialogForm } from '../../components/DialogForm';
-import { showSuccessToast } from '../../lib/toasts';
-import { requestCode, resetPassword } from '../auth/authService';
+import { showSuccessToast, showWarningToast } from '../../lib/toasts';
+import { requestCode, resetPassword, type CodeCredentials } from '../auth/authService';
 import { NEW_PASSWORD_FIELD, PasswordField } from '../auth/PasswordField';
+
+async function savePassword(credentials: CodeCredentials): Promise<void> {
+  try {
+    await resetPassword(credentials);
+    showSuccessToast('Password saved. You’re signed out everywhere else.');
+  } catch (error) {
+    // A saved password has ended this session too, and only a toast outlasts the sign-out.
+    if (hasErrorCode(error, 'unknown_outcome')) {
+      showWarningToast('If you get signed out now, sign in with your new password.');
+    }
+    throw error;
+  }
+}
 
 export function PasswordForm({
   email,
@@ -17,11 +31,7 @@ export function PasswordForm({
 }): ReactNode {
   const codeForm = useCodeForm({
     hasPasswordField: true,
-    onSubmit: async (values) => {
-      await resetPassword({ email, ...values });
-      onSaved();
-      showSuccessToast('Password saved. You’re signed out everywhere else.');
-    },
+    onSubmit: (values) => savePassword({ email, ...values }).then(onSaved),
     onResend: () => requestCode({ email }),
   });
 

@@ -1,5 +1,5 @@
 import { api, authApi } from '../../api/client';
-import { getData } from '../../api/request';
+import { getChangeResult, getData } from '../../api/request';
 import { setSession } from '../../api/session';
 
 export interface Credentials {
@@ -34,7 +34,7 @@ export async function signInWithCode({ email, code }: CodeCredentials): Promise<
 }
 
 export async function resetPassword(body: CodeCredentials): Promise<void> {
-  setSession(await getData(authApi.POST('/auth/reset-password', { body })));
+  setSession(await getChangeResult(authApi.POST('/auth/reset-password', { body })));
 }
 
 /** Only the server can clear the cookie, so a failed request leaves the user visibly signed in. */

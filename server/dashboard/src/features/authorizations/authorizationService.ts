@@ -1,13 +1,13 @@
 import { api } from '../../api/client';
 import { invalidateAuthorizations } from '../../api/queryClient';
-import { getData } from '../../api/request';
+import { getChangeResult, getData } from '../../api/request';
 import type { Authorization } from '../../api/types';
 
 export type Representative = Pick<Authorization, 'rep_name' | 'rep_email' | 'role'>;
 
 /** Also refetches after an error response, which usually means that the cached data is stale. */
 export function applyChange<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
-  return getData(call).finally(invalidateAuthorizations);
+  return getChangeResult(call).finally(invalidateAuthorizations);
 }
 
 export function fetchAuthorization(id: string): Promise<Authorization> {

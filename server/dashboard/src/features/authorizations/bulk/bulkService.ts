@@ -1,6 +1,6 @@
 import { api } from '../../../api/client';
 import { invalidateAuthorizations } from '../../../api/queryClient';
-import { getData } from '../../../api/request';
+import { getChangeResult, getData } from '../../../api/request';
 import type { Authorization, EffectiveStatus, ResponseBody } from '../../../api/types';
 import { STATUSES } from '../statuses';
 import type { Filters } from '../table/useTableView';
@@ -41,13 +41,13 @@ function createBatches(targets: BulkTarget[]): Batch[] {
   return batches;
 }
 
-/** Rejects only when no request has changed anything. */
+/** Rejects only when no response has confirmed a change. */
 async function sendBatches(allTargets: BulkTarget[], sendBatch: SendBatch): Promise<BulkOutcome> {
   const outcome: BulkOutcome = { updatedCount: 0, skipped: [], failed: [] };
   for (const { status, targets } of createBatches(allTargets)) {
     try {
       const ids = targets.map(({ id }) => id);
-      const result = await getData(sendBatch({ ids, expected_status: status }));
+      const result = await getChangeResult(sendBatch({ ids, expected_status: status }));
       const skippedIds = new Set(result.skipped_ids);
       outcome.updatedCount += result.updated_count;
       outcome.skipped.push(...targets.filter(({ id }) => skippedIds.has(id)));
