@@ -70,7 +70,7 @@ export const SCREENS: Record<string, (page: Page) => Promise<void>> = {
     await signInToDashboard(page, SAMPLE_ADMIN);
     await page.getByLabel('Select this page').check();
     await page.getByRole('button', { name: 'selected' }).click();
-    await page.getByLabel('Find in the selection').waitFor();
+    await page.getByRole('dialog', { name: 'Your selection' }).waitFor();
   },
   'bulk-renew': async (page) => {
     await signInToDashboard(page, SAMPLE_ADMIN);

@@ -84,6 +84,23 @@ test('the selection can be opened and pruned', async ({ page }) => {
   await expect(page.getByRole('button', { name: '2 selected' })).toBeVisible();
 });
 
+test('the opened selection is in alphabetical order', async ({ page }) => {
+  const company = await createCompany();
+  for (const name of ['Łukasz Nowak', 'Amir Khan', 'Zoe Hart']) {
+    await createAuthorization({ company, status: 'pending', name });
+  }
+  await signInToDashboard(page, company.admin);
+  await page.getByLabel('Select this page').check();
+
+  await clickButton(page, '3 selected');
+
+  await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText([
+    /Amir/,
+    /Łukasz/,
+    /Zoe/,
+  ]);
+});
+
 test('the revoke dialog names selected people whom a search hides', async ({ page }) => {
   const company = await createCompany();
   await createPendingAuthorizations(company, 2);
