@@ -1,4 +1,5 @@
 import {
+  createAccount,
   createAuthorization,
   createCompany,
   expect,
@@ -73,6 +74,35 @@ test.describe('with two of three people expiring soon', () => {
 
     await expect(getRowNames(page)).toHaveText(['Bea Lund', 'Amir Khan', 'Carla Diaz']);
   });
+});
+
+test('"Reported" lists a reported card and one checked after it ended', async ({
+  page,
+  request,
+}) => {
+  const company = await createCompany();
+  const reported = await createAuthorization({ company, status: 'pending', name: 'Amir Khan' });
+  const revoked = await createAuthorization({ company, status: 'revoked', name: 'Bea Lund' });
+  await createAuthorization({ company, status: 'revoked', name: 'Carla Diaz' });
+  await request.post(`/verify/${reported.public_id}/reports`, { data: { reason: 'misconduct' } });
+  await request.get(`/verify/${revoked.public_id}`);
+  await signInToDashboard(page, company.admin);
+
+  await clickButton(page, 'Reported 2');
+
+  await expect(getRowNames(page)).toHaveText(['Bea Lund', 'Amir Khan']);
+});
+
+test('"No photo" lists the active people who show initials', async ({ page }) => {
+  const company = await createCompany();
+  await createAuthorization({ company, name: 'Amir Khan' });
+  await createAuthorization({ company, representative: await createAccount({ photo: 'maya' }) });
+  await createAuthorization({ company, status: 'pending', name: 'Bea Lund' });
+  await signInToDashboard(page, company.admin);
+
+  await clickButton(page, 'No photo 1');
+
+  await expect(getRowNames(page)).toHaveText(['Amir Khan']);
 });
 
 test.describe('on the second page, sorted by name', () => {

@@ -12,7 +12,14 @@ import {
   type Company,
 } from '@/e2e/support';
 
-import { clickButton, clickDialogButton, getDetailPanel, getRow, uploadPhoto } from './helpers';
+import {
+  clickButton,
+  clickDialogButton,
+  getDetailPanel,
+  getRow,
+  getRowNames,
+  uploadPhoto,
+} from './helpers';
 
 /** Returns the photo that verifiers see. */
 async function getVisiblePhotoUrl(publicId: string) {
@@ -146,19 +153,36 @@ test("one company's approval does not change another company's card", async ({ p
   expect(await getVisiblePhotoUrl(otherCard.public_id)).toBe(firstPhotoUrl);
 });
 
-test('the review steps through everyone who waits', async ({ page }) => {
-  const company = await createCompany();
-  for (const name of ['Lena Novak', 'Jonas Weber']) {
-    await uploadPhoto((await createCardWithPhoto(company, name)).representative, 'amara');
-  }
-  await signInToDashboard(page, company.admin, '/authorizations?filter=photo_pending_review');
-  await clickButton(page, 'Review photos');
+test.describe('in a review of two people', () => {
+  test.beforeEach(async ({ page }) => {
+    const company = await createCompany();
+    for (const name of ['Lena Novak', 'Jonas Weber']) {
+      await uploadPhoto((await createCardWithPhoto(company, name)).representative, 'amara');
+    }
+    await signInToDashboard(page, company.admin, '/authorizations?filter=photo_pending_review');
+    await clickButton(page, 'Review photos');
+  });
 
-  await clickButton(page.getByRole('dialog', { name: 'Is this still Jonas Weber?' }), 'Approve');
+  test('a decision shows the next person', async ({ page }) => {
+    await clickButton(page.getByRole('dialog', { name: 'Is this still Jonas Weber?' }), 'Approve');
 
-  await expect(page.getByRole('dialog', { name: 'Is this still Lena Novak?' })).toContainText(
-    '2 of 2',
-  );
+    await expect(page.getByRole('dialog', { name: 'Is this still Lena Novak?' })).toContainText(
+      '2 of 2',
+    );
+  });
+
+  test('the second half of a double click does not approve the next person', async ({ page }) => {
+    const nextDialog = page.getByRole('dialog', { name: 'Is this still Lena Novak?' });
+    await clickButton(page, 'Approve');
+    await nextDialog.getByRole('button', { name: 'Approve', disabled: false }).hover();
+
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+
+    await clickButton(nextDialog, 'Skip');
+    await page.reload();
+    await expect(getRowNames(page)).toHaveText(['Lena Novak']);
+  });
 });
 
 test('a photo that did not load cannot be approved', async ({ page }) => {
@@ -183,4 +207,18 @@ test('declining the visible photo leaves initials', async ({ page }) => {
 
   await getDetailPanel(page).getByText('Photo declined by').waitFor();
   expect(await getVisiblePhotoUrl(publicId)).toBeNull();
+});
+
+test('declining a photo that has just been removed returns to the panel', async ({ page }) => {
+  const company = await createCompany();
+  const { id, representative } = await createCardWithPhoto(company);
+  await signInToDashboard(page, company.admin, `/authorizations/${id}`);
+  await clickButton(page, 'Decline photo');
+  await page.getByRole('dialog').waitFor();
+  await requireSuccess(representative.client.DELETE('/me/photo'));
+
+  await clickDialogButton(page, 'Decline photo');
+
+  await expect(page.getByRole('alert')).toContainText('has just changed');
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -1,10 +1,11 @@
 import { Box, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
+import { hasErrorCode } from '../../../api/apiError';
 import type { Authorization } from '../../../api/types';
 import { DialogForm } from '../../../components/DialogForm';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
-import { showSuccessToast } from '../../../lib/toasts';
+import { showErrorToast, showSuccessToast } from '../../../lib/toasts';
 import { PhotoFigure } from './PhotoFigure';
 import { reviewPhoto } from './photoService';
 
@@ -17,8 +18,14 @@ interface DeclinePhotoFormProps {
 export function DeclinePhotoForm({ authorization, onClose }: DeclinePhotoFormProps): ReactNode {
   const form = useForm({ initialValues: { photoUrl: authorization.rep_photo_url ?? '' } });
   const submission = useFormSubmission(form, async ({ photoUrl }) => {
-    await reviewPhoto(authorization.id, { photo_url: photoUrl, decision: 'decline' });
-    showSuccessToast('Photo declined');
+    try {
+      await reviewPhoto(authorization.id, { photo_url: photoUrl, decision: 'decline' });
+      showSuccessToast('Photo declined');
+    } catch (error) {
+      if (!hasErrorCode(error, 'photo_changed')) throw error;
+      // A retry cannot succeed, and the panel behind the dialog shows the current photo.
+      showErrorToast(error);
+    }
     onClose();
   });
 
