@@ -200,6 +200,10 @@ test.describe('with a new expiry between the selected ones', () => {
     await expect(getRow(page, 'Never Ends')).toContainText('No end date');
   });
 
+  test('the dialog counts only those that will change', async ({ page }) => {
+    await expect(page.getByRole('dialog')).toContainText('1 authorization will change');
+  });
+
   test('shortening takes an explicit choice', async ({ page }) => {
     await page.getByLabel('Shorten to this date as well').check();
 

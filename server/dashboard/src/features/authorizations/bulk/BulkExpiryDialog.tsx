@@ -1,4 +1,4 @@
-import { Checkbox, Text } from '@mantine/core';
+import { Checkbox, Stack, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { IoCalendarOutline, IoInformationCircleOutline } from 'react-icons/io5';
@@ -62,7 +62,10 @@ function BulkExpiryForm({ targets, onOutcome }: BulkFormProps): ReactNode {
         </Notice>
       )}
       {affectedTargets.length > 0 && (
-        <TargetList label="Who is affected" targets={affectedTargets} />
+        <Stack gap={6}>
+          <Text fw={600}>{formatCount(affectedTargets.length, 'authorization')} will change</Text>
+          <TargetList label="Who is affected" targets={affectedTargets} />
+        </Stack>
       )}
     </DialogForm>
   );
