@@ -30,8 +30,8 @@ export function GroupedList({ list, onOpen }: GroupedListProps): ReactElement {
   const items = Object.entries({ Pending: pending, Active: active, Past: past }).flatMap(
     ([title, rows]): ListItem[] => (rows.length > 0 ? [title, ...rows] : []),
   );
-  // A repeated tap on the rejection sheet's button lands on the row behind the sheet.
-  const isAcceptDisabled = pending.some((item) => item.effective_status === 'rejected');
+  // A repeated tap still lands on another row if a sheet, a notice or the answered row disappears.
+  const isAcceptDisabled = heldIds.length > 0;
 
   return (
     <Animated.FlatList

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
 import { groupAuthorizations } from '@/lib/authorization/authorizationGroups';
 
-const HOLD_DURATION_MS = 2500;
+const HOLD_DURATION_MS = 2000;
 
 function listPendingIds(authorizations: RepresentativeAuthorization[] | undefined): string[] {
   return groupAuthorizations(authorizations).pending.map(({ id }) => id);

@@ -124,6 +124,26 @@ describe('with two pending rows', () => {
 
     await waitFor(() => expect(screen.getByLabelText('Accept Installer at Harbor')).toBeDisabled());
   });
+
+  it('disables Accept on the row that replaces a removed one', async () => {
+    const release = server.deferResponses(ACCEPT_ROUTE);
+    await pressButton('Accept Installer at Cedar');
+
+    server.state.authorizations.shift();
+    release();
+
+    await waitFor(() => expect(getRowLabels()).toEqual(['Harbor, Installer, Pending']));
+    expect(screen.getByLabelText('Accept Installer at Harbor')).toBeDisabled();
+  });
+
+  it('accepts the second row once the first has moved', async () => {
+    await pressButton('Accept Installer at Cedar');
+    await screen.findByRole('heading', { name: 'Active' });
+
+    await pressButton('Accept Installer at Harbor');
+
+    expect(await screen.findByLabelText('Harbor, Installer, Active')).toBeOnTheScreen();
+  });
 });
 
 it('moves a row to Past once Reject is confirmed', async () => {
