@@ -33,7 +33,7 @@ export function AuthorizationHeading({ authorization }: AuthorizationHeadingProp
           {companyName}
         </AppText>
         <View style={styles.domain}>
-          <IssuerDomainBadge authorization={authorization} />
+          <IssuerDomainBadge authorization={authorization} align="center" />
         </View>
       </View>
       <StatusBadge status={authorization.effective_status} />

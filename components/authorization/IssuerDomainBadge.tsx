@@ -4,9 +4,18 @@ import { DomainBadge } from '@/components/common/DomainBadge';
 import type { RepresentativeAuthorization } from '@/lib/api/types';
 import { getDomainStatus } from '@/lib/common/companyDomain';
 
-type IssuerDomainBadgeProps = { authorization: RepresentativeAuthorization };
+type IssuerDomainBadgeProps = {
+  authorization: RepresentativeAuthorization;
+  align?: 'left' | 'center';
+};
 
-export function IssuerDomainBadge({ authorization }: IssuerDomainBadgeProps): ReactElement {
+export function IssuerDomainBadge({ authorization, align }: IssuerDomainBadgeProps): ReactElement {
   const { company_website: website, company_verified_domain: verifiedDomain } = authorization;
-  return <DomainBadge website={website} status={getDomainStatus(website, verifiedDomain)} />;
+  return (
+    <DomainBadge
+      website={website}
+      status={getDomainStatus(website, verifiedDomain)}
+      align={align}
+    />
+  );
 }

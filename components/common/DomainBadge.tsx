@@ -10,10 +10,10 @@ import { DOMAIN_APPEARANCES } from './domainAppearances';
 import { DomainSheet } from './DomainSheet';
 import { Icon } from './Icon';
 
-type DomainBadgeProps = { website: string | null; status: DomainStatus };
+type DomainBadgeProps = { website: string | null; status: DomainStatus; align?: 'left' | 'center' };
 
 /** The domain wraps and is never truncated, because a look-alike may differ only at its end. */
-export function DomainBadge({ website, status }: DomainBadgeProps): ReactElement {
+export function DomainBadge({ website, status, align = 'left' }: DomainBadgeProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   if (!website) {
@@ -29,20 +29,28 @@ export function DomainBadge({ website, status }: DomainBadgeProps): ReactElement
   const nonBreakingLabel = label.replaceAll(' ', '\u00A0');
   const isConfirmed = status === 'confirmed';
   const color = isConfirmed ? 'primary' : 'textSecondary';
+  const domain = getWebsiteDomain(website);
+  const statusIcon = <Icon name={icon} size={16} color={color} />;
 
   return (
     <>
       <AppPressable
+        aria-label={`${domain} · ${label}`}
         accessibilityHint="Explains what confirmed means"
         onPress={() => setIsSheetVisible(true)}
         style={styles.row}
       >
-        <View style={styles.icon}>
-          <Icon name={icon} size={16} color={color} />
-        </View>
-        <AppText size="small" color="textSecondary" style={styles.text}>
-          <AppText size="small" weight={isConfirmed ? 'medium' : 'regular'} color={color}>
-            {getWebsiteDomain(website)}
+        {align === 'left' && <View style={styles.icon}>{statusIcon}</View>}
+        <AppText size="small" color="textSecondary" align={align} style={styles.text}>
+          {/* Wrapped text fills the row, so only an inline icon stays beside a centered line. */}
+          {align === 'center' && <>{statusIcon}&nbsp;</>}
+          <AppText
+            size="small"
+            weight={isConfirmed ? 'medium' : 'regular'}
+            color={color}
+            align={align}
+          >
+            {domain}
           </AppText>
           {` · ${nonBreakingLabel}`}
         </AppText>

@@ -43,7 +43,7 @@ it('does not warn about a confirmed company', async () => {
 
   await openDetail(server);
 
-  expect(screen.getByText('northgate.example · confirmed')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'northgate.example · confirmed' })).toBeOnTheScreen();
   expect(screen.queryByText(WARNING)).not.toBeOnTheScreen();
 });
 
