@@ -66,12 +66,28 @@ it('does not save a download that resolves after it was aborted', async () => {
   expect(getSavedFile('first.jpg').exists).toBe(false);
 });
 
-it('replaces a truncated photo that 1.0.0 saved', async () => {
-  new File(await savePhoto('first.jpg')).write(TRUNCATED_JPEG);
+describe('a photo that 1.0.0 saved', () => {
+  function writeSavedFile(bytes) {
+    const file = getSavedFile('first.jpg');
+    file.create({ intermediates: true });
+    file.write(bytes);
+    return file;
+  }
 
-  await savePhoto('first.jpg');
+  it('opens offline', async () => {
+    const file = writeSavedFile(JPEG);
+    fetchMock.mockRejectedValue(new Error('Offline'));
 
-  expect(getSavedFile('first.jpg').size).toBe(JPEG.length);
+    expect(await savePhoto('first.jpg')).toBe(file.uri);
+  });
+
+  it('is replaced if it is truncated', async () => {
+    writeSavedFile(TRUNCATED_JPEG);
+
+    await savePhoto('first.jpg');
+
+    expect(getSavedFile('first.jpg').size).toBe(JPEG.length);
+  });
 });
 
 it('does not save an error page', async () => {
