@@ -1,7 +1,13 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
-import { confirmInSheet, openTab, pressButton, renderApp } from '@/test/support/renderApp';
+import {
+  confirmInSheet,
+  openTab,
+  pressButton,
+  renderApp,
+  waitForQueries,
+} from '@/test/support/renderApp';
 
 const server = setUpApiServer();
 
@@ -65,9 +71,8 @@ it('finds out that the photo was removed when the response is lost', async () =>
 
 it("shows another phone's change on returning to the tab", async () => {
   const { user } = await openAccount();
-  await waitFor(() => expect(server.getRequests('GET /me')).toHaveLength(1));
   await openTab('Authorizations');
-  await screen.findByText('No authorizations yet.');
+  await waitForQueries();
   user.photo_url = null;
 
   await openTab('Account');

@@ -8,6 +8,7 @@ import {
   openTab,
   pressButton,
   renderApp,
+  waitForQueries,
 } from '@/test/support/renderApp';
 
 const server = setUpApiServer();
@@ -91,6 +92,7 @@ it('says so when the server is too busy for an upload', async () => {
 
 describe('a name that another phone saved meanwhile', () => {
   async function renameOnAnotherPhone() {
+    await waitForQueries();
     await setAppState('background');
     Object.assign(server.state.users[0], { display_name: 'Maya Berg', photo_url: PHOTO_URL });
     await setAppState('active');

@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { getSavedPhotoUri } from '@/test/support/fakeDevice';
-import { confirmInSheet, openTab, pressButton, renderApp } from '@/test/support/renderApp';
+import {
+  confirmInSheet,
+  openTab,
+  pressButton,
+  renderApp,
+  waitForQueries,
+} from '@/test/support/renderApp';
 
 const EARLIER_URL = 'https://sentby.example/media/earlier.jpg';
 const CURRENT_URL = 'https://sentby.example/media/current.jpg';
@@ -130,6 +136,7 @@ it('deletes the saved earlier photo once the new one is approved', async () => {
     rep_photo_url: EARLIER_URL,
   });
   const { device } = await launchOnTab('Verify');
+  await waitForQueries();
   Object.assign(card, { photo_status: 'visible', rep_photo_url: CURRENT_URL });
 
   await openTab('My Card');

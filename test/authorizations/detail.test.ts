@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { formatDate, formatDateTime } from '@/lib/common/formatDate';
 import { setUpApiServer } from '@/test/support/apiServer';
 import { setAppState } from '@/test/support/appState';
-import { findSelectedTab, openTab, pressButton } from '@/test/support/renderApp';
+import { findSelectedTab, openTab, pressButton, waitForQueries } from '@/test/support/renderApp';
 
 import { findRow, openDetail } from './steps';
 
@@ -107,6 +107,7 @@ it('switches to its card when My Card was left on another one', async () => {
 it('says so when the authorization no longer exists', async () => {
   server.addAuthorization();
   await openDetail(server);
+  await waitForQueries();
   await setAppState('background');
   server.state.authorizations = [];
 

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
 import { setAppState } from '@/test/support/appState';
-import { openTab, pressButton } from '@/test/support/renderApp';
+import { openTab, pressButton, waitForQueries } from '@/test/support/renderApp';
 
 import { findRow, openAuthorizations, pullToRefresh } from './steps';
 
@@ -120,6 +120,7 @@ describe('an authorization issued after the list loaded', () => {
   beforeEach(async () => {
     await openAuthorizations(server);
     await screen.findByText('No authorizations yet.');
+    await waitForQueries();
   });
 
   it('appears on pull to refresh', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { setUpApiServer } from '@/test/support/apiServer';
-import { openTab, pressButton, restartApp } from '@/test/support/renderApp';
+import { openTab, pressButton, restartApp, waitForQueries } from '@/test/support/renderApp';
 
 import { findQrCode, openMyCard } from './steps';
 
@@ -67,6 +67,7 @@ it('keeps the selected card when an earlier one is removed', async () => {
   await pressButton('Next card');
   await screen.findByText('Surveyor');
   await openTab('Verify');
+  await waitForQueries();
   server.state.authorizations.shift();
 
   await openTab('My Card');

@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { findRow } from '@/test/authorizations/steps';
 import { setUpApiServer } from '@/test/support/apiServer';
-import { openTab, pressButton } from '@/test/support/renderApp';
+import { openTab, pressButton, waitForQueries } from '@/test/support/renderApp';
 import { advanceTime, enableFakeTimers } from '@/test/support/timers';
 
 import { findQrCode, openMyCard } from './steps';
 
-// Under fake timers, a query advances the clock for as long as its timeout.
-const WITHIN_ONE_POLL = { timeout: 75_000, interval: 500 };
+const POLL_INTERVAL_MS = 60_000;
 
 const server = setUpApiServer();
 
@@ -17,6 +16,7 @@ async function showCard() {
   const authorization = server.addAuthorization();
   await openMyCard(server);
   await findQrCode();
+  await waitForQueries();
   return authorization;
 }
 
@@ -29,8 +29,9 @@ it.each([
     const authorization = await showCard();
 
     authorization.effective_status = status;
+    await advanceTime(POLL_INTERVAL_MS);
 
-    expect(await screen.findByText(notice, {}, WITHIN_ONE_POLL)).toBeOnTheScreen();
+    expect(await screen.findByText(notice)).toBeOnTheScreen();
     expect(screen.queryByText(authorization.public_id)).not.toBeOnTheScreen();
   },
 );
@@ -39,7 +40,8 @@ it('shows the remaining card after the notice is dismissed', async () => {
   const revoked = server.addAuthorization({ role: 'Installer' });
   const remaining = await showCard();
   revoked.effective_status = 'revoked';
-  await screen.findByText('Card removed', {}, WITHIN_ONE_POLL);
+  await advanceTime(POLL_INTERVAL_MS);
+  await screen.findByText('Card removed');
 
   await pressButton('Got it');
 
@@ -64,6 +66,7 @@ it('asks the server about a card that passes its expiry between two polls', asyn
   const card = server.addAuthorization({ expires_at: new Date(Date.now() + 30_000).toISOString() });
   await openMyCard(server);
   await findQrCode();
+  await waitForQueries();
   Object.assign(card, { expires_at: null, role: 'Renewed role' });
 
   jest.setSystemTime(Date.now() + 30_000);
@@ -77,7 +80,7 @@ it('stops polling on leaving the tab', async () => {
   await openTab('Verify');
   const requestCount = server.getRequests('GET /authorizations').length;
 
-  await advanceTime(WITHIN_ONE_POLL.timeout);
+  await advanceTime(POLL_INTERVAL_MS);
 
   expect(server.getRequests('GET /authorizations')).toHaveLength(requestCount);
 });

@@ -1,4 +1,5 @@
-import { act, render, screen, userEvent, within } from '@testing-library/react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -45,6 +46,15 @@ export async function renderApp(
 export async function restartApp(server: ApiServer, device: FakeDevice) {
   await screen.unmountAsync();
   await renderApp(server, { device });
+}
+
+/**
+ * Waits until no query is fetching. Call it before a change to the server's data, because a refetch
+ * on focus joins a request that is under way, whose response may predate the change.
+ */
+export async function waitForQueries() {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  await waitFor(() => expect(client.isFetching()).toBe(0));
 }
 
 export async function pressButton(name: string | RegExp) {
