@@ -40,6 +40,12 @@ it.each([
     { code: 'too_many_rows' },
   ],
   [
+    '5 MB of rows with only a comma',
+    createCsv(',\n'.repeat(2_600_000)),
+    413,
+    { code: 'too_many_rows' },
+  ],
+  [
     'more than 5 MB',
     createCsv(ANN).padEnd(FIVE_MEGABYTES + 1),
     413,

@@ -32,14 +32,16 @@ async function reviewStaffList(
 
   // PostgreSQL refuses a NUL character, which the email of an invalid row can hold.
   const emails = rows.map((row) => row.rep_email).filter((email) => !email.includes('\0'));
+  // Other requests run during each query, so the passes over the rows are spread between them.
   const listed = await findListedAuthorizations(bulkDatabase, companyId, emails, now);
-  const unlisted = await findUnlistedAuthorizations(bulkDatabase, companyId, emails, now);
-  const revocations = await findLatestRevocations(bulkDatabase, companyId, emails);
-
   rows = markInactiveEmployees(rows, input);
   rows = markDuplicates(rows, listed);
+
+  const revocations = await findLatestRevocations(bulkDatabase, companyId, emails);
   rows = markPreviouslyRevoked(rows, revocations, input);
   rows = markRowsOverLimit(rows, listed);
+
+  const unlisted = await findUnlistedAuthorizations(bulkDatabase, companyId, emails, now);
   const comparison = compareWithToday(rows, listed, unlisted, description.has_expiry_column);
   return { ...description, rows, comparison };
 }

@@ -45,6 +45,8 @@ export async function assertTextFile(file: Buffer): Promise<void> {
 /** Returns the WHATWG name of the encoding to assume when the request names none. */
 export function getDefaultEncoding(file: Buffer): string {
   const byteEncoding = isUtf8(file) ? 'utf-8' : 'windows-1252';
+  // UTF-16 has a zero byte in every delimiter. The detector's models take about 50 MB once loaded.
+  if (!file.includes(0)) return byteEncoding;
   const { encoding } = chardet.detect(file, {
     includeEncodings: [byteEncoding, 'utf-16-le', 'utf-16-be'],
     noMatchEncoding: byteEncoding,
@@ -82,11 +84,21 @@ function countRows(info: Info): number {
   return info.records + info.empty_lines;
 }
 
+/** csv-parse skips an empty line cheaply, but builds an Error for each row of a different length. */
+function clearEmptyRows(text: string, delimiter: string): string {
+  const parts = text.split(new RegExp(`^[ ${delimiter}]+$`, 'm'), MAX_ROW_NUMBER + 1);
+  if (parts.length > MAX_ROW_NUMBER) throw createTooManyRowsError();
+  return parts.join('');
+}
+
 /** Returns the rows that have text. */
-export async function parseCsv(text: string, options: Options): Promise<CsvRow[]> {
+export async function parseCsv(
+  text: string,
+  options: Options & { delimiter: string },
+): Promise<CsvRow[]> {
   const parser = parse({ ...PARSER_OPTIONS, ...options });
   const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(
-    generateChunks(text),
+    generateChunks(clearEmptyRows(text, options.delimiter)),
   ).pipe(parser);
   const rows: CsvRow[] = [];
   try {
