@@ -24,6 +24,14 @@ it.each([
   ['Position,Name,Email,Title', `P-0042,${ANN}`],
   ['Role,Name,Email,Title', `Billing admin,${ANN}`],
   ['Work email,Job title,Full name,Name,Email,Role', `,,,${ANN}`],
+  ['Name,Preferred name,Email,Role', 'Ann Lee,Annie,ann@example.test,Installer'],
+  ['Name,Preferred name,Email,Role', `Ann Lee,${ANN}`],
+  ['Display name,First name,Last name,Email,Role', '-,Ann,Lee,ann@example.test,Installer'],
+  ['user.firstName,user.lastName,user.email,user.title', 'Ann,Lee,ann@example.test,Installer'],
+  [
+    'Worker,Legal Name - First Name,Legal Name - Last Name,Email - Primary Work,Business Title',
+    'Ann Lee (On Leave),Ann,Lee,ann@example.test,Installer',
+  ],
 ])('finds the columns in the header %j', async (header, line) => {
   const response = await previewFile(`${header}\n${line}`);
 
@@ -54,6 +62,27 @@ it.each([
 });
 
 describe('an empty cell', () => {
+  it.each([
+    ['First name,Last name', ',Lee'],
+    ['First name,Last name', 'N/A,Lee'],
+    ['Name,Vorname', 'Lee,'],
+  ])('under %j does not make the last name in %j a name', async (headings, values) => {
+    const response = await previewFile(`${headings},Email,Role\n${values},ann@example.test,Fitter`);
+
+    expect(response.body.rows[0].field_errors).toEqual({ rep_name: 'required' });
+  });
+
+  it.each(['', '-'])(
+    'of %j is accepted as the last name of a person with one name',
+    async (value) => {
+      const response = await previewFile(
+        `First name,Last name,Email,Role\nSari,${value},sari@example.test,Fitter`,
+      );
+
+      expect(response.body.rows).toMatchObject([{ rep_name: 'Sari', row_status: 'valid' }]);
+    },
+  );
+
   it('falls back to the next column, which the result names', async () => {
     const response = await previewFile(`Job title,Name,Email,Position\nFitter,${ANN}\n,${BEN}`);
 

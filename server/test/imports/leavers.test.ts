@@ -14,11 +14,20 @@ describe('a status', () => {
     ['Active?', 'N', 'inactive_employee'],
     ['Block credential', 'True', 'inactive_employee'],
     ['Status,Enabled', 'Active,FALSE', 'inactive_employee'],
+    ['Login disabled', 'Yes', 'inactive_employee'],
+    ['is_suspended', 'true', 'inactive_employee'],
+    ['deleted', 'true', 'inactive_employee'],
+    ['Former employee', 'Yes', 'inactive_employee'],
+    ['Payroll status', 'Resigned', 'inactive_employee'],
+    ['Account type', 'Deactivated', 'inactive_employee'],
     ['Employment Status', 'Full-Time', 'issued'],
     ['Status', 'Ａctive.', 'issued'],
     ['IsActive', '1', 'issued'],
     ['Terminated', 'No', 'issued'],
     ['Marital Status', 'Separated', 'issued'],
+    ['Employee Pension Status', 'Inactive', 'issued'],
+    ['Status (visa)', 'Revoked', 'issued'],
+    ['Manager status', 'Terminated', 'issued'],
   ])('under %j of %j makes the row %s', async (headings, values, expected) => {
     expect((await importAnn(headings, values)).row_status).toBe(expected);
   });
@@ -27,6 +36,18 @@ describe('a status', () => {
     const response = await previewFile(`name,email,role,Lifecycle\n${ANN},Active\n${BEN},Resigned`);
 
     expect(listRowValues(response, 'row_status')).toEqual(['valid', 'inactive_employee']);
+  });
+
+  it('is found under an unknown heading when the leavers come last', async () => {
+    const content = `name,email,role,Lifecycle\n${`${ANN},Active\n`.repeat(150)}${BEN},Resigned`;
+
+    expect(listRowValues(await previewFile(content), 'row_status').at(-1)).toBe(
+      'inactive_employee',
+    );
+  });
+
+  it('is unknown when neither its heading nor its value is about employment', async () => {
+    expect((await importAnn('Fuel card', 'Blocked')).exclusion_reason).toBe('unknown_status');
   });
 
   it('is listed once in any case, with its meaning and row count', async () => {
@@ -56,15 +77,24 @@ describe('a status', () => {
 });
 
 describe('a leaving date', () => {
-  it.each(['Leaving date', 'Terminated', 'Austrittsdatum'])(
-    'in the past under %j makes the row inactive_employee',
-    async (heading) => {
-      expect(await importAnn(heading, '31.05.2024')).toMatchObject({
-        row_status: 'inactive_employee',
-        exclusion_reason: 'past_leaving_date',
-      });
-    },
-  );
+  it.each([
+    'Leaving date',
+    'Terminated',
+    'Austrittsdatum',
+    'Termination Date - All',
+    'Last day of employment',
+    'Last Working Date',
+    'Date of Exit',
+    'End of employment',
+    'Work End Date',
+    'terminated_at',
+    'Deactivated date (UTC)',
+  ])('in the past under %j makes the row inactive_employee', async (heading) => {
+    expect(await importAnn(heading, '31.05.2024')).toMatchObject({
+      row_status: 'inactive_employee',
+      exclusion_reason: 'past_leaving_date',
+    });
+  });
 
   it.each([
     ['', '2035-03-25T23:59:59.999Z'],
@@ -74,6 +104,14 @@ describe('a leaving date', () => {
     const row = await importAnn('Expires,Leaving date', `${expiry},2035-03-25`);
 
     expect(row.expires_at).toBe(expected);
+  });
+
+  it.each([
+    ['Termination date,Last working day', '2035-03-25,2024-05-31'],
+    ['Expiry date,Contract end date', '2035-03-25,2024-05-31'],
+    ['Termination date,Leaving date', '-,2024-05-31'],
+  ])('is past under %j with %j', async (headings, values) => {
+    expect((await importAnn(headings, values)).exclusion_reason).toBe('past_leaving_date');
   });
 
   it('that is unreadable makes the row invalid', async () => {

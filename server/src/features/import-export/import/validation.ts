@@ -27,6 +27,7 @@ function getExpiry({ expiry, leavingDate }: StaffMember, now: Date): Date | null
 function getFileErrors({ record, expiry, leavingDate }: StaffMember): FieldErrors {
   const errors: FieldErrors = {};
   if (record.name && !canBeNameOrRole(record.name)) errors.rep_name = 'invalid';
+  if (record.isFirstNameMissing) errors.rep_name = 'required';
   if (record.role && !canBeNameOrRole(record.role)) errors.role = 'invalid';
   if (expiry === 'unreadable') errors.expires_at = 'invalid';
   if (leavingDate === 'unreadable') errors.leaving_date = 'invalid';

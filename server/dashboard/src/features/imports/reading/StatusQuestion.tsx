@@ -36,8 +36,8 @@ export function StatusQuestion({ review, settings, onChange }: SettingsProps): R
                   {text}
                 </Text>
                 <Text size="xs" c={meaning === 'unknown' ? 'warning' : 'dimmed'}>
-                  {meaning === 'unknown' ? 'Choose one' : formatColumns(review, [status.column])} ·{' '}
-                  {formatCount(status.row_count, 'row')}
+                  {formatColumns(review, [status.column])} · {formatCount(status.row_count, 'row')}
+                  {meaning === 'unknown' && ' · Choose one'}
                 </Text>
               </Box>
               <div role="radiogroup" aria-label={text} className={classes.meanings}>

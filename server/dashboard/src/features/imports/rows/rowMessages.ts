@@ -40,7 +40,9 @@ function describeFieldError(row: ImportRow, field: string, code: FieldErrorCode)
   const subject = `The ${FIELD_LABELS[field]}`;
   switch (code) {
     case 'required':
-      return `${subject} is missing.`;
+      return field === 'rep_name' && row.rep_name
+        ? 'The first name is missing.'
+        : `${subject} is missing.`;
     case 'too_short':
       return `${subject} is too short.`;
     case 'too_long':

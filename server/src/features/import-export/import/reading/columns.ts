@@ -1,7 +1,7 @@
 import type { StaffField } from '../schemas.ts';
 import { isStatusColumn } from './employmentStatus.ts';
 import { HEADINGS, isUnrelatedHeading } from './headings.ts';
-import { hasHeading, hasMajority, type Column } from './table.ts';
+import { hasHeading, hasMajority, type Column, type Table } from './table.ts';
 import { isEmail, isHonorificOrNumber } from './values.ts';
 
 // Every row is tried against every candidate, and a file can repeat one heading hundreds of times.
@@ -27,21 +27,29 @@ function createSources(columns: Column[]): Source[] {
   return columns.map(({ index }) => [index]);
 }
 
-function guessName(columns: Column[]): Source[] {
-  const firstNames = findColumns(columns, HEADINGS.firstName, HEADINGS.genericName);
-  const lastNames = findColumns(columns, HEADINGS.lastName, HEADINGS.genericName);
-  const pairs = firstNames.flatMap((first) =>
+function createPairs(firstNames: Column[], lastNames: Column[]): Source[] {
+  return firstNames.flatMap((first) =>
     lastNames.filter((last) => last !== first).map((last) => [first.index, last.index]),
   );
+}
+
+function guessName(columns: Column[]): Source[] {
+  const { fullName, firstName, preferredName, lastName, genericName, otherName } = HEADINGS;
+  const pairs = [
+    ...createPairs(
+      findColumns(columns, firstName, genericName),
+      findColumns(columns, lastName, genericName),
+    ),
+    // Beside a preferred name, "Name" is the whole name.
+    ...createPairs(findColumns(columns, preferredName), findColumns(columns, lastName)),
+  ];
   // A name written as "Quill, Nora" ranks below its two parts.
-  const fullNames = findColumns(columns, HEADINGS.fullName).filter(
+  const fullNames = findColumns(columns, fullName).filter(
     (column) => !hasMajority(column, (value) => value.includes(',')),
   );
-  const otherNames = findColumns(
-    columns,
-    HEADINGS.fullName,
-    HEADINGS.genericName,
-    HEADINGS.otherName,
+  // Beside two parts, a column of single words is a part too.
+  const otherNames = findColumns(columns, fullName, genericName, otherName).filter(
+    (column) => pairs.length === 0 || hasMajority(column, (value) => value.includes(' ')),
   );
   return [...createSources(fullNames), ...pairs, ...createSources(otherNames)];
 }
@@ -71,7 +79,7 @@ function guessRole(columns: Column[]): Column[] {
   return jobColumns.length > 0 ? jobColumns : roleColumns;
 }
 
-export function guessSources(columns: Column[]): FieldSources {
+export function guessSources({ columns, rows }: Table): FieldSources {
   const textColumns = columns.filter(
     (column) => !hasMajority(column, (value) => isHonorificOrNumber(value) || isEmail(value)),
   );
@@ -80,17 +88,20 @@ export function guessSources(columns: Column[]): FieldSources {
     hasMajority(column, (value) => DATE_PATTERN.test(value)),
   );
   const statusColumns = columns.filter(
-    (column) => !dateColumns.includes(column) && isStatusColumn(column),
+    (column) => !dateColumns.includes(column) && isStatusColumn(column, rows),
   );
+  const expiryColumns = findColumns(columns, HEADINGS.expiry);
   return {
     name: guessName(textColumns),
     email: createSources(guessEmail(columns)),
     role: createSources(guessRole(textColumns)),
-    expiry: createSources(findColumns(columns, HEADINGS.expiry)),
+    expiry: createSources(expiryColumns),
     status: [statusColumns.map(({ index }) => index)],
     leaving_date: createSources([
       ...findColumns(columns, HEADINGS.leavingDate),
       ...findColumns(dateColumns, HEADINGS.disabled),
+      // Beside another expiry, the end of a contract is a leaving date.
+      ...expiryColumns.slice(1).filter(({ heading }) => /contract/i.test(heading)),
     ]),
   };
 }

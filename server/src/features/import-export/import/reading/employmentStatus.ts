@@ -1,6 +1,7 @@
 import { mapInBatches } from '../batches.ts';
 import type { StatusMeaning, StatusValue } from '../schemas.ts';
-import { HEADINGS } from './headings.ts';
+import type { CsvRow } from './csv.ts';
+import { HEADINGS, isUnrelatedHeading } from './headings.ts';
 import { hasHeading, hasMajority, readCell, type Column, type Table } from './table.ts';
 
 const MAX_LISTED_VALUE_COUNT = 50;
@@ -8,9 +9,17 @@ const MAX_LISTED_VALUE_COUNT = 50;
 const CURRENT_PATTERN =
   /^(active|current|employed|enabled|pending|permanent|probation|contractor|(full|part).?time|aktiv|actif|activ[oa]|actief|attivo)$/i;
 const LEFT_PATTERN =
-  /^(terminated|termed|inactive|not active|left|leaver|former|ex.employee|resigned|retired|dismissed|laid off|separated|deceased|disabled|deactivated|deprovisioned|deleted|offboarded|suspended|archived|blocked|revoked|rejected|inaktiv|inactif|inactiv[oa])\b/i;
+  /^(terminated|termed|left|leaver|former|ex.employee|resigned|retired|dismissed|laid off|deceased|offboarded)\b/i;
+// These also describe things other than a job, such as a licence or a second factor.
+const INACTIVE_PATTERN =
+  /^(inactive|not active|separated|disabled|deactivated|deprovisioned|deleted|suspended|archived|blocked|revoked|rejected|inaktiv|inactif|inactiv[oa])\b/i;
 const YES_PATTERN = /^(true|yes|y|1|ja|wahr|oui|vrai|s[ií])$/i;
 const NO_PATTERN = /^(false|no|n|0|nein|falsch|non|faux)$/i;
+
+const STATUS_HEADINGS = [...HEADINGS.status, ...HEADINGS.enabled, ...HEADINGS.disabled];
+const STATUS_HEADING_PATTERN = /status|state|stage|account.?type/i;
+const OTHER_STATUS_HEADING_PATTERN =
+  /marital|civil|family|visa|permit|(?<!sus)pension|benefit|insurance|veteran|military|disability|mfa|2fa|2sv/i;
 
 export type Meaning = StatusMeaning['meaning'];
 
@@ -19,21 +28,24 @@ interface EmploymentStatuses {
   statusValues: StatusValue[];
 }
 
-/** Under an unknown heading, a column counts when it mixes current people with leavers. */
-export function isStatusColumn(column: Column): boolean {
-  const { status, enabled, disabled } = HEADINGS;
-  if (hasHeading(column, [...status, ...enabled, ...disabled])) return column.sample.length > 0;
+/** Under an unknown heading, a column counts when it looks like statuses and may mark a leaver. */
+export function isStatusColumn(column: Column, rows: CsvRow[]): boolean {
+  const { heading, index, sample } = column;
+  if (isUnrelatedHeading(heading) || OTHER_STATUS_HEADING_PATTERN.test(heading)) return false;
+  if (hasHeading(column, STATUS_HEADINGS)) return sample.length > 0;
 
-  const patterns = [CURRENT_PATTERN, LEFT_PATTERN];
-  return (
-    patterns.every((pattern) => column.sample.some((value) => pattern.test(value))) &&
-    hasMajority(column, (value) => patterns.some((pattern) => pattern.test(value)))
-  );
+  const canMeanLeft = (value = ''): boolean =>
+    LEFT_PATTERN.test(value) || INACTIVE_PATTERN.test(value);
+  const holdsStatuses =
+    STATUS_HEADING_PATTERN.test(heading) ||
+    hasMajority(column, (value) => CURRENT_PATTERN.test(value) || canMeanLeft(value));
+  return holdsStatuses && rows.some(({ cells }) => canMeanLeft(cells[index]));
 }
 
 function guessMeaning(column: Column, text: string, hasExpiryColumn: boolean): Meaning {
   const value = text.normalize('NFKC').replace(/\.$/, '');
   if (LEFT_PATTERN.test(value)) return 'left';
+  if (INACTIVE_PATTERN.test(value)) return hasHeading(column, STATUS_HEADINGS) ? 'left' : 'unknown';
   if (CURRENT_PATTERN.test(value)) return 'current';
   // In Sentby's export the expiry decides, so that a row with a new expiry can be issued.
   if (value === 'expired' && hasExpiryColumn) return 'current';

@@ -1,13 +1,24 @@
 const MAX_HEADING_LENGTH = 200;
-const BRACKETED_TEXT_PATTERN = /\([^()]*\)|\[[^[\]]*\]/g;
+// Text in brackets, and the prefix in a directory's "user.firstName".
+const QUALIFIER_PATTERN = /\([^()]*\)|\[[^[\]]*\]|^(user|profile|employee)\./gi;
 // Another person's data, an earlier value, or an address that is not the work email.
 const UNRELATED_HEADING_PATTERN =
-  /manager|supervisor|reports.?to|approver|previous|former|emergency|recovery|alternat|personal\b|home|privat/i;
+  /manager|supervisor|reports.?to|approver|previous|former(?!.?employee)|emergency|recovery|alternat|personal\b|home|privat/i;
 // Vendors add their own words to these headings, as in ACTUAL_TERMINATION_DATE.
 const VARIANT_PATTERNS = {
   positiontitle: /jobtitle$/,
-  employmentstatus: /^emp.*status/,
-  lastday: /(termination|dismissal|resignation|separation|departure|leaving).*(date|dt)$/,
+  employmentstatus: /^(emp|empl|employee|employment|current|lifecycle)status/,
+  enabled:
+    /^(is|user|account|login|signin|employee|currently|still)*(enabled|active|employed)(flag|yn|status|employee)?$/,
+  disabled:
+    /^(is|has|user|account|login|signin|employee)*(disabled|inactive|deactivated|terminated|resigned|suspended|archived|blocked|deleted|leaver|left)(flag|yn|company|at|on)?$/,
+  lastworkingday:
+    /^last(work|working|employment)(day|date)$|^last(day|date)(of|at)?(work|employ|service)/,
+  employmentenddate:
+    /^(work|employment|service)end(s|ed|date)?$|^endof(employment|service)(date)?$/,
+  dateofleaving: /^dateof(termination|dismissal|separation|departure|exit)$/,
+  lastday:
+    /(terminat|dismissal|resignation|separation|departure|leaving|offboard|deactivat).*(date|dt)(all)?$/,
 };
 
 function normalizeHeading(heading: string): string {
@@ -27,38 +38,37 @@ export const HEADINGS = {
   fullName: parseHeadings(`full name, employee name, employee full name, staff name, worker name,
     representative name, rep name, display name`),
   firstName: parseHeadings(`first name, first names, given name, given names, forename, forenames,
-    legal first name, employee first name, name first, first, preferred first name, preferred name,
-    known as, vorname, prénom, voornaam`),
-  lastName: parseHeadings(`last name, surname, family name, legal last name, employee last name,
-    name last, last, preferred last name, nachname, familienname, achternaam, apellido, apellidos,
-    cognome`),
+    legal first name, legal name first name, employee first name, name first, first, vorname,
+    prénom, voornaam`),
+  preferredName: parseHeadings('preferred first name, preferred name, known as'),
+  lastName: parseHeadings(`last name, surname, family name, legal last name, legal name last name,
+    employee last name, name last, last, preferred last name, nachname, familienname, achternaam,
+    apellido, apellidos, cognome`),
   /** The whole name, or the other part when the file has a first or last name. */
   genericName: parseHeadings('name, nom, naam, nombre, nome'),
   otherName: parseHeadings(`legal name, full legal name, contact name, payroll name,
     representative, staff member, team member, employee, worker, preferred name`),
   email: parseHeadings(`work email, work email address, email work, business email, company email,
     representative email, rep email, employee email, email, email address, primary email,
-    primary smtp address, email 1 value, mail, user principal name`),
+    email primary work, primary smtp address, email 1 value, mail, user principal name`),
   role: parseHeadings(`job title, job title description, job position, job role, position title,
     business title, employee title, organization title, role, position, designation, occupation,
     job profile, job name, job, function, title`),
   expiry: parseHeadings(`expires, expires at, expires on, expiry, expiry date, expiration,
     expiration date, expire date, date of expiry, account expiration date, valid until, valid to,
-    valid through, valid thru, valid till, end date, contract end, contract end date, ends, end,
-    until, gültig bis`),
-  leavingDate: parseHeadings(`termination date, date of termination, terminated on, date terminated,
+    valid through, valid thru, valid till, end date, contract end, contract end date, contract ends,
+    end of contract, contract expiry, contract expiry date, ends, end, until, gültig bis`),
+  /** The last working day comes first, because a contract can run on after it. */
+  leavingDate: parseHeadings(`last working day, termination date, terminated on, date terminated,
     term date, leaving date, date of leaving, leaver date, leave date, date left, left on, exit date,
-    separation date, employment end date, last working day, last day worked, last day of work,
-    last day, employee leave date time, austrittsdatum, austritt, date de sortie, fecha de baja`),
+    separation date, employment end date, last day, employee leave date time, austrittsdatum,
+    austritt, date de sortie, fecha de baja`),
   status: parseHeadings(`status, employment status, employee status, worker status, staff status,
     position status, assignment status, account status, user status, hr status, statut`),
   /** Columns in which "yes" means that the person is current. */
-  enabled: parseHeadings(`enabled, account enabled, is enabled, active, is active, active status,
-    currently active, employed, currently employed, aktiv, actif, activo`),
+  enabled: parseHeadings('enabled, current employee, aktiv, actif, activo'),
   /** Columns in which "yes" means that the person has left. */
-  disabled: parseHeadings(`disabled, account disabled, is disabled, inactive, is inactive,
-    deactivated, terminated, is terminated, suspended, archived, blocked, block credential,
-    sign in blocked, leaver, is leaver, left, has left`),
+  disabled: parseHeadings('disabled, block credential, block sign in, former employee'),
 };
 
 export function isUnrelatedHeading(heading: string): boolean {
@@ -68,7 +78,7 @@ export function isUnrelatedHeading(heading: string): boolean {
 /** Returns the keys to look up in HEADINGS: with and without a note such as "[Required]". */
 export function getHeadingKeys(heading: string): string[] {
   if (!heading || heading.length > MAX_HEADING_LENGTH || isUnrelatedHeading(heading)) return [];
-  const shortKey = normalizeHeading(heading.replace(BRACKETED_TEXT_PATTERN, ''));
+  const shortKey = normalizeHeading(heading.replace(QUALIFIER_PATTERN, ''));
   const variantKeys = Object.entries(VARIANT_PATTERNS)
     .filter(([, pattern]) => pattern.test(shortKey))
     .map(([key]) => key);

@@ -6,11 +6,14 @@ import type { CsvRow } from './csv.ts';
 import { readCell, type Table } from './table.ts';
 
 const FIRST_VALUE_COUNT = 2;
+// What exports write in a cell that has no value.
+const NO_VALUE_PATTERN = /^([0\s./\p{Dash}]*|n\/a)$/iu;
 
 /** One row's text, not yet validated. */
 export interface StaffRecord {
   rowNumber: number;
   name: string;
+  isFirstNameMissing: boolean;
   email: string;
   role: string;
   expiry: string;
@@ -21,12 +24,17 @@ export interface StaffRecord {
 
 interface FieldReader {
   summary: FieldSummary;
+  sources: Source[];
   readValue: (row: CsvRow) => string;
 }
 
 interface StaffRecords {
   records: StaffRecord[];
   fields: Record<StaffField, FieldSummary>;
+}
+
+function hasValue(text = ''): boolean {
+  return !NO_VALUE_PATTERN.test(text);
 }
 
 function joinValues(values: string[]): string {
@@ -40,18 +48,23 @@ function joinName(parts: string[]): string {
 
   const first = firstName.toLowerCase();
   const last = lastName.toLowerCase();
-  if (first.endsWith(` ${last}`) || first.startsWith(`${last},`)) return firstName;
+  if (!hasValue(last) || ` ${first.replace(',', ' ')} `.includes(` ${last} `)) return firstName;
   if (last.startsWith(`${first} `) || last.endsWith(`, ${first}`)) return lastName;
   return joinValues(parts);
 }
 
 /** Prefers a source whose cells are all filled to one that is partly filled. */
 function selectSource(row: CsvRow, sources: Source[]): Source | undefined {
-  const isFilled = (index: number): boolean => Boolean(row.cells[index]?.trim());
   return (
-    sources.find((source) => source.every(isFilled)) ??
-    sources.find((source) => source.some(isFilled))
+    sources.find((source) => source.every((index) => hasValue(row.cells[index]))) ??
+    sources.find((source) => source.some((index) => row.cells[index]?.trim()))
   );
+}
+
+/** A first name alone is not a fault, because some people have only one name. */
+function lacksFirstName(row: CsvRow, nameSources: Source[]): boolean {
+  const parts = selectSource(row, nameSources)?.map((index) => row.cells[index]) ?? [];
+  return parts.length === 2 && !hasValue(parts[0]);
 }
 
 function createFieldReader(field: StaffField, sources: Source[], rows: CsvRow[]): FieldReader {
@@ -75,14 +88,15 @@ function createFieldReader(field: StaffField, sources: Source[], rows: CsvRow[])
     fallback_columns: [...new Set(fallbacks.flat())].filter((index) => !columns.includes(index)),
     first_values: [...firstValues],
   };
-  return { summary, readValue };
+  return { summary, sources, readValue };
 }
 
 export async function readRecords(
-  { columns, rows, headingCount }: Table,
+  table: Table,
   { column_mapping = {}, default_role = '' }: ImportInput,
 ): Promise<StaffRecords> {
-  const guessedSources = guessSources(columns);
+  const { rows, headingCount } = table;
+  const guessedSources = guessSources(table);
 
   function createReader(field: StaffField): FieldReader {
     const indexes = column_mapping[field];
@@ -101,6 +115,7 @@ export async function readRecords(
     records: await mapInBatches(rows, (row) => ({
       rowNumber: row.rowNumber,
       name: name.readValue(row),
+      isFirstNameMissing: lacksFirstName(row, name.sources),
       email: email.readValue(row),
       role: role.readValue(row) || default_role,
       expiry: expiry.readValue(row),
