@@ -79,6 +79,27 @@ test('shows the reviewed column again when a change fails', async ({ page }) => 
   await expect(page.getByLabel('Expiry column')).toHaveValue('3');
 });
 
+test('offers no Issue while a change is being checked', async ({ page }) => {
+  await chooseStaffList(page, createStaffList(`${ANN},2045-03-25`));
+  await page.getByLabel('Expiry column').waitFor();
+  await page.route(IMPORTS_URL, () => {});
+
+  await page.getByLabel('Expiry column').selectOption('None');
+
+  await expect(page.getByRole('button', { name: 'Issue', exact: true })).toBeDisabled();
+});
+
+test('offers no Issue after a change could not be checked', async ({ page }) => {
+  await chooseStaffList(page, `Status,Name,Email,Role\nActive,${ANN}`);
+  await page.getByLabel('Status column').waitFor();
+  await page.route(IMPORTS_URL, (route) => route.abort());
+
+  await page.getByRole('radiogroup', { name: 'Active' }).getByLabel('Has left').click();
+
+  await page.getByText('Can’t reach Sentby').waitFor();
+  await expect(page.getByRole('button', { name: 'Issue', exact: true })).toBeDisabled();
+});
+
 test('skips the downloaded skipped rows again until they are corrected', async ({ page }) => {
   await chooseStaffList(page, `Status,Name,Email,Role\nTerminated,${ANN}\nActive,${BEN}, Trainee`);
   const { text } = await downloadTextFile(page, 'Download skipped rows');

@@ -1,8 +1,6 @@
 import { TextInput } from '@mantine/core';
-import { useDebouncedCallback } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 
-const TYPING_DELAY_MS = 600;
 const MAX_ROLE_LENGTH = 60;
 
 interface DefaultRoleFieldProps {
@@ -11,7 +9,6 @@ interface DefaultRoleFieldProps {
 }
 
 export function DefaultRoleField({ role, onChange }: DefaultRoleFieldProps): ReactNode {
-  const reportChange = useDebouncedCallback(onChange, TYPING_DELAY_MS);
   return (
     <TextInput
       radius="md"
@@ -19,8 +16,7 @@ export function DefaultRoleField({ role, onChange }: DefaultRoleFieldProps): Rea
       placeholder="Type the role"
       maxLength={MAX_ROLE_LENGTH}
       defaultValue={role}
-      onChange={(event) => reportChange(event.currentTarget.value.trim())}
-      onBlur={() => reportChange.flush()}
+      onChange={(event) => onChange(event.currentTarget.value.trim())}
     />
   );
 }

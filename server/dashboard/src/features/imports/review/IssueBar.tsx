@@ -4,6 +4,7 @@ import { Notice } from '../../../components/Notice';
 import { formatCount, formatNumber } from '../../../lib/counts';
 import { getErrorMessage } from '../../../lib/errorMessages';
 import { FileErrorNotice } from '../FileErrorNotice';
+import { describeFileProblem } from '../fileMessages';
 import { getOpenQuestion } from '../reading/questions';
 import { isReady, type ReviewRow } from '../rows/reviewRows';
 import { SkippedRowsButton } from '../rows/SkippedRowsButton';
@@ -27,13 +28,22 @@ function describeCounts(readyCount: number, skippedCount: number): [string, stri
   ];
 }
 
+/** Says why the review on screen cannot be issued yet, or returns null. */
+function getBlocker({ review, isUpdating, updateError }: ReviewState): string | null {
+  if (isUpdating) return 'Checking your changes…';
+  // A sheet that cannot be read leaves the reviewed one as it was.
+  if (updateError && !describeFileProblem(updateError)) return 'Your last change wasn’t checked.';
+  return getOpenQuestion(review);
+}
+
 export function IssueBar({
-  state: { review, isUpdating, updateError, retryUpdate },
+  state,
   rows,
   isIssuing,
   issueError,
   onIssue,
 }: IssueBarProps): ReactNode {
+  const { review, isUpdating, updateError, retryUpdate } = state;
   const skippedRows = rows.filter((row) => !isReady(row));
   const readyCount = rows.length - skippedRows.length;
   const authorizations = formatCount(readyCount, 'authorization');
@@ -50,10 +60,10 @@ export function IssueBar({
     );
   }
 
-  const openQuestion = getOpenQuestion(review);
+  const blocker = getBlocker(state);
   const issueLabel = readyCount > 0 ? `Issue ${authorizations}` : 'Nothing to issue';
-  const [title, description] = openQuestion
-    ? ['Before you issue', openQuestion]
+  const [title, description] = blocker
+    ? ['Before you issue', blocker]
     : describeCounts(readyCount, skippedRows.length);
   return (
     <div className={classes.bar}>
@@ -63,25 +73,25 @@ export function IssueBar({
           {getErrorMessage(issueError)} Nobody will get the same authorization twice.
         </Notice>
       )}
-      <div className={classes.actions} data-has-question={Boolean(openQuestion)}>
+      <div className={classes.actions} data-has-question={Boolean(blocker)}>
         <div role="status" className={classes.summary}>
           <Text fw={600}>{title}</Text>
           <Text size="xs" c="dimmed">
             {description}
           </Text>
         </div>
-        {!openQuestion && skippedRows.length > 0 && (
+        {!blocker && skippedRows.length > 0 && (
           <SkippedRowsButton fileName={review.fileName} rows={skippedRows} />
         )}
         {/* The progress bar replaced this button, so it takes the focus back after a failure. */}
         <Button
           autoFocus={Boolean(issueError)}
           className={classes.issueButton}
-          disabled={Boolean(openQuestion) || readyCount === 0}
+          disabled={Boolean(blocker) || readyCount === 0}
           loading={isUpdating}
           onClick={onIssue}
         >
-          {openQuestion ? 'Issue' : issueLabel}
+          {blocker ? 'Issue' : issueLabel}
         </Button>
       </div>
     </div>
