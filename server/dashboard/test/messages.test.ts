@@ -25,10 +25,13 @@ describe('getErrorMessage', () => {
     expect(getErrorMessage(error)).toContain('500 emails a day and have 1 email left');
   });
 
-  it('names the pixel limit of an image that exceeds it', () => {
-    const error = createError({ code: 'unsupported_image', details: { limit: 25_000_000 } });
+  it.each([
+    [{ limit: 25_000_000 }, 'over 25 megapixels'],
+    [{ side_limit: 900 }, 'over 900 pixels wide or high'],
+  ])('names the limit %o of an image that exceeds it', (details, expected) => {
+    const error = createError({ code: 'unsupported_image', details });
 
-    expect(getErrorMessage(error)).toContain('over 25 megapixels');
+    expect(getErrorMessage(error)).toContain(expected);
   });
 
   it.each([createError({ code: 'internal_error' }), new TypeError('Technical message')])(

@@ -50,7 +50,7 @@ export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
   const staticMessage = ERROR_MESSAGES[error.code] ?? FALLBACK_MESSAGE;
   const retryDelay = formatRetryDelay(error.retryAfterSeconds);
-  const { limit = 0, remaining = 0, support_email } = error.details;
+  const { limit = 0, remaining = 0, side_limit, support_email } = error.details;
 
   switch (error.code) {
     case 'rate_limited':
@@ -64,6 +64,9 @@ export function getErrorMessage(error: unknown): string {
     case 'duplicate_company_name':
       return `This name matches a confirmed company’s. If you work there, ask its admins for an invitation. Otherwise, write to ${support_email}.`;
     case 'unsupported_image':
+      if (side_limit) {
+        return `That image is over ${formatCount(side_limit, 'pixel')} wide or high. Reduce its size, and try again.`;
+      }
       return limit
         ? `That image is over ${formatCount(limit / PIXELS_PER_MEGAPIXEL, 'megapixel')}. Reduce its width and height, and try again.`
         : staticMessage;
