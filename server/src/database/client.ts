@@ -10,7 +10,7 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
 const DEADLOCK_DETECTED = '40P01';
-export const READ_ONLY_TRANSACTION = '25006';
+const READ_ONLY_TRANSACTION = '25006';
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function connectDatabase(databaseUrl: string, poolName: PoolName): Database {
