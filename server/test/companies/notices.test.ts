@@ -69,12 +69,12 @@ describe('every admin', () => {
     }
   });
 
-  it('is told when a fellow admin deletes their account', async () => {
-    const { actor, colleague } = await createTwoAdmins();
+  it.each(['actor', 'colleague'])('is told of a deleted admin account, as its %s', async (role) => {
+    const team = await createTwoAdmins();
 
-    await requestAs(actor).delete('/account').expect(204);
+    await requestAs(team.actor).delete('/account').expect(204);
 
-    expect((await deliverMailTo(colleague.email))[0].text).toContain(actor.email);
+    expect((await deliverMailTo(team[role].email))[0].text).toContain(team.actor.email);
   });
 
   it('is told that a website change dropped the confirmation', async () => {

@@ -14,10 +14,11 @@ export function deleteAccount(context: Context, { user, company }: Caller): Prom
     context.revocationDatabase,
     async (transaction, releaseImages) => {
       const now = context.clock.now();
+      // First, so that an admin still gets the notice of leaving, which an intruder can cause.
+      await cancelQueuedMail(transaction, user.email);
       if (company) await leaveCompany(context, transaction, company, user);
       await revokeForDeletedAccount(transaction, user.email, now);
       await deleteReceivedInvitations(transaction, user.email);
-      await cancelQueuedMail(transaction, user.email);
 
       const { photoKey } = await lockUser(transaction, user.id);
       await releaseImages([photoKey, ...(await removeCardPhotos(transaction, user.id, now))]);
