@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAuthorization } from '../support/index.ts';
+import { createAuthorization, NOW } from '../support/index.ts';
 import { ANN, BEN, importFile, listRowValues, previewFile } from './importRequests.ts';
 
 async function importAnn(headings, values, options) {
@@ -109,9 +109,19 @@ describe('a leaving date', () => {
   it.each([
     ['Termination date,Last working day', '2035-03-25,2024-05-31'],
     ['Expiry date,Contract end date', '2035-03-25,2024-05-31'],
+    ['Last working day,Termination date', 'NULL,2024-05-31'],
+    ['Last working day,Termination date', '31.12.9999,2024-05-31'],
     ['Termination date,Leaving date', '-,2024-05-31'],
   ])('is past under %j with %j', async (headings, values) => {
     expect((await importAnn(headings, values)).exclusion_reason).toBe('past_leaving_date');
+  });
+
+  it('of today lasts to the end of the day', async () => {
+    const today = NOW.toISOString().slice(0, 10);
+
+    const row = await importAnn('Leaving date', today);
+
+    expect(row).toMatchObject({ row_status: 'issued', expires_at: `${today}T23:59:59.999Z` });
   });
 
   it('that is unreadable makes the row invalid', async () => {

@@ -11,7 +11,8 @@ const VARIANT_PATTERNS = {
   enabled:
     /^(is|user|account|login|signin|employee|currently|still)*(enabled|active|employed)(flag|yn|status|employee)?$/,
   disabled:
-    /^(is|has|user|account|login|signin|employee)*(disabled|inactive|deactivated|terminated|resigned|suspended|archived|blocked|deleted|leaver|left)(flag|yn|company|at|on)?$/,
+    /^(is|has|user|account|login|signin|employee)*(disabled|inactive|deactivated|terminated|resigned|suspended|archived|blocked|deleted|leaver|left)(flag|yn|company)?$/,
+  terminatedon: /^(terminated|deactivated|disabled|archived|deleted|left)(at|on)$/,
   lastworkingday:
     /^last(work|working|employment)(day|date)$|^last(day|date)(of|at)?(work|employ|service)/,
   employmentenddate:

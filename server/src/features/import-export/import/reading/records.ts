@@ -8,6 +8,7 @@ import { readCell, type Table } from './table.ts';
 const FIRST_VALUE_COUNT = 2;
 // What exports write in a cell that has no value.
 const NO_VALUE_PATTERN = /^([0\s./\p{Dash}]*|n\/a)$/iu;
+const SENTINEL_YEAR_PATTERN = /\b(0001|1601|1753|1899|1900|2999|4712|9999)\b/;
 
 /** One row's text, not yet validated. */
 export interface StaffRecord {
@@ -37,6 +38,11 @@ function hasValue(text = ''): boolean {
   return !NO_VALUE_PATTERN.test(text);
 }
 
+/** NULL or 9999-12-31 in one leaving date column must not hide a date in the next. */
+function hasDate(text = ''): boolean {
+  return /[1-9]/.test(text) && !SENTINEL_YEAR_PATTERN.test(text);
+}
+
 function joinValues(values: string[]): string {
   return values.join(' ');
 }
@@ -54,27 +60,33 @@ function joinName(parts: string[]): string {
 }
 
 /** Prefers a source whose cells are all filled to one that is partly filled. */
-function selectSource(row: CsvRow, sources: Source[]): Source | undefined {
+function selectSource(
+  row: CsvRow,
+  sources: Source[],
+  isFilled: typeof hasValue,
+): Source | undefined {
   return (
-    sources.find((source) => source.every((index) => hasValue(row.cells[index]))) ??
+    sources.find((source) => source.every((index) => isFilled(row.cells[index]))) ??
     sources.find((source) => source.some((index) => row.cells[index]?.trim()))
   );
 }
 
 /** A first name alone is not a fault, because some people have only one name. */
 function lacksFirstName(row: CsvRow, nameSources: Source[]): boolean {
-  const parts = selectSource(row, nameSources)?.map((index) => row.cells[index]) ?? [];
+  const parts = selectSource(row, nameSources, hasValue)?.map((index) => row.cells[index]) ?? [];
   return parts.length === 2 && !hasValue(parts[0]);
 }
 
 function createFieldReader(field: StaffField, sources: Source[], rows: CsvRow[]): FieldReader {
+  const isFilled = field === 'leaving_date' ? hasDate : hasValue;
+
   function readValue(row: CsvRow): string {
-    const source = selectSource(row, sources) ?? [];
+    const source = selectSource(row, sources, isFilled) ?? [];
     const parts = source.map((index) => readCell(row, index)).filter(Boolean);
     return field === 'name' ? joinName(parts) : joinValues(parts);
   }
 
-  const selectedSources = new Set(rows.map((row) => selectSource(row, sources)));
+  const selectedSources = new Set(rows.map((row) => selectSource(row, sources, isFilled)));
   const [mainSource, ...fallbacks] = sources.filter((source) => selectedSources.has(source));
   const columns = mainSource ?? sources[0] ?? [];
   const firstValues = new Set<string>();
