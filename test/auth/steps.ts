@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { ApiServer } from '@/test/support/apiServer';
 import { PASSWORD } from '@/test/support/factories';
@@ -23,7 +23,8 @@ export async function fillCredentials(email: string, password = PASSWORD) {
   await fillField('Password', password);
 }
 
+/** The right code can unmount the field before `fillField` would blur it. */
 export async function enterEmailedCode(server: ApiServer, email: string) {
-  await screen.findByLabelText('6-digit code');
-  await fillField('6-digit code', server.state.codesByEmail.get(email) ?? '');
+  const field = await screen.findByLabelText('6-digit code');
+  await fireEventAsync.changeText(field, server.state.codesByEmail.get(email));
 }
