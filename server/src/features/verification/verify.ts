@@ -39,7 +39,8 @@ export async function getCompanyConfirmation(
   typedId: string,
 ): Promise<CompanyConfirmation> {
   const publicId = parsePublicId(typedId);
-  const confirmation = publicId && (await findCompanyConfirmation(context.verificationDatabase, publicId));
+  const confirmation =
+    publicId && (await findCompanyConfirmation(context.verificationDatabase, publicId));
   if (!confirmation) throw createUnknownIdError();
   return confirmation;
 }

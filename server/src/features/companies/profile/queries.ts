@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Executor } from '../../../database/client.ts';
 import { getOnlyRow } from '../../../database/rows.ts';
 import { companies, type CompanyRow } from '../../../database/schema/companies.ts';
@@ -24,10 +24,11 @@ export async function findCompanyForUpdate(
 
 /** Returns the companies whose name key starts `text`. A suspended one's name is free for others. */
 export function findCompaniesByKeyPrefix(executor: Executor, text: string): Promise<CompanyRow[]> {
+  const prefixes = [...text].map((_, index, characters) => characters.slice(0, index + 1).join(''));
   return executor
     .select()
     .from(companies)
-    .where(and(sql`starts_with(${text}, ${companies.nameKey})`, isNull(companies.suspendedAt)))
+    .where(and(inArray(companies.nameKey, prefixes), isNull(companies.suspendedAt)))
     .orderBy(companies.createdAt);
 }
 
