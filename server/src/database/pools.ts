@@ -43,8 +43,8 @@ const QUEUE_TIMEOUTS: Timeouts = {
 
 // docs/deployment.md states the sum of the connection counts.
 const POOLS = {
-  verification: { connectionCount: 8, timeouts: REQUEST_TIMEOUTS },
-  request: { connectionCount: 10, timeouts: REQUEST_TIMEOUTS },
+  verification: { connectionCount: 14, timeouts: REQUEST_TIMEOUTS },
+  request: { connectionCount: 8, timeouts: REQUEST_TIMEOUTS },
   revocation: { connectionCount: 3, timeouts: BULK_TIMEOUTS },
   bulk: { connectionCount: 5, timeouts: BULK_TIMEOUTS },
   queue: { connectionCount: 4, timeouts: QUEUE_TIMEOUTS },
