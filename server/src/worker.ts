@@ -85,6 +85,7 @@ export function startWorker(context: Context): Worker {
 
   // Starts the queue again, on new connections, whenever it fails to start or stops.
   async function runQueueUntilStopped(): Promise<void> {
+    // Never removed, because such a query can still fail after the queue has stopped.
     process.on('unhandledRejection', tolerateLostDatabase);
     while (!stopController.signal.aborted) {
       const pgPool = createPool(context.config.databaseUrl, 'queue');
@@ -92,7 +93,6 @@ export function startWorker(context: Context): Worker {
       await drainPool(pgPool);
       await Promise.race([sleep(RESTART_DELAY_MS, null, { ref: false }), stopRequested]);
     }
-    process.off('unhandledRejection', tolerateLostDatabase);
   }
 
   const stopped = runQueueUntilStopped();
